@@ -1,0 +1,13 @@
+import { z } from "zod";
+
+import { catalogContract } from "./catalog";
+import { call } from "./errors";
+
+/** Every call under `/api`. It yields the server's types, the app's client and the OpenAPI document. */
+export const contract = {
+  health: call
+    .route({ method: "GET", path: "/health", summary: "Whether the server is up" })
+    .output(z.object({ status: z.literal("ok") })),
+
+  catalog: catalogContract,
+};

@@ -1,0 +1,22 @@
+const ACCENTS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /['’`´]/g;
+const SEPARATORS = /[^\p{L}\p{N}\p{M}]+/gu;
+const LEADING_ARTICLE = /^(?:the|an?) (?=.)/;
+
+/** Lower-case words with single spaces, without accents or punctuation: how text is compared everywhere. */
+export function foldText(text: string): string {
+  return text
+    .normalize("NFKD")
+    .replace(ACCENTS, "")
+    .normalize("NFC")
+    .toLowerCase()
+    .replaceAll("&", " and ")
+    .replace(APOSTROPHES, "")
+    .replace(SEPARATORS, " ")
+    .trim();
+}
+
+/** `foldText` without a leading article, so that "Godfather" is "The Godfather". */
+export function foldName(name: string): string {
+  return foldText(name).replace(LEADING_ARTICLE, "");
+}
