@@ -1,0 +1,18 @@
+import { Hono } from "hono";
+
+import type { Context } from "./context";
+import { apiRoutes, type HttpEnv } from "./routes/api";
+import { webRoutes } from "./routes/web";
+
+export function createApp(context: Context) {
+  const app = new Hono<HttpEnv>();
+  app.onError((error, c) => {
+    context.log.error({ path: c.req.path, stack: error.stack }, "A request failed");
+    return c.text("Something went wrong on the server.", 500);
+  });
+
+  app.route("/", apiRoutes(context));
+  // Last, since it answers every path.
+  app.route("/", webRoutes());
+  return app;
+}

@@ -1,0 +1,45 @@
+import { Cron } from "croner";
+
+import type { Context } from "./context";
+
+export interface Job {
+  name: string;
+  /** A cron pattern. A job also runs once at start, and never overlaps itself. */
+  schedule: string;
+  /** `stopping` is aborted at shutdown, which then waits for the run to end. */
+  run: (context: Context, stopping: AbortSignal) => unknown;
+}
+
+const JOBS: Job[] = [];
+
+/** Starts the background jobs, and gives the function that stops them. */
+export function startJobs(context: Context) {
+  const stopping = new AbortController();
+  const running = new Map<Job, Promise<void>>();
+
+  async function attempt(job: Job) {
+    try {
+      await job.run(context, stopping.signal);
+    } catch (error) {
+      if (!stopping.signal.aborted)
+        context.log.error({ job: job.name, err: error }, "A job failed");
+    }
+  }
+
+  function start(job: Job) {
+    if (running.has(job)) return;
+    running.set(
+      job,
+      attempt(job).finally(() => running.delete(job)),
+    );
+  }
+
+  const timers = JOBS.map((job) => new Cron(job.schedule, () => start(job)));
+  JOBS.forEach(start);
+
+  return async () => {
+    for (const timer of timers) timer.stop();
+    stopping.abort();
+    await Promise.all(running.values());
+  };
+}

@@ -1,0 +1,14 @@
+import { resolve } from "node:path";
+
+export const isAddress = (location: string) => /^https?:\/\//i.test(location);
+
+/** npm runs a script in the package's root, and says in INIT_CWD where it was called. */
+export function fromCaller(path: string): string {
+  const { INIT_CWD, npm_lifecycle_event: script } = process.env;
+  // INIT_CWD is inherited, so it is stale in any process but our own npm scripts.
+  const ranByNpm = INIT_CWD && ["cli", "start", "dev", "eval", "bench"].includes(script ?? "");
+  return resolve(ranByNpm ? INIT_CWD : ".", path);
+}
+
+export const resolveLocation = (location: string) =>
+  isAddress(location) ? location : fromCaller(location);

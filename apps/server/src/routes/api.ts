@@ -1,0 +1,65 @@
+import { SmartCoercionPlugin } from "@orpc/json-schema";
+import { OpenAPIGenerator } from "@orpc/openapi";
+import { OpenAPIHandler } from "@orpc/openapi/fetch";
+import { onError, ORPCError, ValidationError } from "@orpc/server";
+import { ZodToJsonSchemaConverter } from "@orpc/zod/zod4";
+import { Hono } from "hono";
+import { z } from "zod";
+
+import { contract } from "@tracker/contract/contract";
+
+import type { Context } from "../context";
+import { router } from "./router";
+
+export interface HttpEnv {
+  Bindings: { clientAddress: string | undefined };
+}
+
+const schemaConverters = [new ZodToJsonSchemaConverter()];
+
+const openApiDocument = () =>
+  new OpenAPIGenerator({ schemaConverters }).generate(contract, {
+    info: { title: "TV and movie tracker", version: "1" },
+    servers: [{ url: "/api" }],
+  });
+
+/** Says which field is wrong and why, where oRPC says only that validation failed. */
+function explainBadInput(error: unknown) {
+  if (
+    error instanceof ORPCError &&
+    error.status === 400 &&
+    error.cause instanceof ValidationError
+  ) {
+    const message = z.prettifyError({ issues: error.cause.issues.slice(0, 5) });
+    throw new ORPCError("BAD_REQUEST", { message });
+  }
+}
+
+/** The contract's calls, and their OpenAPI document. */
+export function apiRoutes(context: Context) {
+  const handler = new OpenAPIHandler(router, {
+    plugins: [new SmartCoercionPlugin({ schemaConverters })],
+    clientInterceptors: [
+      onError((error, { path }) => {
+        explainBadInput(error);
+        if (error instanceof ORPCError && error.status < 500) return;
+        // Only the stack: an error's other fields may hold what the member sent.
+        const stack = error instanceof Error ? error.stack : String(error);
+        context.log.error({ call: path.join("."), stack }, "A call failed");
+      }),
+    ],
+  });
+  let document: ReturnType<typeof openApiDocument> | undefined;
+
+  return new Hono<HttpEnv>()
+    .get("/api/openapi.json", async (c) => c.json<object>(await (document ??= openApiDocument())))
+    .all("/api/*", async (c) => {
+      const request = c.req.raw;
+      const { response } = await handler.handle(request, {
+        prefix: "/api",
+        context: { ...context, request, clientAddress: c.env.clientAddress },
+      });
+      const unknown = () => new ORPCError("NOT_FOUND", { message: "There is no such call." });
+      return response ?? Response.json(unknown(), { status: 404 });
+    });
+}

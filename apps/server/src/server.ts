@@ -1,0 +1,36 @@
+import type { Hono } from "hono";
+
+import { closeDatabases } from "@tracker/db/open";
+
+import { createApp } from "./app";
+import type { Context } from "./context";
+import { startJobs } from "./jobs";
+import type { HttpEnv } from "./routes/api";
+
+/** How long calls under way may take to finish at shutdown. */
+const DRAIN_MS = 3000;
+
+/** Listens and runs the jobs, until `stop` ends both and closes the databases. */
+export function startServer(context: Context, app: Hono<HttpEnv> = createApp(context)) {
+  const server = Bun.serve({
+    hostname: context.settings.HOST,
+    port: context.settings.PORT,
+    development: false,
+    // Bun shares a port outside development, which would hide a second server started by mistake.
+    reusePort: false,
+    idleTimeout: 30,
+    fetch: (request, listener) =>
+      app.fetch(request, { clientAddress: listener.requestIP(request)?.address }),
+  });
+  const stopJobs = startJobs(context);
+
+  return {
+    url: server.url.origin,
+    async stop() {
+      const drained = Promise.race([server.stop(), Bun.sleep(DRAIN_MS)]);
+      await Promise.all([drained, stopJobs()]);
+      await server.stop(true);
+      closeDatabases(context);
+    },
+  };
+}

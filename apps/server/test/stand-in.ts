@@ -1,0 +1,95 @@
+import { parseArgs } from "node:util";
+
+import { createORPCClient } from "@orpc/client";
+import type { ContractRouterClient } from "@orpc/contract";
+import { OpenAPILink } from "@orpc/openapi-client/fetch";
+import { Hono } from "hono";
+
+import { contract } from "@tracker/contract/contract";
+import { IN_MEMORY } from "@tracker/db/open";
+
+import { createApp } from "../src/app";
+import { openContext } from "../src/context";
+import type { HttpEnv } from "../src/routes/api";
+import { startServer } from "../src/server";
+import type { Environment } from "../src/settings";
+
+export const NOW = "2027-03-10T12:00:00Z";
+
+/** How calls under a path go wrong: they never answer, or answer with a status. */
+export type Fault = "timeout" | 500 | 401 | 403;
+const CODES = { 500: "INTERNAL_SERVER_ERROR", 401: "UNAUTHORIZED", 403: "FORBIDDEN" };
+
+interface Options {
+  catalog?: "fixture" | "starter" | "empty";
+  env?: Environment;
+}
+
+/** A typed client of the API, signed in when given a token. */
+export function clientFor(url: string, token?: string): ContractRouterClient<typeof contract> {
+  const headers = token ? { authorization: `Bearer ${token}` } : {};
+  return createORPCClient(new OpenAPILink(contract, { url: `${url}/api`, headers }));
+}
+
+/** The real server on in-memory databases and a fixed clock, with switches for tests. */
+export async function startStandIn({ catalog = "fixture", env }: Options = {}) {
+  let now = Date.parse(NOW);
+  const context = openContext(
+    { PORT: "0", DATA_DIR: IN_MEMORY, LOG_LEVEL: "error", ...env },
+    () => now,
+  );
+  //LOAD
+
+  const faults = new Map<string, Fault>();
+  const stopped = Promise.withResolvers<void>();
+  const controls = {
+    /** Breaks every call whose path starts with `prefix`; without a fault, mends them. */
+    setFault(prefix: string, fault?: Fault | null) {
+      if (fault) faults.set(prefix, fault);
+      else faults.delete(prefix);
+    },
+    setClock(instant: string) {
+      now = Date.parse(instant);
+    },
+    //CONTROL
+  };
+
+  const app = new Hono<HttpEnv>()
+    .post("/test/fault", async (c) => {
+      const { prefix, fault } = await c.req.json();
+      controls.setFault(prefix, fault);
+      return c.body(null, 204);
+    })
+    .post("/test/clock", async (c) => {
+      controls.setClock((await c.req.json()).now);
+      return c.body(null, 204);
+    })
+    //ROUTE
+    .use(async (c, next) => {
+      const fault = [...faults].find(([prefix]) => c.req.path.startsWith(prefix))?.[1];
+      if (!fault) return next();
+      if (fault === "timeout") return stopped.promise.then(() => c.body(null, 504));
+      const code = CODES[fault];
+      return c.json({ defined: fault !== 500, code, status: fault, message: code }, fault);
+    })
+    .route("/", createApp(context));
+
+  const server = startServer(context, app);
+  const stop = () => {
+    stopped.resolve();
+    return server.stop();
+  };
+  return { ...controls, url: server.url, client: clientFor(server.url), context, stop };
+}
+
+export type StandIn = Awaited<ReturnType<typeof startStandIn>>;
+
+if (import.meta.main) {
+  const { values } = parseArgs({ options: { catalog: { type: "string" } } });
+  const { NEWS_FEEDS, MODEL_URL, MODEL_NAME, MODEL_KEY } = process.env;
+  const { url } = await startStandIn({
+    catalog: values.catalog as Options["catalog"],
+    env: { NEWS_FEEDS, MODEL_URL, MODEL_NAME, MODEL_KEY },
+  });
+  console.log(url);
+}
