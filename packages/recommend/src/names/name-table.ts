@@ -1,0 +1,30 @@
+import { append, createSpeller } from "./spelling";
+
+export type Fit = "whole" | "part" | "typo";
+
+/** Things by their whole names and by parts of them, found in spite of a typo. */
+export function createNameTable<Item>() {
+  const wholes = new Map<string, Item[]>();
+  const parts = new Map<string, Item[]>();
+  const speller = createSpeller();
+
+  function put(table: Map<string, Item[]>, key: string, item: Item) {
+    if (!key) return;
+    if (!wholes.has(key) && !parts.has(key)) speller.add(key);
+    if (table.get(key)?.at(-1) !== item) append(table, key, item);
+  }
+
+  const fitting = (items: Item[] | undefined, fit: Fit) =>
+    (items ?? []).map((item) => ({ item, fit }));
+
+  return {
+    addWhole: (key: string, item: Item) => put(wholes, key, item),
+    addPart: (key: string, item: Item) => put(parts, key, item),
+    find: (key: string) => [
+      ...fitting(wholes.get(key), "whole"),
+      ...fitting(parts.get(key), "part"),
+    ],
+    findMisspelt: (key: string) =>
+      speller.nearest(key).flatMap((near) => fitting(wholes.get(near) ?? parts.get(near), "typo")),
+  };
+}
