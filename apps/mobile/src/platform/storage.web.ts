@@ -1,0 +1,44 @@
+import { openDB } from "idb";
+
+import type { KeyValueStorage } from "@tracker/library/store/storage";
+
+const VALUES = "values";
+
+/** IndexedDB stands in for MMKV, whose web version is localStorage and too small for a large library. */
+export function openStorage(name: string): KeyValueStorage {
+  const opened = openDB<{ values: { key: string; value: string } }>(`tracker-${name}`, 1, {
+    upgrade: (database) => void database.createObjectStore(VALUES),
+  });
+  const otherTabs = new BroadcastChannel(`tracker-${name}`);
+
+  return {
+    keys: async (prefix) =>
+      (await opened).getAllKeys(VALUES, IDBKeyRange.bound(prefix, `${prefix}\uffff`)),
+
+    async read(keys) {
+      const { store } = (await opened).transaction(VALUES);
+      return Promise.all(keys.map((key) => store.get(key)));
+    },
+
+    async update(keys, decide) {
+      const transaction = (await opened).transaction(VALUES, "readwrite");
+      const { store } = transaction;
+      const write = async () => {
+        const writes = decide(await Promise.all(keys.map((key) => store.get(key))));
+        const requests = writes.map(([key, value]) =>
+          value === null ? store.delete(key) : store.put(value, key),
+        );
+        transaction.commit();
+        await Promise.all(requests);
+        return writes.map(([key]) => key);
+      };
+      const [written] = await Promise.all([write(), transaction.done]);
+      // oxlint-disable-next-line unicorn/require-post-message-target-origin -- a channel takes none
+      if (written.length > 0) otherTabs.postMessage(written);
+    },
+
+    watch(listener) {
+      otherTabs.addEventListener("message", (event) => listener(event.data));
+    },
+  };
+}
