@@ -1,0 +1,175 @@
+import { libraryRecordSchema } from "@tracker/contract/records";
+import type { TitleDetail, TitleSummary } from "@tracker/contract/titles";
+
+import { type Edit, inverseEdit, stampEdit } from "../edit";
+import { latestStamp, mergeRecords } from "../merge";
+import { nextStamp, stampTime } from "../stamp";
+import { isPrivateId, NO_REVISION, type TitleFacts } from "../title-facts";
+import { batches, countEntries } from "./batches";
+import { factsWrites, parseJson, recordKey } from "./format";
+import { LibraryError } from "./library-error";
+import type { KeyValueStorage } from "./storage";
+import type { Draft, Vault } from "./vault";
+
+const STAGES = "stage:";
+const COMMITS = "commit:";
+/** Uncommitted stages younger than this may belong to an import in another window. */
+const ABANDONED_MS = 60 * 60 * 1000;
+
+export type KnownTitle = TitleSummary | TitleFacts | TitleDetail;
+
+export interface BulkOptions {
+  /** Catalog facts to store for the titles that the edits track. */
+  titles?: readonly KnownTitle[];
+  /** Aborting before the change is committed leaves the library as it was. After that it has no effect. */
+  signal?: { readonly aborted: boolean };
+  onProgress?: (share: number) => void;
+}
+
+type Step = { edit: Edit } | { title: KnownTitle };
+
+const weigh = (step: Step) =>
+  "edit" in step
+    ? countEntries(step.edit)
+    : "episodes" in step.title
+      ? step.title.episodes.length
+      : 0;
+
+interface EditorParts {
+  storage: KeyValueStorage;
+  vault: Vault;
+  /** The time for stamps, and this device's mark in them. */
+  clock: () => number;
+  device: string;
+  newId: () => string;
+  pause: () => Promise<void>;
+}
+
+function checked(edit: Edit, stamp: string) {
+  const result = libraryRecordSchema.safeParse(stampEdit(edit, stamp));
+  if (!result.success) throw new LibraryError("invalid", result.error);
+  return result.data;
+}
+
+/** Writes the viewer's own changes: stamped, marked for upload, and all or nothing. */
+export function createEditor({ storage, vault, clock, device, newId, pause }: EditorParts) {
+  /** Applies an edit within a transaction, and gives the edit that undoes it. */
+  function writeEdit(draft: Draft, edit: Edit): Edit {
+    const key = recordKey(edit);
+    const { record, waiting } = draft.get(key) ?? {};
+    const stamp = nextStamp(record && latestStamp(record), clock(), device);
+    draft.set(key, {
+      record: mergeRecords(record, checked(edit, stamp)),
+      waiting: { since: waiting?.since ?? stamp, edit: stamp },
+    });
+    return inverseEdit(record, edit);
+  }
+
+  /** Stores a title's facts, unless the catalog's own are held already. */
+  function writeNewFacts(draft: Draft, title: KnownTitle) {
+    const held = vault.facts.get(title.id);
+    const better =
+      !held ||
+      (held.revision === NO_REVISION && "revision" in title && title.revision !== NO_REVISION);
+    if (better && !isPrivateId(title.id)) draft.write(...factsWrites(title));
+  }
+
+  const keysOf = (steps: readonly Step[]) =>
+    steps.flatMap((step) => ("edit" in step ? recordKey(step.edit) : []));
+
+  async function applyStage(key: string, steps: readonly Step[]) {
+    const undo: Edit[] = [];
+    await vault.transact([key, ...keysOf(steps)], (draft) => {
+      if (draft.text(key) === undefined) return;
+      for (const step of steps) {
+        if ("edit" in step) undo.push(writeEdit(draft, step.edit));
+        else writeNewFacts(draft, step.title);
+      }
+      draft.write([key, null]);
+    });
+    return undo;
+  }
+
+  const put = (key: string, text: string) =>
+    vault.transact([], (draft) => draft.write([key, text]));
+  const discard = (keys: readonly string[]) =>
+    vault.transact([], (draft) => keys.forEach((key) => draft.write([key, null])));
+
+  /** Stages every batch, commits them all with one key, and only then applies them. */
+  async function applyStaged(all: Step[], { signal, onProgress }: BulkOptions) {
+    const name = nextStamp(undefined, clock(), newId());
+    const stages = batches(all, weigh).map((steps, index) => ({
+      key: `${STAGES}${name}:${String(index).padStart(6, "0")}`,
+      steps,
+    }));
+    let done = 0;
+    const advance = async () => {
+      onProgress?.(++done / (2 * stages.length));
+      if (stages.length > 1) await pause();
+    };
+    let committed = false;
+    try {
+      for (const { key, steps } of stages) {
+        for (const step of steps) if ("edit" in step) checked(step.edit, name);
+        await put(key, JSON.stringify(steps));
+        await advance();
+        if (signal?.aborted) return undefined;
+      }
+      await put(COMMITS + name, "");
+      committed = true;
+    } finally {
+      // What cannot be discarded now is abandoned, and goes at a later launch.
+      if (!committed) await discard(stages.map(({ key }) => key)).catch(() => {});
+    }
+    try {
+      const undo: Edit[] = [];
+      for (const { key, steps } of stages) {
+        undo.push(...(await applyStage(key, steps)));
+        await advance();
+      }
+      await discard([COMMITS + name]);
+      return undo.reverse();
+    } catch (error) {
+      throw new LibraryError("unfinished", error);
+    }
+  }
+
+  return {
+    writeEdit,
+    writeNewFacts,
+
+    /** Applies edits, all or none. Gives the edits that undo them, or `undefined` if it was aborted. */
+    async apply(edits: readonly Edit[], options: BulkOptions = {}): Promise<Edit[] | undefined> {
+      const [only] = edits;
+      const { titles = [], signal } = options;
+      if (signal?.aborted) return undefined;
+      if (!only || edits.length > 1 || titles.length > 1) {
+        return applyStaged(
+          [...titles.map((title) => ({ title })), ...edits.map((edit) => ({ edit }))],
+          options,
+        );
+      }
+      const undo: Edit[] = [];
+      await vault.transact([recordKey(only)], (draft) => {
+        for (const title of titles) writeNewFacts(draft, title);
+        undo.push(writeEdit(draft, only));
+      });
+      return undo;
+    },
+
+    /** Finishes the bulk changes that a crash cut short after their commit, and drops the others. */
+    async recover() {
+      const commits = await storage.keys(COMMITS);
+      const abandoned: string[] = [];
+      for (const key of (await storage.keys(STAGES)).sort()) {
+        const name = key.split(":")[1] ?? "";
+        if (commits.includes(COMMITS + name)) {
+          const [text] = await storage.read([key]);
+          await applyStage(key, (parseJson(text) ?? []) as Step[]);
+          await pause();
+        } else if (Math.abs(clock() - stampTime(name)) > ABANDONED_MS) abandoned.push(key);
+      }
+      if (abandoned.length + commits.length > 0) await discard([...abandoned, ...commits]);
+    },
+  };
+}
