@@ -1,0 +1,9 @@
+import { useLingui } from "@lingui/react/macro";
+
+import { HeaderMenu } from "@/components/shell/header-menu";
+import { Screen } from "@/components/shell/screen";
+
+export default function HomeRoute() {
+  const { t } = useLingui();
+  return <Screen tab title={t`Home`} actions={<HeaderMenu />} />;
+}

@@ -1,0 +1,8 @@
+import { useLingui } from "@lingui/react/macro";
+
+import { Screen } from "@/components/shell/screen";
+
+export default function ReadyRoute() {
+  const { t } = useLingui();
+  return <Screen tab title={t`Ready to Watch`} />;
+}

@@ -1,0 +1,36 @@
+import "@/theme/global.css";
+import "@tracker/i18n/i18n";
+import { useFonts } from "expo-font";
+import { Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { Platform, View } from "react-native";
+
+import { AppProviders } from "@/components/shell/app-providers";
+import { CrashScreen } from "@/components/shell/crash-screen";
+import { MenuHost } from "@/components/shell/menu-host";
+import { ToastHost } from "@/components/shell/toast-host";
+import { startBackgroundWork } from "@/state/background-work";
+import { fonts } from "@/theme/fonts";
+import { MAX_CONTENT_WIDTH } from "@/theme/layout";
+
+export const ErrorBoundary = CrashScreen;
+
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function RootLayout() {
+  const [fontsLoaded, fontError] = useFonts(fonts);
+  useEffect(() => startBackgroundWork(), []);
+  // A browser repaints text when its font arrives; a phone does not.
+  if (!fontsLoaded && !fontError && Platform.OS !== "web") return null;
+  return (
+    <AppProviders>
+      <StatusBar style="light" />
+      <View className="w-full flex-1 self-center" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
+        <Stack unstable_screenErrorBoundary={CrashScreen} screenOptions={{ headerShown: false }} />
+      </View>
+      <MenuHost />
+      <ToastHost />
+    </AppProviders>
+  );
+}

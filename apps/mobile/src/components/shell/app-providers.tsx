@@ -1,0 +1,26 @@
+import { I18nProvider } from "@lingui/react";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { DarkTheme, ThemeProvider } from "expo-router";
+import type { PropsWithChildren } from "react";
+
+import { AppRoot } from "@/platform/app-root";
+import { queryClient } from "@/state/query-client";
+import { colors } from "@/theme/colors";
+import { i18n } from "@tracker/i18n/i18n";
+
+const navigationTheme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.page },
+};
+
+export function AppProviders({ children }: PropsWithChildren) {
+  return (
+    <AppRoot>
+      <I18nProvider i18n={i18n}>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+        </QueryClientProvider>
+      </I18nProvider>
+    </AppRoot>
+  );
+}

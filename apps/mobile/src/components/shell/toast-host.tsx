@@ -1,0 +1,54 @@
+import { clsx } from "clsx";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig } from "react-native-toast-message";
+
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import type { ToastContent } from "@/state/toast";
+
+const ABOVE_TABS = 68;
+
+function ToastCard({ message, tone, actions = [] }: ToastContent) {
+  const stacked = actions.length > 1;
+  return (
+    <View pointerEvents="box-none" className="w-full max-w-130 px-3">
+      <View
+        role={tone === "error" ? "alert" : "status"}
+        className={clsx(
+          "min-h-12 rounded-xl border bg-raised",
+          tone === "error" ? "border-danger" : "border-divider",
+          !stacked && "flex-row items-center",
+        )}
+      >
+        <Text variant="label" className={clsx("px-4", stacked ? "pt-3" : "flex-1 py-3")}>
+          {message}
+        </Text>
+        <View className="flex-row flex-wrap justify-end px-1">
+          {actions.map(({ label, onPress }) => (
+            <Button
+              key={label}
+              small
+              variant="ghost"
+              label={label}
+              onPress={() => {
+                Toast.hide();
+                onPress();
+              }}
+            />
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const config: ToastConfig = {
+  // A hidden toast only moves off screen, where its Undo would still take the keyboard's focus.
+  app: ({ isVisible, props }) => (isVisible ? <ToastCard {...props} /> : null),
+};
+
+export function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  return <Toast type="app" config={config} position="bottom" bottomOffset={bottom + ABOVE_TABS} />;
+}

@@ -1,0 +1,49 @@
+import type { Icon as Glyph } from "@tabler/icons-react-native";
+import { clsx } from "clsx";
+import { ActivityIndicator, Pressable, type PressableProps } from "react-native";
+
+import { colors } from "@/theme/colors";
+
+import { Icon } from "./icon";
+import { Text } from "./text";
+
+const VARIANTS = {
+  solid: { box: "bg-accent", tone: "on-accent" },
+  tinted: { box: "border border-accent/25 bg-accent/10", tone: "accent" },
+  plain: { box: "border border-edge bg-raised", tone: "ink" },
+  ghost: { box: "", tone: "accent" },
+  danger: { box: "border border-danger/25 bg-danger/10", tone: "danger" },
+} as const;
+
+interface Props extends Omit<PressableProps, "children"> {
+  label: string;
+  icon?: Glyph;
+  variant?: keyof typeof VARIANTS;
+  small?: boolean;
+  busy?: boolean;
+}
+
+export function Button({ label, icon, variant = "solid", small, busy, ...props }: Props) {
+  const { box, tone } = VARIANTS[variant];
+  return (
+    <Pressable
+      role="button"
+      aria-busy={busy}
+      {...props}
+      disabled={props.disabled || busy}
+      className={clsx(
+        "flex-row items-center justify-center gap-2 rounded-xl py-2 active:opacity-70",
+        small ? "min-h-11 px-3" : "min-h-12 px-5",
+        props.disabled && "opacity-40",
+        box,
+        props.className,
+      )}
+    >
+      {busy && <ActivityIndicator aria-hidden size="small" color={colors[tone]} />}
+      {!busy && icon && <Icon icon={icon} size={small ? 16 : 18} tone={tone} />}
+      <Text variant={small ? "label" : "row"} tone={tone} className="shrink text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

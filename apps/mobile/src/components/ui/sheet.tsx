@@ -1,0 +1,56 @@
+import { useLingui } from "@lingui/react/macro";
+import IconX from "@tabler/icons-react-native/IconX";
+import type { PropsWithChildren, ReactNode } from "react";
+import { Modal, Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AboveKeyboard } from "@/platform/keyboard";
+
+import { IconButton } from "./icon-button";
+import { Reveal } from "./motion";
+import { Text } from "./text";
+
+interface Props extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  /** Stays below the content, which scrolls. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet, open while it is mounted. The scrim, Escape and Android's back button close it. */
+export function Sheet({ title, onClose, footer, children }: Props) {
+  const { t } = useLingui();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <AboveKeyboard>
+        <View className="flex-1 justify-end bg-black/60" style={{ paddingTop: insets.top }}>
+          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+          <Reveal className="w-full max-w-130 shrink self-center">
+            <View
+              onAccessibilityEscape={onClose}
+              className="shrink rounded-t-2xl border border-b-0 border-divider bg-card"
+              style={{ maxHeight: height * 0.85, paddingBottom: insets.bottom + 12 }}
+            >
+              <View className="flex-row items-center gap-2 py-2 pr-2 pl-4">
+                <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+                  {title}
+                </Text>
+                <IconButton label={t`Close`} icon={IconX} variant="plain" onPress={onClose} />
+              </View>
+              <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+              {footer && <View className="gap-2 px-4 pt-3">{footer}</View>}
+            </View>
+          </Reveal>
+        </View>
+      </AboveKeyboard>
+    </Modal>
+  );
+}

@@ -1,0 +1,9 @@
+import { watchConnection } from "./watch-connection";
+
+/** What runs for as long as the app is open. Each starts its work and returns how to stop it. */
+const WORKERS: (() => () => void)[] = [watchConnection];
+
+export function startBackgroundWork() {
+  const stops = WORKERS.map((start) => start());
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,3 @@
+import { colors } from "./colors";
+
+export default { theme: { extend: { colors } } };
