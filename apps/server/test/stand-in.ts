@@ -1,3 +1,4 @@
+import { fileURLToPath } from "node:url";
 import { parseArgs } from "node:util";
 
 import { createORPCClient } from "@orpc/client";
@@ -5,6 +6,9 @@ import type { ContractRouterClient } from "@orpc/contract";
 import { OpenAPILink } from "@orpc/openapi-client/fetch";
 import { Hono } from "hono";
 
+import { catalogEntry } from "@tracker/catalog/read/catalog-line";
+import { readJsonLines } from "@tracker/catalog/read/json-lines";
+import { fileSource } from "@tracker/catalog/sources";
 import { contract } from "@tracker/contract/contract";
 import { IN_MEMORY } from "@tracker/db/open";
 
@@ -12,9 +16,13 @@ import { createApp } from "../src/app";
 import { openContext } from "../src/context";
 import type { HttpEnv } from "../src/routes/api";
 import { startServer } from "../src/server";
+import { loadFeeds } from "../src/services/catalog/load";
+import { mergeStarter } from "../src/services/catalog/starter";
 import type { Environment } from "../src/settings";
 
 export const NOW = "2027-03-10T12:00:00Z";
+
+const FIXTURE_CATALOG = fileURLToPath(new URL("fixtures/catalog", import.meta.url));
 
 /** How calls under a path go wrong: they never answer, or answer with a status. */
 export type Fault = "timeout" | 500 | 401 | 403;
@@ -38,7 +46,16 @@ export async function startStandIn({ catalog = "fixture", env }: Options = {}) {
     { PORT: "0", DATA_DIR: IN_MEMORY, LOG_LEVEL: "error", ...env },
     () => now,
   );
-  //LOAD
+  if (catalog === "fixture") await mergeStarter(context, FIXTURE_CATALOG);
+  if (catalog === "starter") await mergeStarter(context);
+
+  function loadText(text: string) {
+    const batches = readJsonLines([text], catalogEntry);
+    const onFault = (message: string) => context.log.error(message);
+    return loadFeeds(context, [{ source: fileSource("test"), label: "test", batches }], {
+      onFault,
+    });
+  }
 
   const faults = new Map<string, Fault>();
   const stopped = Promise.withResolvers<void>();
@@ -51,7 +68,8 @@ export async function startStandIn({ catalog = "fixture", env }: Options = {}) {
     setClock(instant: string) {
       now = Date.parse(instant);
     },
-    //CONTROL
+    /** Merges in lines of the catalog format, which override the fixture's facts. */
+    load: (lines: object[]) => loadText(lines.map((line) => JSON.stringify(line)).join("\n")),
   };
 
   const app = new Hono<HttpEnv>()
@@ -64,7 +82,7 @@ export async function startStandIn({ catalog = "fixture", env }: Options = {}) {
       controls.setClock((await c.req.json()).now);
       return c.body(null, 204);
     })
-    //ROUTE
+    .post("/test/catalog", async (c) => c.json(await loadText(await c.req.text())))
     .use(async (c, next) => {
       const fault = [...faults].find(([prefix]) => c.req.path.startsWith(prefix))?.[1];
       if (!fault) return next();

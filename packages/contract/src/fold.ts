@@ -1,4 +1,17 @@
 const ACCENTS = /[\u0300-\u036f]/g;
+/** Letters that Unicode does not take apart into a plain one and an accent. */
+const PLAIN: Record<string, string> = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ð: "d",
+  þ: "th",
+  ı: "i",
+};
+const UNPLAIN = /[ßæœøłđðþı]/g;
 const APOSTROPHES = /['’`´]/g;
 const SEPARATORS = /[^\p{L}\p{N}\p{M}]+/gu;
 const LEADING_ARTICLE = /^(?:the|an?) (?=.)/;
@@ -10,6 +23,7 @@ export function foldText(text: string): string {
     .replace(ACCENTS, "")
     .normalize("NFC")
     .toLowerCase()
+    .replace(UNPLAIN, (letter) => PLAIN[letter] ?? letter)
     .replaceAll("&", " and ")
     .replace(APOSTROPHES, "")
     .replace(SEPARATORS, " ")

@@ -1,10 +1,12 @@
 import { Command } from "commander";
 
+import { catalogCommand } from "./catalog";
 import { serveCommand } from "./serve";
 
 const program = new Command("tv-movie-tracker")
   .description("Runs and looks after a TV and movie tracker's server.")
-  .addCommand(serveCommand);
+  .addCommand(serveCommand)
+  .addCommand(catalogCommand);
 
 try {
   await program.parseAsync();

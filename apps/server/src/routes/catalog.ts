@@ -1,10 +1,13 @@
 import { findPerson } from "@tracker/db/catalog/people";
 
+import { searchCatalog } from "../services/catalog/search";
 import { changedTitles, titleDetail } from "../services/catalog/titles";
 import { api } from "./base";
 
 export const catalogRoutes = {
-  search: api.catalog.search.handler(() => ({ items: [] })),
+  search: api.catalog.search.handler(({ context, input }) => ({
+    items: searchCatalog(context.catalog, input.q, input.type),
+  })),
 
   title: api.catalog.title.handler(({ context, input, errors }) => {
     const title = titleDetail(context.catalog, input.id);

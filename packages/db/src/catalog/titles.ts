@@ -50,6 +50,7 @@ const statements = perDatabase((db) => ({
     .from(titles)
     .where(inJsonList(titles.id, sql.placeholder("ids")))
     .prepare(),
+  summary: db.select(summaryColumns).from(titles).where(eq(titles.key, key)).prepare(),
   heading: db
     .select({ id: titles.id, revision: titles.revision })
     .from(titles)
@@ -112,6 +113,11 @@ export const findTitleKey = (db: Db, anyId: string) =>
 export function findTitleHeading(db: Db, anyId: string) {
   const found = findTitleKey(db, anyId);
   return found === undefined ? undefined : statements(db).heading.get({ key: found });
+}
+
+export function summaryByKey(db: Db, titleKey: number): TitleSummary | undefined {
+  const row = statements(db).summary.get({ key: titleKey });
+  return row && toSummary(row);
 }
 
 /** In the order of `ids`, without the unknown ones. */

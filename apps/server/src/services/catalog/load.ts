@@ -1,0 +1,131 @@
+import { scaleByStanding } from "@tracker/catalog/popularity";
+import type { Entry, Feed, TitleRecord } from "@tracker/catalog/records";
+import { kindOf } from "@tracker/catalog/sources";
+import { inRevision, writeMark } from "@tracker/db/catalog/marks";
+import {
+  publishPeople,
+  publishTitles,
+  rawPopularities,
+  savePopularities,
+} from "@tracker/db/catalog/publish";
+import { compactSearchIndex } from "@tracker/db/catalog/search-index";
+
+import type { Context } from "../../context";
+import type { Outcome, Refusal, Step } from "./load-step";
+import { placeDoubtful, placeTitle } from "./place-title";
+import { storePerson } from "./store-people";
+import { applyOverlay } from "./store-title";
+
+/** Bounds the memory that doubtful records take while they wait. */
+const MAX_DOUBTFUL = 20_000;
+/** A change to this many titles and people leaves the search index in pieces. */
+const COMPACT_FROM = 5000;
+
+export interface LoadReport extends Record<Outcome, number> {
+  /** How many records were skipped, by reason. */
+  skipped: Map<string, number>;
+  /** Feeds that could not be read to their end. */
+  failed: number;
+}
+
+export interface LoadListener {
+  onFault?: (message: string) => void;
+  /** Called with how many titles and people have been indexed. */
+  onIndexed?: (count: number) => void;
+}
+
+type Catalog = Pick<Context, "catalog" | "clock">;
+
+async function storeFeed(
+  { catalog: db, clock }: Catalog,
+  feed: Feed,
+  report: LoadReport,
+  { onFault }: LoadListener,
+) {
+  const { source, label } = feed;
+  const inStep = (work: (step: Step) => void) =>
+    inRevision(db, clock(), (revision) => work({ db, source, revision }));
+  const skip = (reason: string, count = 1) =>
+    report.skipped.set(reason, (report.skipped.get(reason) ?? 0) + count);
+  const seen = new Set<string>();
+  const doubtful: TitleRecord[] = [];
+
+  function store(
+    step: Step,
+    entry: Exclude<Entry, { kind: "left-out" }>,
+  ): Outcome | Refusal | undefined {
+    if (entry.kind === "fault") return { refused: entry.reason };
+    if (entry.kind === "overlay") return applyOverlay(step, entry.overlay);
+    if (entry.kind === "person") return storePerson(step, entry.person).outcome;
+    if (seen.has(entry.title.id)) return { refused: "its id was already given in this file" };
+    seen.add(entry.title.id);
+    const result = placeTitle(step, entry.title);
+    if (result !== "doubtful") return result;
+    doubtful.push(entry.title);
+    return undefined;
+  }
+
+  function settleDoubtful(step: Step) {
+    for (const outcome of placeDoubtful(step, doubtful.splice(0))) report[outcome] += 1;
+  }
+
+  function storeBatch(step: Step, entries: Entry[]) {
+    for (const entry of entries) {
+      if (entry.kind === "left-out") {
+        skip(entry.reason, entry.count);
+        continue;
+      }
+      // An overlay may name a title from earlier in its own file.
+      if (doubtful.length >= (entry.kind === "overlay" ? 1 : MAX_DOUBTFUL)) settleDoubtful(step);
+      const result = store(step, entry);
+      if (typeof result === "string") report[result] += 1;
+      else if (result) {
+        skip(result.refused);
+        onFault?.(`${label}, ${entry.place}: ${result.refused}`);
+      }
+    }
+  }
+
+  try {
+    for await (const entries of feed.batches) inStep((step) => storeBatch(step, entries));
+  } catch (error) {
+    report.failed += 1;
+    onFault?.(`${label}: ${error instanceof Error ? error.message : error}`);
+  }
+
+  inStep((step) => {
+    settleDoubtful(step);
+    if (kindOf(source) !== "file" || !seen.size) return;
+    for (const type of ["movie", "show"] as const) {
+      savePopularities(db, source, type, scaleByStanding(rawPopularities(db, source, type)));
+    }
+  });
+}
+
+/** Indexes whatever has changed, an interrupted load's work included, and moves the catalog's version. */
+function publish({ catalog: db, clock }: Catalog, { onIndexed }: LoadListener) {
+  let total = 0;
+  for (;;) {
+    const count = inRevision(db, clock(), (revision) => {
+      const published = publishTitles(db, revision) || publishPeople(db);
+      if (!published && total) writeMark(db, "version", String(revision));
+      return published;
+    });
+    if (!count) break;
+    total += count;
+    onIndexed?.(total);
+  }
+  if (total >= COMPACT_FROM) compactSearchIndex(db);
+}
+
+/** Merges feeds into the catalog, in short transactions that each leave it whole. */
+export async function loadFeeds(
+  context: Catalog,
+  feeds: Iterable<Feed>,
+  listener: LoadListener = {},
+) {
+  const report: LoadReport = { added: 0, updated: 0, unchanged: 0, skipped: new Map(), failed: 0 };
+  for (const feed of feeds) await storeFeed(context, feed, report, listener);
+  publish(context, listener);
+  return report;
+}

@@ -1,0 +1,116 @@
+import { poolCredits } from "@tracker/catalog/merge/credits";
+import { mergeEpisodes } from "@tracker/catalog/merge/episodes";
+import { claim, firstStored, mergeTitle } from "@tracker/catalog/merge/title";
+import { scalePopularity } from "@tracker/catalog/popularity";
+import type { CreditRecord, OverlayRecord, TitleRecord } from "@tracker/catalog/records";
+import { titleStore } from "@tracker/db/catalog/title-store";
+import { findTitleKey } from "@tracker/db/catalog/titles";
+
+import type { Outcome, Refusal, Step } from "./load-step";
+import { storePerson } from "./store-people";
+
+const NOBODY = new Set<number>();
+
+function storeCredits(step: Step, given: CreditRecord[], colleagues = NOBODY) {
+  return given.map((credit) => {
+    const { key } = storePerson(step, credit, colleagues);
+    return { personKey: key, role: credit.role, character: credit.character };
+  });
+}
+
+export function addTitle(step: Step, { credits, episodes, ...facts }: TitleRecord): Outcome {
+  const { source, revision } = step;
+  const store = titleStore(step.db);
+  const popularity = scalePopularity(source, facts.rawPopularity);
+  const titleKey = store.save(firstStored(facts, source), revision, undefined, popularity);
+  store.saveSource({
+    titleKey,
+    source,
+    id: facts.id,
+    rawPopularity: facts.rawPopularity,
+    popularity,
+  });
+  store.saveCredits(titleKey, poolCredits(storeCredits(step, credits), []), false);
+  store.saveEpisodes(titleKey, mergeEpisodes([], episodes, source), false);
+  return "added";
+}
+
+/** Notes what the source calls the title and how popular it finds it. Says whether it is the only source. */
+function noteSource(
+  { db, source }: Step,
+  titleKey: number,
+  { id, rawPopularity: given }: TitleRecord,
+) {
+  const store = titleStore(db);
+  const sources = store.sources(titleKey);
+  const noted = sources.find((each) => each.source === source);
+  const rawPopularity = given ?? noted?.rawPopularity;
+  if (!noted || noted.rawPopularity !== rawPopularity) {
+    store.saveSource({
+      titleKey,
+      source,
+      id,
+      rawPopularity,
+      popularity: scalePopularity(source, rawPopularity),
+    });
+    store.markStale(titleKey);
+  }
+  return sources.every((each) => each === noted);
+}
+
+export function updateTitle(step: Step, titleKey: number, given: TitleRecord): Outcome {
+  const { source, revision } = step;
+  const store = titleStore(step.db);
+  const held = store.get(titleKey);
+  const isOnlySource = noteSource(step, titleKey, given);
+  const title = mergeTitle(held.title, given, { source, isOnlySource });
+  let changed = false;
+
+  if (given.credits.length) {
+    const ours = poolCredits(store.credits(titleKey), []);
+    const theirs = storeCredits(
+      step,
+      given.credits,
+      new Set(ours.map(({ personKey }) => personKey)),
+    );
+    const leads = claim(title, "credits", source, !ours.length);
+    const credits = leads
+      ? poolCredits(theirs, isOnlySource ? [] : ours)
+      : poolCredits(ours, theirs);
+    changed = !Bun.deepEquals(credits, ours);
+    if (changed) store.saveCredits(titleKey, credits, true);
+  }
+
+  if (given.episodes.length) {
+    const ours = store.episodes(titleKey);
+    const episodes = mergeEpisodes(ours, given.episodes, source);
+    if (!Bun.deepEquals(episodes, ours)) {
+      store.saveEpisodes(titleKey, episodes, true);
+      changed = true;
+    }
+  }
+
+  if (!changed && Bun.deepEquals(title, held.title)) return "unchanged";
+  store.save(title, revision, held);
+  return "updated";
+}
+
+export function applyOverlay({ db, revision }: Step, overlay: OverlayRecord): Outcome | Refusal {
+  const { id, type, externalIds, providers, trailerUrl } = overlay;
+  const store = titleStore(db);
+  const byId = id === undefined ? undefined : findTitleKey(db, id);
+  const [titleKey, other] = byId === undefined ? store.keysByExternalId(externalIds, type) : [byId];
+  if (titleKey === undefined) return { refused: "no loaded title has this id" };
+  if (other !== undefined)
+    return { refused: "more than one title has this id; give the type, or our id" };
+
+  const held = store.get(titleKey);
+  const title = mergeTitle(
+    held.title,
+    { providers, trailerUrl },
+    { source: "overlay", isOnlySource: false },
+  );
+  if (Bun.deepEquals(title, held.title)) return "unchanged";
+  store.save(title, revision, held);
+  return "updated";
+}

@@ -1,0 +1,17 @@
+import type { CreditRole } from "@tracker/contract/titles";
+
+export interface StoredCredit {
+  personKey: number;
+  role: CreditRole;
+  character?: string;
+}
+
+/** Both lists as one, in the first's billing order, with each person once in each role. */
+export function poolCredits(first: StoredCredit[], second: StoredCredit[]): StoredCredit[] {
+  const pooled = new Map<string, StoredCredit>();
+  for (const { personKey, role, character } of [...first, ...second]) {
+    const slot = `${personKey} ${role}`;
+    pooled.set(slot, { personKey, role, character: pooled.get(slot)?.character ?? character });
+  }
+  return [...pooled.values()];
+}

@@ -1,0 +1,58 @@
+import { z } from "zod";
+
+const isBlank = (value: unknown) => value === null || (typeof value === "string" && !value.trim());
+
+/** Exports write a missing fact as null or as empty text, too. */
+export const optional = <T extends z.ZodType>(schema: T) =>
+  z.preprocess((value) => (isBlank(value) ? undefined : value), schema.optional());
+
+export const listOf = <T extends z.ZodType>(item: T, most: number) =>
+  optional(z.array(item).max(most)).transform((items) => items ?? []);
+
+export const text = (most: number) => z.string().trim().min(1).max(most);
+
+export const name = text(500);
+
+export const id = z.preprocess(
+  (value) => (Number.isInteger(value) ? String(value) : value),
+  text(200),
+);
+
+export const year = z.int().min(1800).max(2200);
+
+/** Sources write 0 for a length that they do not know. */
+export const minutes = optional(z.number().min(0).max(100_000)).transform(
+  (value) => Math.round(value ?? 0) || undefined,
+);
+
+export const link = z.url({ protocol: /^https?$/, error: "must be an http(s) address" }).max(2000);
+
+export const dateOrYear = z.preprocess(
+  (value) => (typeof value === "number" ? String(value) : value),
+  z.union([z.iso.date(), z.string().regex(/^\d{4}$/)], "must be YYYY-MM-DD or YYYY"),
+);
+
+export const instant = z.iso
+  .datetime({ offset: true, error: "must be an instant such as 2027-02-18T03:00:00Z" })
+  .transform((value) => new Date(value).toISOString().replace(".000Z", "Z"));
+
+export const region = z
+  .string()
+  .trim()
+  .regex(/^[a-z]{2}$/i, "must be a two-letter region code such as US")
+  .transform((code) => (/^uk$/i.test(code) ? "GB" : code.toUpperCase()));
+
+export const providers = z.record(region, z.array(text(100)).max(200), {
+  error: 'must list providers by two-letter region, as in {"US": ["Netflix"]}',
+});
+
+export const externalIds = optional(
+  z.object({ imdb: optional(id), tmdb: optional(id), tvdb: optional(id), tvmaze: optional(id) }),
+).transform((ids) => ids ?? {});
+
+/** The first thing wrong with a record, in words for the operator. */
+export function reasonOf({ issues: [issue] }: z.ZodError): string {
+  const field = issue?.path.join(".");
+  if (issue?.message.endsWith("received undefined")) return `${field} is missing`;
+  return field ? `${field}: ${issue?.message}` : String(issue?.message);
+}
