@@ -1,7 +1,10 @@
 import { Hono } from "hono";
+import { compress } from "hono/compress";
 
 import type { Context } from "./context";
 import { apiRoutes, type HttpEnv } from "./routes/api";
+import { limitRate, limitSize } from "./routes/limits";
+import { securityHeaders } from "./routes/security-headers";
 import { webRoutes } from "./routes/web";
 
 export function createApp(context: Context) {
@@ -10,6 +13,9 @@ export function createApp(context: Context) {
     context.log.error({ path: c.req.path, stack: error.stack }, "A request failed");
     return c.text("Something went wrong on the server.", 500);
   });
+
+  app.use(securityHeaders);
+  app.use("/api/*", limitRate(context.settings.RATE_LIMIT), limitSize, compress());
 
   app.route("/", apiRoutes(context));
   // Last, since it answers every path.

@@ -12,6 +12,11 @@ const DRAIN_MS = 3000;
 
 /** Listens and runs the jobs, until `stop` ends both and closes the databases. */
 export function startServer(context: Context, app: Hono<HttpEnv> = createApp(context)) {
+  // Only the last entry is the proxy's own word; a client can write the ones before it.
+  const forwardedFor = (request: Request) =>
+    context.settings.TRUST_PROXY
+      ? request.headers.get("x-forwarded-for")?.split(",").at(-1)?.trim()
+      : undefined;
   const server = Bun.serve({
     hostname: context.settings.HOST,
     port: context.settings.PORT,
@@ -20,7 +25,9 @@ export function startServer(context: Context, app: Hono<HttpEnv> = createApp(con
     reusePort: false,
     idleTimeout: 30,
     fetch: (request, listener) =>
-      app.fetch(request, { clientAddress: listener.requestIP(request)?.address }),
+      app.fetch(request, {
+        clientAddress: forwardedFor(request) ?? listener.requestIP(request)?.address,
+      }),
   });
   const stopJobs = startJobs(context);
 

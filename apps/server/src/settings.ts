@@ -6,6 +6,7 @@ import { IN_MEMORY } from "@tracker/db/open";
 import { fromCaller, isAddress, resolveLocation } from "./locations";
 
 const PORT_RULE = "must be a whole number from 0 to 65535";
+const RATE_RULE = "must be a whole number of requests a minute";
 
 const address = z.url({ protocol: /^https?$/, error: "must be an http(s) address" });
 
@@ -46,6 +47,8 @@ const settingsSchema = z
     MODEL_URL: address.optional(),
     MODEL_NAME: z.string().optional(),
     MODEL_KEY: z.string().optional(),
+    TRUST_PROXY: z.stringbool("must be true or false").default(false),
+    RATE_LIMIT: z.coerce.number(RATE_RULE).int(RATE_RULE).positive(RATE_RULE).default(6000),
     LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   })
   .refine((settings) => !settings.MODEL_URL || settings.MODEL_NAME, {

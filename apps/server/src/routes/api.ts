@@ -1,7 +1,7 @@
 import { SmartCoercionPlugin } from "@orpc/json-schema";
 import { OpenAPIGenerator } from "@orpc/openapi";
 import { OpenAPIHandler } from "@orpc/openapi/fetch";
-import { onError, ORPCError, ValidationError } from "@orpc/server";
+import { onError, onStart, ORPCError, ValidationError } from "@orpc/server";
 import { ZodToJsonSchemaConverter } from "@orpc/zod/zod4";
 import { Hono } from "hono";
 import { z } from "zod";
@@ -9,6 +9,7 @@ import { z } from "zod";
 import { contract } from "@tracker/contract/contract";
 
 import type { Context } from "../context";
+import { limitDepth } from "./limits";
 import { router } from "./router";
 
 export interface HttpEnv {
@@ -40,6 +41,7 @@ export function apiRoutes(context: Context) {
   const handler = new OpenAPIHandler(router, {
     plugins: [new SmartCoercionPlugin({ schemaConverters })],
     clientInterceptors: [
+      onStart(({ input }) => limitDepth(input)),
       onError((error, { path }) => {
         explainBadInput(error);
         if (error instanceof ORPCError && error.status < 500) return;
