@@ -1,3 +1,5 @@
+const http = require("node:http");
+
 const { getDefaultConfig } = require("expo/metro-config");
 const { withUniwindConfig } = require("uniwind/metro");
 
@@ -7,5 +9,16 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+// In development the web app reaches the API at its own address, as it does when released.
+config.server.enhanceMiddleware = (metro) => (request, response, next) => {
+  if (!request.url.startsWith("/api/")) return metro(request, response, next);
+  const { method, url: path, headers } = request;
+  const target = { host: "127.0.0.1", port: process.env.PORT ?? 3000, method, path, headers };
+  const forwarded = http.request(target, (answer) =>
+    answer.pipe(response.writeHead(answer.statusCode, answer.headers)),
+  );
+  request.pipe(forwarded.on("error", next));
+};
 
 module.exports = withUniwindConfig(config, { cssEntryFile: "./src/theme/global.css" });

@@ -8,6 +8,8 @@
     />
     <meta name="theme-color" content="#000000" />
     <meta name="color-scheme" content="dark" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

@@ -1,4 +1,3 @@
-// The web app is served by its own backend; only `npm run dev` points it elsewhere.
-export const defaultServer: string =
-  (__DEV__ && process.env.EXPO_PUBLIC_SERVER_URL) || window.location.origin;
+// The web app is served by its own backend.
+export const defaultServer: string = window.location.origin;
 export const canChooseServer: boolean = false;

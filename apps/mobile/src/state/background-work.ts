@@ -1,7 +1,8 @@
+import { offerNewVersion } from "./offer-new-version";
 import { watchConnection } from "./watch-connection";
 
 /** What runs for as long as the app is open. Each starts its work and returns how to stop it. */
-const WORKERS: (() => () => void)[] = [watchConnection];
+const WORKERS: (() => () => void)[] = [watchConnection, offerNewVersion];
 
 export function startBackgroundWork() {
   const stops = WORKERS.map((start) => start());

@@ -1,10 +1,11 @@
 import { I18nProvider } from "@lingui/react";
-import { QueryClientProvider } from "@tanstack/react-query";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { DarkTheme, ThemeProvider } from "expo-router";
 import type { PropsWithChildren } from "react";
 
 import { AppRoot } from "@/platform/app-root";
 import { queryClient } from "@/state/query-client";
+import { persistOptions } from "@/state/query-persistence";
 import { colors } from "@/theme/colors";
 import { i18n } from "@tracker/i18n/i18n";
 
@@ -17,9 +18,9 @@ export function AppProviders({ children }: PropsWithChildren) {
   return (
     <AppRoot>
       <I18nProvider i18n={i18n}>
-        <QueryClientProvider client={queryClient}>
+        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
           <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
-        </QueryClientProvider>
+        </PersistQueryClientProvider>
       </I18nProvider>
     </AppRoot>
   );
