@@ -1,6 +1,7 @@
+import { z } from "zod";
+
 import { foldName, foldText } from "@tracker/contract/fold";
 import { type TitleSummary, titleTypeSchema } from "@tracker/contract/titles";
-import { z } from "zod";
 
 import type { Status, TrackedTitle } from "./title-view";
 
