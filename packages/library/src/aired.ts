@@ -16,6 +16,12 @@ export function localDate(time: number): string {
   return `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1, 2)}-${pad(date.getDate(), 2)}`;
 }
 
+/** Noon of a date in the device's time zone, which stays on that date in most other zones. */
+export const timeOnDate = (date: string) => new Date(`${date}T12:00:00`).getTime();
+
+export const addDays = (date: string, days: number) =>
+  new Date(Date.parse(date) + days * 24 * 60 * 60 * 1000).toISOString().slice(0, 10);
+
 export const momentAt = (now: number): Moment => ({ now, today: localDate(now) });
 
 export const isFullDate = (date: string | undefined): date is string => date?.length === 10;

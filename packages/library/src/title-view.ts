@@ -1,4 +1,4 @@
-import type { Position, TitleRecord } from "@tracker/contract/records";
+import type { Position, SeasonCount, TitleRecord } from "@tracker/contract/records";
 import type { Episode } from "@tracker/contract/titles";
 
 import { airedTest, type Moment, type QuietSpan, quietSpan, releaseDay } from "./aired";
@@ -67,6 +67,20 @@ export const watchesOf = (view: TitleView, episode?: Pick<Episode, "id">) =>
 export function followedRewatch(record: TitleRecord | undefined): string | undefined {
   const id = record?.fields.following?.[1];
   return id && record.entries?.[`${SERIES_SLOT}/${id}`]?.[1] ? id : undefined;
+}
+
+/** The episode counts that the viewer entered; before they have, a first guess from what they watched. */
+export function enteredCounts({ record, watches }: TitleView): SeasonCount[] {
+  const highest = new Map<number, number>();
+  for (const { season = 0, number = 0 } of watches) {
+    if (season > 0) highest.set(season, Math.max(number, highest.get(season) ?? 0));
+  }
+  const guess = [...highest]
+    .map(([season, count]) => ({ season, count }))
+    .sort((a, b) => a.season - b.season);
+  return (
+    record?.fields.episodeCounts?.[1] ?? (guess.length > 0 ? guess : [{ season: 1, count: 0 }])
+  );
 }
 
 function progressOf(title: TitleFacts, total: number, left: readonly Episode[]): Progress {

@@ -10,6 +10,7 @@ import { AppProviders } from "@/components/shell/app-providers";
 import { CrashScreen } from "@/components/shell/crash-screen";
 import { MenuHost } from "@/components/shell/menu-host";
 import { ToastHost } from "@/components/shell/toast-host";
+import { TrackingDialogs } from "@/components/tracking/tracking-dialogs";
 import { startBackgroundWork } from "@/state/background-work";
 import { fonts } from "@/theme/fonts";
 import { MAX_CONTENT_WIDTH } from "@/theme/layout";
@@ -30,6 +31,7 @@ export default function RootLayout() {
         <Stack unstable_screenErrorBoundary={CrashScreen} screenOptions={{ headerShown: false }} />
       </View>
       <MenuHost />
+      <TrackingDialogs />
       <ToastHost />
     </AppProviders>
   );

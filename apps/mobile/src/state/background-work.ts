@@ -1,8 +1,17 @@
+import { runClock } from "./clock";
+import { keepCatalogFresh } from "./library/catalog-refresh";
+import { keepLibraryCurrent } from "./library/upkeep";
 import { offerNewVersion } from "./offer-new-version";
 import { watchConnection } from "./watch-connection";
 
 /** What runs for as long as the app is open. Each starts its work and returns how to stop it. */
-const WORKERS: (() => () => void)[] = [watchConnection, offerNewVersion];
+const WORKERS: (() => () => void)[] = [
+  runClock,
+  keepLibraryCurrent,
+  keepCatalogFresh,
+  watchConnection,
+  offerNewVersion,
+];
 
 export function startBackgroundWork() {
   const stops = WORKERS.map((start) => start());
