@@ -5,6 +5,7 @@ import type { Context } from "./context";
 import { apiRoutes, type HttpEnv } from "./routes/api";
 import { limitRate, limitSize } from "./routes/limits";
 import { securityHeaders } from "./routes/security-headers";
+import { signInRoutes } from "./routes/sign-in/routes";
 import { webRoutes } from "./routes/web";
 
 export function createApp(context: Context) {
@@ -17,6 +18,7 @@ export function createApp(context: Context) {
   app.use(securityHeaders);
   app.use("/api/*", limitRate(context.settings.RATE_LIMIT), limitSize, compress());
 
+  app.route("/", signInRoutes(context));
   app.route("/", apiRoutes(context));
   // Last, since it answers every path.
   app.route("/", webRoutes());

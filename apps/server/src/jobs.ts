@@ -1,6 +1,7 @@
 import { Cron } from "croner";
 
 import type { Context } from "./context";
+import { expireSessionsJob } from "./services/accounts/sessions";
 
 export interface Job {
   name: string;
@@ -10,7 +11,7 @@ export interface Job {
   run: (context: Context, stopping: AbortSignal) => unknown;
 }
 
-const JOBS: Job[] = [];
+const JOBS: Job[] = [expireSessionsJob];
 
 /** Starts the background jobs, and gives the function that stops them. */
 export function startJobs(context: Context) {

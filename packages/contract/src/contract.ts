@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { accountContract } from "./account";
 import { catalogContract } from "./catalog";
 import { call } from "./errors";
 
@@ -10,4 +11,5 @@ export const contract = {
     .output(z.object({ status: z.literal("ok") })),
 
   catalog: catalogContract,
+  account: accountContract,
 };

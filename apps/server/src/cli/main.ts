@@ -2,10 +2,12 @@ import { Command } from "commander";
 
 import { catalogCommand } from "./catalog";
 import { serveCommand } from "./serve";
+import { userCommand } from "./user";
 
 const program = new Command("tv-movie-tracker")
   .description("Runs and looks after a TV and movie tracker's server.")
   .addCommand(serveCommand)
+  .addCommand(userCommand)
   .addCommand(catalogCommand);
 
 try {

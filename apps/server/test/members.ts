@@ -1,0 +1,23 @@
+import type { Profile } from "@tracker/contract/account";
+import { updateMember } from "@tracker/db/members/accounts";
+
+import type { Context } from "../src/context";
+import { sessionOf } from "../src/services/accounts/sessions";
+import { signUp } from "../src/services/accounts/sign-in";
+import { clientFor } from "./stand-in";
+
+export const PASSWORD = "correct horse battery";
+
+let joined = 0;
+
+/** A new member of a stand-in: their profile, their token and a client that sends it. */
+export async function addMember(
+  { context, url }: { context: Context; url: string },
+  { email = `member${++joined}@example.com`, ...choices }: Partial<Omit<Profile, "id">> = {},
+) {
+  // Each from an address of their own, so that no test meets the limit on sign-ups.
+  const token = (await signUp(context, email, { email, password: PASSWORD, name: "Member" }))!;
+  const { id } = sessionOf(context, token)!.member;
+  const profile = updateMember(context.members, id, choices, context.clock());
+  return { ...profile, token, client: clientFor(url, token) };
+}
