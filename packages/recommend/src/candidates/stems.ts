@@ -1,0 +1,52 @@
+import { stemmer } from "stemmer";
+
+import { foldText } from "@tracker/contract/fold";
+
+const FUNCTION_WORDS = new Set(
+  `a about after again against all along also although among an and another any are around as at be
+  because been before being between both but by can cannot could did do does during each either even
+  ever every for from had has have having he her here hers herself hes him himself his how however i
+  if in into is it its itself just may me might more most much must my no nor not now of off on once
+  only onto or other our over own same she shes should since so some soon still such than that the
+  their them themselves then there these they theyre this those though through to too toward towards
+  until upon us very via was we were what when where whether which while who whom whose why will with
+  within without would yet you your`.split(/\s+/),
+);
+
+/** Porter's rules would make these one word with another: anime and animal, boxing and box. */
+const KEPT_APART =
+  /^(?:anime|animal|boxing|university|communism|marine|racing|organ|witness|skiing|wedding|dating|acting|generation|conservation|colonial|nature|sexuality)(?=s?$)/;
+
+const WORD_BREAKS = /[^\p{L}\p{N}\p{M}'’.!?]+/u;
+const SENTENCE_END = /[.!?]$/;
+const MAX_STORY_WORDS = 200;
+const MAX_REMEMBERED = 200_000;
+
+const remembered = new Map<string, string[]>();
+
+/** The stems of a word or short phrase, without words such as "the". */
+export function stemsOf(text: string): string[] {
+  let stems = remembered.get(text);
+  if (stems) return stems;
+  stems = foldText(text)
+    .split(" ")
+    .filter((word) => word && !FUNCTION_WORDS.has(word))
+    .map((word) => KEPT_APART.exec(word)?.[0] ?? stemmer(word));
+  if (remembered.size >= MAX_REMEMBERED) remembered.clear();
+  remembered.set(text, stems);
+  return stems;
+}
+
+/** A plot as stems, in which proper names keep a capital: sharing a "Jack" says little. */
+export function storyOf(plot: string): string {
+  const story: string[] = [];
+  let startsSentence = true;
+  for (const word of plot.split(WORD_BREAKS)) {
+    const isName = !startsSentence && word.charAt(0) !== word.charAt(0).toLowerCase();
+    for (const stem of stemsOf(word)) {
+      story.push(isName ? stem.charAt(0).toUpperCase() + stem.slice(1) : stem);
+    }
+    startsSentence = SENTENCE_END.test(word);
+  }
+  return story.slice(0, MAX_STORY_WORDS).join(" ");
+}

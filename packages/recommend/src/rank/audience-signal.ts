@@ -1,0 +1,54 @@
+import type { Audience } from "../audience/audience";
+import type { CandidateIndex } from "../candidates/candidate-index";
+import { grounds, type Signal } from "./signal";
+import { type Known, logShare } from "./taste-signals";
+
+const WEIGHT = 2;
+/** A title that nobody in the audience knows stands in by its fame, beside 1 for the best known. */
+const UNKNOWN_SHARE = 0.7;
+const NOTABLE_CO_LIKING = 0.3;
+const MOST_CITED = 8;
+
+/** What people with a like history went on to like. */
+export function audienceSignal(
+  index: CandidateIndex,
+  audience: Audience,
+  known: Known[],
+  isOpen: (position: number) => boolean,
+): Signal | undefined {
+  const liked = known.filter(({ liking }) => liking > 0);
+  const covered = liked.filter(({ titleId }) => audience.knows(titleId));
+  if (covered.length === 0) return undefined;
+
+  const predicted = new Float32Array(index.entries.length);
+  const isPredicted = new Uint8Array(index.entries.length);
+  audience.predict(
+    covered.map(({ titleId, liking, recency }) => [titleId, liking * recency]),
+    (titleId, value) => {
+      const position = index.byId.get(titleId)?.position;
+      if (position === undefined) return;
+      predicted[position] = Math.max(0, value);
+      isPredicted[position] = 1;
+    },
+  );
+  const scaled = logShare(predicted, isOpen);
+  const weight = (WEIGHT * covered.length) / liked.length;
+
+  const cited = covered
+    .filter(({ liking }) => liking >= 0.7)
+    .slice(0, MOST_CITED)
+    .map(({ entry: { title } }) => ({ of: title.name, coLiking: audience.coLikingWith(title.id) }));
+  return {
+    score: ({ position, fame }) =>
+      weight *
+      (isPredicted[position]
+        ? scaled(predicted[position]!)
+        : Math.log(1 + 10 * UNKNOWN_SHARE * Math.exp(0.6 * fame))),
+    explain({ title }) {
+      const values = cited.map(({ coLiking }) => coLiking?.(title.id) ?? 0);
+      const most = Math.max(...values);
+      const source = most >= NOTABLE_CO_LIKING ? cited[values.indexOf(most)] : undefined;
+      return grounds(source && { reason: { kind: "audience", of: source.of }, strength: 1.25 });
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import type { Entry } from "../candidates/candidate-index";
+import { shared } from "../candidates/space";
+import { stemsOf } from "../candidates/stems";
+
+const SUBTITLE = /\s*(?::| - | – ).*$/;
+const INSTALMENT = /\s+(?:(?:part|vol\.?|volume|chapter)\s+\w+|[1-9]|[IVX]{1,4})$|[²³]$/i;
+/** This many of the same people, telling nearly the same story, are a series whatever its names. */
+const TROUPE = 3;
+const SAME_STORY = 0.12;
+
+const leadOf = (name: string) => stemsOf(name.replace(SUBTITLE, "").replace(INSTALMENT, ""));
+const isInstalment = (name: string) => INSTALMENT.test(name.replace(SUBTITLE, ""));
+
+function namesAgree(a: string, b: string): "same" | "start" | undefined {
+  const [x, y] = [leadOf(a), leadOf(b)];
+  const length = Math.min(x.length, y.length, 2);
+  if (length === 0 || x.slice(0, length).join() !== y.slice(0, length).join()) return undefined;
+  return x.join() === y.join() ? "same" : "start";
+}
+
+/** Whether two titles belong to one series. A catalog does not say, so it takes two signs. */
+export function sameFranchise(a: Entry, b: Entry): boolean {
+  const names = namesAgree(a.title.name, b.title.name);
+  const people = a.people.features.filter((person) => b.people.features.includes(person)).length;
+  if (!names && people < TROUPE) return false;
+  if (names && people > 0) return true;
+
+  const story = shared(a.terms, b.terms).reduce((sum, { part }) => sum + part, 0);
+  if (!names) return story >= SAME_STORY;
+  const numbered = [a, b].some(
+    ({ title }) => isInstalment(title.name) || SUBTITLE.test(title.name),
+  );
+  const longLead = Math.min(leadOf(a.title.name).length, leadOf(b.title.name).length) > 1;
+  return (longLead || (names === "same" && numbered)) && story >= SAME_STORY;
+}

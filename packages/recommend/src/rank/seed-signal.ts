@@ -1,0 +1,50 @@
+import type { Audience } from "../audience/audience";
+import type { CandidateIndex, Entry } from "../candidates/candidate-index";
+import { kinship } from "./kinship";
+import { grounds, type Signal } from "./signal";
+import { likenessTo } from "./similarity";
+
+const LIKE = 2;
+const UNLIKE = 1;
+/** Someone who names a show is after a show, unless they say otherwise. */
+const SAME_TYPE = 4;
+/** With several seeds, the share of the score that comes from the one a title is least like. */
+const ALL_OF_THEM = 0.3;
+const NOTABLE_CO_LIKING = 0.3;
+
+/** Raises what is like the seeds, and most what is like all of them. */
+export function seedSignal(index: CandidateIndex, seeds: Entry[], audience?: Audience): Signal {
+  const likenesses = seeds.map((seed) => likenessTo(index, seed, audience));
+  const types = new Set(seeds.map(({ title }) => title.type));
+  const coLikings = seeds.map(({ title }) => audience?.coLikingWith(title.id));
+
+  return {
+    score(entry) {
+      let sum = 0;
+      let least = Infinity;
+      for (const likeness of likenesses) {
+        const value = likeness(entry);
+        sum += value;
+        least = Math.min(least, value);
+      }
+      const blended = (1 - ALL_OF_THEM) * (sum / seeds.length) + ALL_OF_THEM * least;
+      return LIKE * blended + (types.has(entry.title.type) ? SAME_TYPE : 0);
+    },
+    explain(entry) {
+      const values = likenesses.map((likeness) => likeness(entry));
+      const nearest = values.indexOf(Math.max(...values));
+      const seed = seeds[nearest]!;
+      const isCoLiked = (coLikings[nearest]?.(entry.title.id) ?? 0) >= NOTABLE_CO_LIKING;
+      return grounds(
+        ...kinship(entry, seed, index.genres.axes),
+        isCoLiked && { reason: { kind: "audience", of: seed.title.name }, strength: 1.5 },
+      );
+    },
+  };
+}
+
+/** Lowers what is like a title that the viewer wants nothing like. */
+export function unlikeSignal(index: CandidateIndex, seed: Entry): Signal {
+  const likeness = likenessTo(index, seed);
+  return { score: (entry) => -UNLIKE * Math.max(0, 1 + likeness(entry)), explain: () => [] };
+}

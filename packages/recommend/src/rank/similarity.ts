@@ -1,0 +1,43 @@
+import type { Audience } from "../audience/audience";
+import type { CandidateIndex, Entry } from "../candidates/candidate-index";
+import { overlapWithAll } from "../candidates/space";
+import { toneCosine } from "../candidates/tone";
+
+/** Rounded from a logistic fit to pairs that people judged; a likeness is in log-odds. */
+const WEIGHT = { story: 3, tone: 3.2, people: 4, years: 0.4, register: 0.3, audience: 3 };
+const EVEN_ODDS = 2.2;
+const YEARS_SCALE = 5;
+
+/** Genres that set how a title speaks to its audience, whatever it is about. */
+const REGISTERS = ["Comedy", "Family", "Animation", "Horror", "Documentary", "Reality"];
+
+const registerOf = ({ title }: Entry) =>
+  title.genres.reduce((bits, genre) => bits | ((1 << (REGISTERS.indexOf(genre) + 1)) >> 1), 0);
+
+function bitCount(bits: number): number {
+  let count = 0;
+  for (let left = bits; left; left &= left - 1) count++;
+  return count;
+}
+
+/** How like `seed` any title is: 0 for an even chance that people call them similar. */
+export function likenessTo(index: CandidateIndex, seed: Entry, audience?: Audience) {
+  const story = overlapWithAll(seed.terms, index.entries.length);
+  const people = overlapWithAll(seed.people, index.entries.length);
+  const coLiking = audience?.coLikingWith(seed.title.id);
+  const register = registerOf(seed);
+  const axes = index.genres.axes.size;
+
+  return (entry: Entry) =>
+    WEIGHT.story * Math.sqrt(story[entry.position]!) +
+    WEIGHT.people * Math.sqrt(people[entry.position]!) +
+    WEIGHT.tone * toneCosine(seed.tone, entry.tone, axes) +
+    WEIGHT.audience * (coLiking?.(entry.title.id) ?? 0) -
+    WEIGHT.years * Math.log(1 + Math.abs(seed.title.year - entry.title.year) / YEARS_SCALE) -
+    WEIGHT.register * bitCount(register ^ registerOf(entry)) -
+    EVEN_ODDS;
+}
+
+/** The score behind "Similar to…", from 0 to 1, the same both ways and comparable across pairs. */
+export const similarity = (index: CandidateIndex, a: Entry, b: Entry, audience?: Audience) =>
+  1 / (1 + Math.exp(-likenessTo(index, a, audience)(b)));
