@@ -3,6 +3,7 @@ import { z } from "zod";
 import { accountContract } from "./account";
 import { catalogContract } from "./catalog";
 import { call } from "./errors";
+import { matchingContract } from "./matching";
 
 /** Every call under `/api`. It yields the server's types, the app's client and the OpenAPI document. */
 export const contract = {
@@ -12,4 +13,5 @@ export const contract = {
 
   catalog: catalogContract,
   account: accountContract,
+  matching: matchingContract,
 };

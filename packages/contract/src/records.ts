@@ -82,6 +82,8 @@ const titleRecordSchema = recordOf("title", {
   /** Of a private title: how it came about, and the catalog title the viewer said it is not. */
   origin: field(z.enum(["manual", "import"])),
   declinedMatch: field(id),
+  /** Of a title that was merged away: the id that took its history. */
+  mergedInto: field(id),
 }).extend({
   /** Keyed `slot/id`. A slot is `movie`, `season:number`, or `series` for a series rewatch. */
   entries: z

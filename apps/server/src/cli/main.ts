@@ -1,11 +1,13 @@
 import { Command } from "commander";
 
 import { catalogCommand } from "./catalog";
+import { previewCommand } from "./preview";
 import { serveCommand } from "./serve";
 import { userCommand } from "./user";
 
 const program = new Command("tv-movie-tracker")
   .description("Runs and looks after a TV and movie tracker's server.")
+  .addCommand(previewCommand)
   .addCommand(serveCommand)
   .addCommand(userCommand)
   .addCommand(catalogCommand);
