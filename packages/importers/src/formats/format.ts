@@ -51,11 +51,11 @@ export function readJsonRows<T>(
   rows: unknown,
   schema: z.ZodType<T>,
   { file, history, pause }: Reading,
-  visit: (row: T) => boolean | void,
+  visit: (row: T, index: number) => boolean | void,
 ): Promise<void> {
   return forEachPaced(Array.isArray(rows) ? rows : [], pause, (row: unknown, index) => {
     const parsed = schema.safeParse(row);
-    if (parsed.success && visit(parsed.data) !== false) return;
+    if (parsed.success && visit(parsed.data, index) !== false) return;
     const value = JSON.stringify(row).slice(0, 80);
     history.omissions.push({ kind: "row", file, row: index + 1, value });
   });

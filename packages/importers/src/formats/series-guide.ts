@@ -40,9 +40,10 @@ const idsOf = (row: Watchable) =>
 /** SeriesGuide keeps counts, and no dates. */
 const playsOf = (row: Watchable) => (row.watched ? repeatPlays(row.plays || 1) : []);
 
-function readShow(row: z.output<typeof showSchema>, { history, account }: Reading) {
+function readShow(row: z.output<typeof showSchema>, { history, account }: Reading, index: number) {
   const show: TitleRef = { type: "show", name: row.title, year: row.first_aired, ids: idsOf(row) };
-  if (!isNamed(show)) return false;
+  // A show with no name or id still has its watches, and the viewer may recognise them.
+  if (!isNamed(show)) show.name = `SeriesGuide #${index + 1}`;
   history.track(show, {
     addedAt: row.last_watched_ms || undefined,
     rating: scaleRating(row.rating_user, 10),
@@ -57,7 +58,6 @@ function readShow(row: z.output<typeof showSchema>, { history, account }: Readin
       if (episode.rating_user) history.omissions.push({ kind: "episode-rating" });
     }
   }
-  return true;
 }
 
 function readMovie(row: z.output<typeof movieSchema>, { history, account }: Reading) {
@@ -91,12 +91,13 @@ function readList(list: z.output<typeof listSchema>, { history }: Reading) {
 function backup<T>(
   recognises: JsonFormat["recognises"],
   schema: z.ZodType<T>,
-  read: (row: T, reading: Reading) => boolean | void,
+  read: (row: T, reading: Reading, index: number) => boolean | void,
 ): JsonFormat {
   return {
     name: "SeriesGuide",
     recognises,
-    read: (json, reading) => readJsonRows(json, schema, reading, (row) => read(row, reading)),
+    read: (json, reading) =>
+      readJsonRows(json, schema, reading, (row, index) => read(row, reading, index)),
   };
 }
 

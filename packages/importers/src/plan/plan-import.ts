@@ -22,7 +22,7 @@ export async function findTargets(titles: HistoryTitle[], context: PlanContext) 
   const queries: ReturnType<typeof queryOf>[] = [];
   await forEachPaced(titles, context.pause, (title) => queries.push(queryOf(title)));
   const matches = await matchAll(queries, context);
-  const { held, created } = createTargets(context.library);
+  const { held, unmatched } = createTargets(context.library);
   const targets = new Map<HistoryTitle, TitleSummary>();
   const found: ImportPlan["titles"] = [];
   await forEachPaced(titles, context.pause, (title, index) => {
@@ -30,7 +30,7 @@ export async function findTargets(titles: HistoryTitle[], context: PlanContext) 
     const own = held(title);
     const isMatchKept = match && (!own || own.id === match.id);
     if (isMatchKept) found.push(match);
-    targets.set(title, isMatchKept ? match : (own ?? created(title)));
+    targets.set(title, isMatchKept ? match : (own ?? unmatched(title)));
   });
   return { targets, found };
 }

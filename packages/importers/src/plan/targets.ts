@@ -1,10 +1,9 @@
 import CRC32 from "crc-32";
 
 import { foldText } from "@tracker/contract/fold";
-import type { TitleRef as StoredRef } from "@tracker/contract/records";
-import type { TitleSummary } from "@tracker/contract/titles";
+import type { ExternalIds, TitleSummary } from "@tracker/contract/titles";
 import type { Library } from "@tracker/library/store/library";
-import { privateId, summaryOfRef } from "@tracker/library/title-facts";
+import { isPrivateId, privateId, summaryOfRef } from "@tracker/library/title-facts";
 
 import type { TitleRef } from "../history";
 import { titleKeys } from "../history-builder";
@@ -27,37 +26,50 @@ function privateIdOf(title: TitleRef): string {
   return privateId(`${slug}-${(CRC32.str(titleKeys(title)[0] ?? "") >>> 0).toString(36)}`);
 }
 
-const keysOf = ({ type, name, year, externalIds = {} }: StoredRef) =>
-  titleKeys({ type, name, year: year || undefined, ids: externalIds });
+const nameKey = ({ type, name, year }: Omit<TitleRef, "ids">) =>
+  titleKeys({ type, name, year: year || undefined, ids: {} }).join();
 
-/** Finds the title that takes a row which the catalog does not know: a held one, else a new private one. */
+const contradict = (a: ExternalIds, b: ExternalIds = {}) =>
+  Object.entries(a).some(([source, id]) => (b[source as keyof ExternalIds] ?? id) !== id);
+
+/** Finds, among the titles that a library holds, the one that a row means. */
 export function createTargets(library: Library) {
   const records = new Map(library.records("title").map((record) => [record.id, record]));
   const byKey = new Map<string, string>();
+  const privateByName = new Map<string, string>();
   for (const { id, fields } of records.values()) {
     const ref = fields.title?.[1];
     if (!ref || !(library.title(id) || fields.mergedInto?.[1])) continue;
-    for (const key of keysOf(ref)) byKey.set(key, id);
+    const ids = ref.externalIds ?? {};
+    if (isPrivateId(id) && ref.year) privateByName.set(nameKey(ref), id);
+    // A catalog title without ids is left to the catalog, which knows its namesakes.
+    if (!isPrivateId(id) && !Object.values(ids).some(Boolean)) continue;
+    for (const key of titleKeys({ ...ref, year: ref.year || undefined, ids })) byKey.set(key, id);
   }
 
-  /** The held title for a row. The viewer's own merges are followed, so a choice is made only once. */
-  function held(title: TitleRef): TitleSummary | undefined {
-    let id = titleKeys(title)
-      .map((key) => byKey.get(key))
-      .find(Boolean);
+  /** The viewer's own merges are followed, so that a choice is made only once. */
+  function follow(first: string | undefined) {
+    let id = first;
     for (let hops = 0; id && !library.title(id) && hops < MAX_HOPS; hops++) {
       id = records.get(id)?.fields.mergedInto?.[1] ?? undefined;
     }
     return id ? library.title(id)?.title : undefined;
   }
 
-  const created = (title: TitleRef) =>
-    summaryOfRef(privateIdOf(title), {
-      type: title.type,
-      name: nameOf(title),
-      year: title.year ?? 0,
-      externalIds: title.ids,
-    });
+  return {
+    held: (title: TitleRef): TitleSummary | undefined =>
+      follow(
+        titleKeys(title)
+          .map((key) => byKey.get(key))
+          .find(Boolean),
+      ),
 
-  return { held, created };
+    /** For a row that the catalog lacks: the private title of that name and year, or a new one. */
+    unmatched(title: TitleRef): TitleSummary {
+      const held = follow(privateByName.get(nameKey(title)));
+      if (held && !contradict(title.ids, held.externalIds)) return held;
+      const { type, year = 0, ids: externalIds } = title;
+      return summaryOfRef(privateIdOf(title), { type, name: nameOf(title), year, externalIds });
+    },
+  };
 }
