@@ -1,5 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 
+import { AccountSection } from "@/components/account/account-section";
+import { OptInSection } from "@/components/account/opt-in-section";
 import { DeviceSection } from "@/components/settings/device-section";
 import { Screen, ScreenScroll } from "@/components/shell/screen";
 
@@ -8,9 +10,11 @@ export default function SettingsRoute() {
   return (
     <Screen title={t`Settings`}>
       <ScreenScroll>
-        {/* account */}
+        <AccountSection />
 
         {/* sync */}
+
+        <OptInSection />
 
         {/* reminders */}
 

@@ -1,3 +1,4 @@
+import { keepProfileFresh } from "./account/profile";
 import { runClock } from "./clock";
 import { keepCatalogFresh } from "./library/catalog-refresh";
 import { keepLibraryCurrent } from "./library/upkeep";
@@ -10,6 +11,7 @@ const WORKERS: (() => () => void)[] = [
   keepLibraryCurrent,
   keepCatalogFresh,
   watchConnection,
+  keepProfileFresh,
   offerNewVersion,
 ];
 

@@ -1,0 +1,45 @@
+import { useLingui } from "@lingui/react/macro";
+import IconSparkles from "@tabler/icons-react-native/IconSparkles";
+import IconTrophy from "@tabler/icons-react-native/IconTrophy";
+import { useAtomValue } from "jotai";
+import { type ComponentProps, useState } from "react";
+
+import { RowGroup, SwitchRow } from "@/components/ui/row-group";
+import { setOptIn } from "@/state/account/profile";
+import { memberAtom } from "@/state/account/session";
+import { signIn } from "@/state/account/sign-in";
+
+type RowProps = Pick<ComponentProps<typeof SwitchRow>, "label" | "hint" | "icon">;
+
+/** Shows the server's word, never a hope: a member who reads "off" must be opted out. */
+function OptInRow({ name, ...row }: RowProps & { name: Parameters<typeof setOptIn>[0] }) {
+  const member = useAtomValue(memberAtom);
+  const [saving, setSaving] = useState(false);
+  async function change(on: boolean) {
+    if (!(await signIn())) return;
+    setSaving(true);
+    await setOptIn(name, on);
+    setSaving(false);
+  }
+  return <SwitchRow {...row} on={member?.[name] ?? false} disabled={saving} onChange={change} />;
+}
+
+export function OptInSection() {
+  const { t } = useLingui();
+  return (
+    <RowGroup title={t`Sharing`}>
+      <OptInRow
+        name="cloudAiOptIn"
+        icon={IconSparkles}
+        label={t`Cloud AI`}
+        hint={t`Sends what you ask, your region, and your tracked titles and ratings to this server, and what you ask to its language model if it has one. Your synced watches and ratings also help other members' picks, without your name.`}
+      />
+      <OptInRow
+        name="leaderboardOptIn"
+        icon={IconTrophy}
+        label={t`Leaderboard`}
+        hint={t`Shows your display name and score in the Community.`}
+      />
+    </RowGroup>
+  );
+}
