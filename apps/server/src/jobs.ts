@@ -2,6 +2,7 @@ import { Cron } from "croner";
 
 import type { Context } from "./context";
 import { expireSessionsJob } from "./services/accounts/sessions";
+import { catalogSourcesJob } from "./services/catalog/sources-job";
 
 export interface Job {
   name: string;
@@ -11,7 +12,7 @@ export interface Job {
   run: (context: Context, stopping: AbortSignal) => unknown;
 }
 
-const JOBS: Job[] = [expireSessionsJob];
+const JOBS: Job[] = [catalogSourcesJob, expireSessionsJob];
 
 /** Starts the background jobs, and gives the function that stops them. */
 export function startJobs(context: Context) {

@@ -43,6 +43,11 @@ const settingsSchema = z
       .transform((folder) => (folder === IN_MEMORY ? folder : fromCaller(folder)))
       .default(envPaths("tv-movie-tracker", { suffix: "" }).data),
     CATALOG_SOURCES: locations,
+    CATALOG_MIN_VOTES: z
+      .string()
+      .regex(/^\d+$/, "must be a whole number")
+      .transform(Number)
+      .default(100),
     NEWS_FEEDS: locations,
     MODEL_URL: address.optional(),
     MODEL_NAME: z.string().optional(),

@@ -43,6 +43,8 @@ export interface CreditRecord extends PersonRecord {
 
 export interface TitleRecord extends TitleFacts {
   credits: CreditRecord[];
+  /** A credit line that the data's terms ask for. */
+  attribution?: string;
   episodes: Episode[];
 }
 
@@ -70,6 +72,8 @@ export interface Feed {
   source: string;
   /** What the operator calls it: a file's name, mostly. */
   label: string;
+  /** It only adds to titles that other feeds bring. */
+  isOverlay?: boolean;
   batches: AsyncIterable<Entry[]> | Iterable<Entry[]>;
 }
 

@@ -15,6 +15,14 @@ const ATTRIBUTIONS: Partial<Record<SourceKind, string>> = {
   tvmaze: "Data from TVmaze (https://www.tvmaze.com), CC BY-SA.",
 };
 
-/** The credit lines that these sources' terms ask for. */
-export const attributionsOf = (sources: readonly string[]) =>
-  sources.flatMap((source) => ATTRIBUTIONS[kindOf(source)] ?? []);
+/** The credit lines that these sources' terms ask for. A file states its own. */
+export const attributionsOf = (
+  sources: readonly { source: string; attribution?: string | null }[],
+) => [
+  ...new Set(
+    sources.flatMap(({ source, attribution }) => attribution ?? ATTRIBUTIONS[kindOf(source)] ?? []),
+  ),
+];
+
+/** IMDb's lists come from separate files, any of which may be missing or cut short, so they never take away. */
+export const givesWholeLists = (source: string) => source !== "imdb";

@@ -1,6 +1,6 @@
 import type { Episode } from "@tracker/contract/titles";
 
-import { kindOf, trustOf } from "../sources";
+import { givesWholeLists, trustOf } from "../sources";
 
 export interface StoredEpisode extends Episode {
   /** The most trusted source that lists it, and the ids that other sources gave it. */
@@ -117,8 +117,8 @@ export function mergeEpisodes(
   const isNew = newTo(held.filter((each) => trustOf(each.source) > trustOf(source)));
   const added = given.filter((each) => !paired.has(each) && isNew(each));
 
-  // A source may withdraw an episode that only it listed. IMDb's list may merely be cut short.
-  const seasons = new Set(kindOf(source) === "imdb" ? [] : given.map(({ season }) => season));
+  // A source may withdraw an episode that only it listed.
+  const seasons = new Set(givesWholeLists(source) ? given.map(({ season }) => season) : []);
   const isWithdrawn = (each: StoredEpisode) =>
     each.source === source && !each.aliases && seasons.has(each.season);
 

@@ -8,8 +8,6 @@ import * as field from "./fields";
 
 const { optional, listOf } = field;
 
-const MAX_EPISODES = 50_000;
-
 const episodeLine = z.object({
   id: optional(field.id),
   season: z.int().min(0).max(9999),
@@ -58,8 +56,9 @@ const titleLine = z.object({
     2000,
   ),
   providers: optional(field.providers),
-  episodes: listOf(episodeLine, MAX_EPISODES),
+  episodes: listOf(episodeLine, field.MAX_EPISODES),
   seasons: listOf(seasonLine, 200),
+  attribution: optional(field.text(500)),
 });
 
 const personLine = z.object({
@@ -103,6 +102,9 @@ const titleRecord = titleLine.transform((line): TitleRecord => {
   return { ...facts, releaseDate, rawPopularity: popularity, episodes };
 });
 
+export const isOverlayLine = (line: object) =>
+  !("name" in line || "year" in line) && ("providers" in line || "trailerUrl" in line);
+
 /** An overlay line may key its title as `"imdb": "tt..."` as well as under `externalIds`. */
 export function overlayEntry(line: object, place: string): Entry {
   const { data, error } = overlayLine.safeParse({ externalIds: line, ...line });
@@ -117,9 +119,7 @@ export function catalogEntry(line: object, place: string): Entry {
     if (error) return { kind: "fault", place, reason: field.reasonOf(error) };
     return { kind: "person", place, person: data };
   }
-  if (!("name" in line && "year" in line) && ("providers" in line || "trailerUrl" in line)) {
-    return overlayEntry(line, place);
-  }
+  if (isOverlayLine(line)) return overlayEntry(line, place);
   const { data, error } = titleRecord.safeParse(line);
   if (error) return { kind: "fault", place, reason: field.reasonOf(error) };
   return { kind: "title", place, title: data };

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+export const MAX_EPISODES = 50_000;
+
 const isBlank = (value: unknown) => value === null || (typeof value === "string" && !value.trim());
 
 /** Exports write a missing fact as null or as empty text, too. */

@@ -1,5 +1,5 @@
 import type { Entry } from "../records";
-import { linesOf, type TextChunks } from "./lines";
+import { type Chunks, linesOf, NOT_UTF8 } from "./lines";
 
 export type ReadEntry = (value: object, place: string) => Entry;
 
@@ -8,23 +8,27 @@ export function entryOf(value: unknown, place: string, read: ReadEntry): Entry {
   return { kind: "fault", place, reason: "not a JSON object" };
 }
 
-function lineEntry(line: string, place: string, read: ReadEntry): Entry {
-  let value: unknown;
+export function parseJson(text: string): unknown {
   try {
-    value = JSON.parse(line);
+    return JSON.parse(text);
   } catch {
-    return { kind: "fault", place, reason: "not valid JSON" };
+    return undefined;
   }
-  return entryOf(value, place, read);
+}
+
+function lineEntry(line: string | null, place: string, read: ReadEntry): Entry {
+  const value = line === null ? undefined : parseJson(line);
+  if (value !== undefined) return entryOf(value, place, read);
+  return { kind: "fault", place, reason: line === null ? NOT_UTF8 : "not valid JSON" };
 }
 
 /** One entry for each line that is not blank. A bad line is a fault, and the rest go on. */
-export async function* readJsonLines(text: TextChunks, read: ReadEntry): AsyncGenerator<Entry[]> {
+export async function* readJsonLines(chunks: Chunks, read: ReadEntry): AsyncGenerator<Entry[]> {
   let number = 0;
-  for await (const lines of linesOf(text)) {
+  for await (const lines of linesOf(chunks)) {
     yield lines.flatMap((line) => {
       number += 1;
-      return line.trim() ? lineEntry(line, `line ${number}`, read) : [];
+      return line?.trim() === "" ? [] : lineEntry(line, `line ${number}`, read);
     });
   }
 }

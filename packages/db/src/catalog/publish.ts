@@ -49,6 +49,13 @@ export function savePopularities(
   }
 }
 
+export const countStale = (db: Db) =>
+  db.$client
+    .query<{ count: number }, []>(
+      "select (select count(*) from titles where stale = 1) + (select count(*) from people where stale = 1) as count",
+    )
+    .get()?.count ?? 0;
+
 /** Brings popularity, genre lists and search up to date for a batch of changed titles, and counts them. */
 export function publishTitles(db: Db, revision: number): number {
   const sqlite = db.$client;

@@ -66,6 +66,7 @@ export const titleSources = sqliteTable(
     id: text("id").notNull(),
     rawPopularity: real("raw_popularity"),
     popularity: real("popularity"),
+    attribution: text("attribution"),
   },
   (t) => [primaryKey({ columns: [t.titleKey, t.source] }), index("title_sources_by_id").on(t.id)],
 );

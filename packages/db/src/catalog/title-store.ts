@@ -107,6 +107,13 @@ export const titleStore = perDatabase((db: Db) => {
       return [...new Set(byExternalId.all({ ...ids, type: type ?? null }).map((row) => row.key))];
     },
 
+    imdbIds: () =>
+      sqlite
+        .query<{ imdb: string }, []>("select imdb from titles where imdb is not null")
+        .all()
+        .map(({ imdb }) => imdb)
+        .filter((id) => IMDB_ID.test(id)),
+
     /** Titles of the type that share a name, within a year, and that `source` has not given yet. */
     namesakeKeys(
       title: Pick<StoredTitle, "name" | "altNames" | "type" | "year">,

@@ -99,7 +99,7 @@ const statements = perDatabase((db) => ({
     .orderBy(asc(episodes.season), asc(episodes.number))
     .prepare(),
   sources: db
-    .select({ source: titleSources.source })
+    .select({ source: titleSources.source, attribution: titleSources.attribution })
     .from(titleSources)
     .where(eq(titleSources.titleKey, key))
     .prepare(),
@@ -140,7 +140,7 @@ export function findTitle(db: Db, anyId: string) {
       ...withoutNulls(details),
       credits: read.credits.all(where).map(withoutNulls),
       episodes: read.episodes.all(where).map(withoutNulls),
-      sources: read.sources.all(where).map(({ source }) => source),
+      sources: read.sources.all(where),
     };
   });
 }

@@ -3,6 +3,7 @@ import type { Entry, Feed, TitleRecord } from "@tracker/catalog/records";
 import { kindOf } from "@tracker/catalog/sources";
 import { inRevision, writeMark } from "@tracker/db/catalog/marks";
 import {
+  countStale,
   publishPeople,
   publishTitles,
   rawPopularities,
@@ -24,14 +25,15 @@ const COMPACT_FROM = 5000;
 export interface LoadReport extends Record<Outcome, number> {
   /** How many records were skipped, by reason. */
   skipped: Map<string, number>;
+  /** How many of those were skipped for being wrong. */
+  faults: number;
   /** Feeds that could not be read to their end. */
   failed: number;
 }
 
 export interface LoadListener {
   onFault?: (message: string) => void;
-  /** Called with how many titles and people have been indexed. */
-  onIndexed?: (count: number) => void;
+  onProgress?: (stage: "Reading" | "Storing" | "Indexing", done: number, total: number) => void;
 }
 
 type Catalog = Pick<Context, "catalog" | "clock">;
@@ -81,6 +83,7 @@ async function storeFeed(
       if (typeof result === "string") report[result] += 1;
       else if (result) {
         skip(result.refused);
+        report.faults += 1;
         onFault?.(`${label}, ${entry.place}: ${result.refused}`);
       }
     }
@@ -103,7 +106,8 @@ async function storeFeed(
 }
 
 /** Indexes whatever has changed, an interrupted load's work included, and moves the catalog's version. */
-function publish({ catalog: db, clock }: Catalog, { onIndexed }: LoadListener) {
+function publish({ catalog: db, clock }: Catalog, { onProgress }: LoadListener) {
+  const expected = countStale(db);
   let total = 0;
   for (;;) {
     const count = inRevision(db, clock(), (revision) => {
@@ -113,7 +117,7 @@ function publish({ catalog: db, clock }: Catalog, { onIndexed }: LoadListener) {
     });
     if (!count) break;
     total += count;
-    onIndexed?.(total);
+    onProgress?.("Indexing", total, Math.max(total, expected));
   }
   if (total >= COMPACT_FROM) compactSearchIndex(db);
 }
@@ -124,7 +128,14 @@ export async function loadFeeds(
   feeds: Iterable<Feed>,
   listener: LoadListener = {},
 ) {
-  const report: LoadReport = { added: 0, updated: 0, unchanged: 0, skipped: new Map(), failed: 0 };
+  const report: LoadReport = {
+    added: 0,
+    updated: 0,
+    unchanged: 0,
+    skipped: new Map(),
+    faults: 0,
+    failed: 0,
+  };
   for (const feed of feeds) await storeFeed(context, feed, report, listener);
   publish(context, listener);
   return report;

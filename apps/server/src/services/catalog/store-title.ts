@@ -3,6 +3,7 @@ import { mergeEpisodes } from "@tracker/catalog/merge/episodes";
 import { claim, firstStored, mergeTitle } from "@tracker/catalog/merge/title";
 import { scalePopularity } from "@tracker/catalog/popularity";
 import type { CreditRecord, OverlayRecord, TitleRecord } from "@tracker/catalog/records";
+import { attributionsOf, givesWholeLists } from "@tracker/catalog/sources";
 import { titleStore } from "@tracker/db/catalog/title-store";
 import { findTitleKey } from "@tracker/db/catalog/titles";
 
@@ -18,7 +19,10 @@ function storeCredits(step: Step, given: CreditRecord[], colleagues = NOBODY) {
   });
 }
 
-export function addTitle(step: Step, { credits, episodes, ...facts }: TitleRecord): Outcome {
+export function addTitle(
+  step: Step,
+  { credits, episodes, attribution, ...facts }: TitleRecord,
+): Outcome {
   const { source, revision } = step;
   const store = titleStore(step.db);
   const popularity = scalePopularity(source, facts.rawPopularity);
@@ -29,42 +33,39 @@ export function addTitle(step: Step, { credits, episodes, ...facts }: TitleRecor
     id: facts.id,
     rawPopularity: facts.rawPopularity,
     popularity,
+    attribution,
   });
   store.saveCredits(titleKey, poolCredits(storeCredits(step, credits), []), false);
   store.saveEpisodes(titleKey, mergeEpisodes([], episodes, source), false);
   return "added";
 }
 
-/** Notes what the source calls the title and how popular it finds it. Says whether it is the only source. */
-function noteSource(
-  { db, source }: Step,
-  titleKey: number,
-  { id, rawPopularity: given }: TitleRecord,
-) {
+/** Notes what the source calls the title, how popular it finds it, and the credit that it asks for. */
+function noteSource({ db, source }: Step, titleKey: number, given: TitleRecord) {
   const store = titleStore(db);
   const sources = store.sources(titleKey);
   const noted = sources.find((each) => each.source === source);
-  const rawPopularity = given ?? noted?.rawPopularity;
-  if (!noted || noted.rawPopularity !== rawPopularity) {
-    store.saveSource({
-      titleKey,
-      source,
-      id,
-      rawPopularity,
-      popularity: scalePopularity(source, rawPopularity),
-    });
+  const { id, attribution, rawPopularity = noted?.rawPopularity } = given;
+  const note = { titleKey, source, id, rawPopularity, attribution };
+  const creditChanged = !Bun.deepEquals(
+    attributionsOf(noted ? [noted] : []),
+    attributionsOf([note]),
+  );
+  if (!noted || noted.rawPopularity !== rawPopularity || creditChanged) {
+    store.saveSource({ ...note, popularity: scalePopularity(source, rawPopularity) });
     store.markStale(titleKey);
   }
-  return sources.every((each) => each === noted);
+  return { isOnly: sources.every((each) => each === noted), creditChanged };
 }
 
 export function updateTitle(step: Step, titleKey: number, given: TitleRecord): Outcome {
   const { source, revision } = step;
   const store = titleStore(step.db);
   const held = store.get(titleKey);
-  const isOnlySource = noteSource(step, titleKey, given);
+  const noted = noteSource(step, titleKey, given);
+  const isOnlySource = noted.isOnly && givesWholeLists(source);
   const title = mergeTitle(held.title, given, { source, isOnlySource });
-  let changed = false;
+  let changed = noted.creditChanged;
 
   if (given.credits.length) {
     const ours = poolCredits(store.credits(titleKey), []);
@@ -77,8 +78,10 @@ export function updateTitle(step: Step, titleKey: number, given: TitleRecord): O
     const credits = leads
       ? poolCredits(theirs, isOnlySource ? [] : ours)
       : poolCredits(ours, theirs);
-    changed = !Bun.deepEquals(credits, ours);
-    if (changed) store.saveCredits(titleKey, credits, true);
+    if (!Bun.deepEquals(credits, ours)) {
+      store.saveCredits(titleKey, credits, true);
+      changed = true;
+    }
   }
 
   if (given.episodes.length) {

@@ -1,0 +1,68 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+import type { ImdbOptions } from "@tracker/catalog/read/imdb/choose";
+import { filesAt, type InputFile } from "@tracker/catalog/read/input-file";
+import { feedsOf } from "@tracker/catalog/read/recognise";
+import { titleStore } from "@tracker/db/catalog/title-store";
+import { findTitleKey, summaryByKey } from "@tracker/db/catalog/titles";
+
+import type { Context } from "../../context";
+import { fromCaller, isAddress } from "../../locations";
+import { addressLabel, download } from "./download";
+import { loadFeeds, type LoadListener } from "./load";
+
+function imdbOptions({ catalog, clock }: Context, minVotes: number): ImdbOptions {
+  return {
+    minVotes,
+    thisYear: new Date(clock()).getUTCFullYear(),
+    heldIds: titleStore(catalog).imdbIds,
+    heldTitle(id) {
+      const title = summaryByKey(catalog, findTitleKey(catalog, id) ?? 0);
+      return title && { type: title.type, name: title.name, year: title.year };
+    },
+  };
+}
+
+/** Loads files, folders and addresses. One that cannot be read is reported, and the others load. */
+export async function loadFiles(
+  context: Context,
+  locations: readonly string[],
+  {
+    minVotes = context.settings.CATALOG_MIN_VOTES,
+    ...listener
+  }: LoadListener & { minVotes?: number } = {},
+) {
+  const downloads = mkdtempSync(join(tmpdir(), "tracker-download-"));
+  try {
+    const files: InputFile[] = [];
+    const missing: string[] = [];
+    for (const location of locations) {
+      const label =
+        isAddress(location) && URL.canParse(location) ? addressLabel(location) : location;
+      try {
+        const path = isAddress(location)
+          ? await download(location, downloads)
+          : fromCaller(location);
+        files.push(...filesAt(path, label));
+      } catch (error) {
+        missing.push(`${label}: ${error instanceof Error ? error.message : error}`);
+      }
+    }
+
+    const total = files.reduce((sum, { size }) => sum + size, 0);
+    let read = 0;
+    const { feeds, unreadable } = await feedsOf(files, imdbOptions(context, minVotes), {
+      onRead: (bytes) => listener.onProgress?.("Reading", (read += bytes), total),
+      onAssembled: (done, titles) => listener.onProgress?.("Storing", done, titles),
+    });
+    const failures = [...missing, ...unreadable];
+    for (const message of failures) listener.onFault?.(message);
+
+    const report = await loadFeeds(context, feeds, listener);
+    return { ...report, failed: report.failed + failures.length };
+  } finally {
+    rmSync(downloads, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,57 @@
+import { detect } from "chardet";
+import { decode } from "iconv-lite";
+import Papa from "papaparse";
+
+import { foldText } from "@tracker/contract/fold";
+
+import { bytesOf, headOf, type InputFile, type OnRead } from "./input-file";
+import { linesOf } from "./lines";
+
+const DELIMITERS = ["\t", ",", ";", "|"];
+const MAX_ROWS_ABOVE_HEADER = 30;
+const MAX_SHEET_BYTES = 100 * 1024 * 1024;
+
+export interface TableLayout {
+  delimiter: string;
+  /** Through `columnName`. */
+  columns: string[];
+  /** The header's line number. */
+  headerLine: number;
+}
+
+export const decodeText = (bytes: Buffer) => decode(bytes, detect(bytes) ?? "utf8");
+
+/** Letter case, spaces and punctuation make no difference to a column's name. */
+export const columnName = (name: string) => foldText(name).replaceAll(" ", "");
+
+const parseRows = (text: string, delimiter: string) =>
+  Papa.parse<string[]>(text.replace(/\r\n?/g, "\n"), { delimiter, newline: "\n" }).data;
+
+/** The first of a text's top lines that `isHeader` accepts, whichever way it is separated. */
+export function findHeader(
+  text: string,
+  isHeader: (columns: string[]) => boolean,
+): TableLayout | undefined {
+  for (const [at, line] of text.split(/\r\n?|\n/, MAX_ROWS_ABOVE_HEADER).entries()) {
+    for (const delimiter of DELIMITERS) {
+      const columns = parseRows(line, delimiter)[0]?.map(columnName) ?? [];
+      if (isHeader(columns)) return { delimiter, columns, headerLine: at + 1 };
+    }
+  }
+  return undefined;
+}
+
+/** Every row of a table that a spreadsheet may have saved, in any encoding. It is read whole. */
+export async function readSheet(file: InputFile, { delimiter }: TableLayout, onRead?: OnRead) {
+  const bytes = await headOf(file, MAX_SHEET_BYTES + 1);
+  if (bytes.length > MAX_SHEET_BYTES) throw new Error("a CSV file may hold at most 100 MB");
+  onRead?.(file.size);
+  return parseRows(decodeText(bytes), delimiter);
+}
+
+/** Tab-separated UTF-8 of any size, in which a quote is an ordinary character. */
+export async function* readTabSeparated(file: InputFile, onRead?: OnRead) {
+  for await (const lines of linesOf(bytesOf(file, onRead))) {
+    yield lines.map((line) => line?.split("\t") ?? null);
+  }
+}

@@ -1,0 +1,1 @@
+ALTER TABLE `title_sources` ADD `attribution` text;
