@@ -6,6 +6,7 @@ import { apiRoutes, type HttpEnv } from "./routes/api";
 import { limitRate, limitSize } from "./routes/limits";
 import { securityHeaders } from "./routes/security-headers";
 import { signInRoutes } from "./routes/sign-in/routes";
+import { storyPages } from "./routes/story-pages";
 import { webRoutes } from "./routes/web";
 
 export function createApp(context: Context) {
@@ -19,6 +20,7 @@ export function createApp(context: Context) {
   app.use("/api/*", limitRate(context.settings.RATE_LIMIT), limitSize, compress());
 
   app.route("/", signInRoutes(context));
+  app.route("/", storyPages(context));
   app.route("/", apiRoutes(context));
   // Last, since it answers every path.
   app.route("/", webRoutes());

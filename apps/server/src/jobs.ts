@@ -2,6 +2,7 @@ import { Cron } from "croner";
 
 import type { Context } from "./context";
 import { expireSessionsJob } from "./services/accounts/sessions";
+import { buzzJob } from "./services/buzz/job";
 import { catalogSourcesJob } from "./services/catalog/sources-job";
 
 export interface Job {
@@ -12,7 +13,7 @@ export interface Job {
   run: (context: Context, stopping: AbortSignal) => unknown;
 }
 
-const JOBS: Job[] = [catalogSourcesJob, expireSessionsJob];
+const JOBS: Job[] = [catalogSourcesJob, buzzJob, expireSessionsJob];
 
 /** Starts the background jobs, and gives the function that stops them. */
 export function startJobs(context: Context) {

@@ -4,6 +4,8 @@ import { accountContract } from "./account";
 import { catalogContract } from "./catalog";
 import { call } from "./errors";
 import { matchingContract } from "./matching";
+import { newsContract } from "./news";
+import { shelvesContract } from "./shelves";
 
 /** Every call under `/api`. It yields the server's types, the app's client and the OpenAPI document. */
 export const contract = {
@@ -12,6 +14,8 @@ export const contract = {
     .output(z.object({ status: z.literal("ok") })),
 
   catalog: catalogContract,
+  shelves: shelvesContract,
+  news: newsContract,
   account: accountContract,
   matching: matchingContract,
 };

@@ -2,10 +2,14 @@ import { accountRoutes } from "./account";
 import { api } from "./base";
 import { catalogRoutes } from "./catalog";
 import { matchingRoutes } from "./matching";
+import { newsRoute } from "./news";
+import { shelvesRoutes } from "./shelves";
 
 export const router = api.router({
   health: api.health.handler(() => ({ status: "ok" })),
   catalog: catalogRoutes,
+  shelves: shelvesRoutes,
+  news: newsRoute,
   account: accountRoutes,
   matching: matchingRoutes,
 });
