@@ -52,9 +52,12 @@ export function airedTest(show: Pick<TitleFacts, "id" | "ended" | "episodes">, m
   };
 }
 
-/** The first date on which a movie counts as released. With only a year, that is when the year begins. */
-export const releaseDay = ({ releaseDate, year }: TitleSummary) =>
-  isFullDate(releaseDate) ? releaseDate : `${pad(year, 4)}-01-01`;
+/** The first date on which a movie is out. With only a year, that is once it is over, as for an episode. */
+export function releaseDay({ id, releaseDate, year, score }: TitleSummary): string {
+  if (isFullDate(releaseDate)) return releaseDate;
+  const isOut = score !== undefined || isPrivateId(id);
+  return `${pad(isOut ? year : year + 1, 4)}-01-01`;
+}
 
 /** The instants and dates, each `from` inclusive, between which nothing of a title airs. */
 export interface QuietSpan {

@@ -49,6 +49,8 @@ const config: ToastConfig = {
 };
 
 export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
-  return <Toast type="app" config={config} position="bottom" bottomOffset={bottom + ABOVE_TABS} />;
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Toast type="app" config={config} topOffset={top + 4} bottomOffset={bottom + ABOVE_TABS} />
+  );
 }

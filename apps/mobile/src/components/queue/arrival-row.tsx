@@ -1,0 +1,89 @@
+import { plural, t } from "@lingui/core/macro";
+import { useAtomValue } from "jotai";
+import { View } from "react-native";
+
+import { Cover } from "@/components/art/cover";
+import { Tappable } from "@/components/ui/tappable";
+import { Text } from "@/components/ui/text";
+import { todayAtom } from "@/state/clock";
+import { showTitleMenu } from "@/state/library/title-menu";
+import { regionAtom } from "@/state/region";
+import { formatDay, formatEpisodeCode, formatInstant } from "@tracker/i18n/format";
+import { addDays, isFullDate } from "@tracker/library/aired";
+import type { Arrival } from "@tracker/library/coming-up";
+import { milestoneOf } from "@tracker/library/highlights";
+import { providersOf } from "@tracker/library/queue-filters";
+
+import { HighlightBadges } from "./queue-lines";
+import { dotted } from "./queue-words";
+import { openTitle } from "./use-queue-item";
+
+function dayLabel(day: string, today: string) {
+  if (!isFullDate(day)) return t`Sometime in ${day}`;
+  if (day === today) return t`Today`;
+  if (day === addDays(today, 1)) return t`Tomorrow`;
+  const year = day.slice(0, 4) === today.slice(0, 4) ? undefined : "numeric";
+  return formatDay(day, { weekday: "long", month: "short", day: "numeric", year });
+}
+
+function whatArrives({ episodes }: Arrival) {
+  const [first] = episodes;
+  if (!first) return t`Movie release`;
+  const code = formatEpisodeCode(first);
+  if (episodes.length === 1) return dotted(code, first.name);
+  return plural(episodes.length, { other: `# episodes from ${code}` });
+}
+
+/** One title on one day, under the day's heading if it is that day's first. */
+export function ArrivalRow({ arrival, previous }: { arrival: Arrival; previous?: Arrival }) {
+  const today = useAtomValue(todayAtom);
+  const region = useAtomValue(regionAtom);
+  const { day, item, episodes } = arrival;
+  const { title } = item;
+  const [first] = episodes;
+  const milestone = first && milestoneOf(title, first);
+  const [when, what] = [dayLabel(day, today), whatArrives(arrival)];
+  const facts = dotted(
+    first?.airsAt && formatInstant(first.airsAt, { timeStyle: "short" }),
+    providersOf(item, region)[0],
+  );
+  return (
+    <View className="px-4">
+      {day !== previous?.day && (
+        <Text
+          role="heading"
+          aria-level={3}
+          variant="caps"
+          tone={day === today ? "accent" : "quiet"}
+          className={previous ? "pt-4 pb-1" : "pb-1"}
+        >
+          {when}
+        </Text>
+      )}
+      <Tappable
+        label={[title.name, what, when, facts].filter(Boolean).join(", ")}
+        onPress={() => openTitle(title.id)}
+        onLongPress={() => showTitleMenu(title)}
+        className="flex-row items-center gap-3 py-1.5"
+      >
+        <Cover title={title} width={44} />
+        <View className="flex-1">
+          <Text variant="row" numberOfLines={1}>
+            {title.name}
+          </Text>
+          <Text tone="quiet" numberOfLines={1}>
+            {what}
+          </Text>
+          {!!facts && (
+            <Text variant="meta" tone="quiet" numberOfLines={1}>
+              {facts}
+            </Text>
+          )}
+        </View>
+        {milestone && <HighlightBadges highlights={[milestone]} />}
+      </Tappable>
+    </View>
+  );
+}
+
+export const arrivalKey = ({ day, item }: Arrival) => `${day} ${item.id}`;

@@ -1,0 +1,91 @@
+import { useLingui } from "@lingui/react/macro";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import IconFilterOff from "@tabler/icons-react-native/IconFilterOff";
+import { atom, useAtomValue, useSetAtom, useStore } from "jotai";
+import { useEffect, useRef } from "react";
+import { View } from "react-native";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { Bone, Skeleton } from "@/components/ui/skeleton";
+import { libraryReadAtom, queueAtom } from "@/state/library/atoms";
+import { queueSortAtom } from "@/state/library/library";
+import { filteredQueueAtom, queueFiltersAtom } from "@/state/library/queue-view";
+import { NO_FILTERS } from "@tracker/library/queue-filters";
+
+import { ComingUp } from "./coming-up";
+import { EmptyQueue } from "./empty-queue";
+import { FilterBar } from "./filter-bar";
+import { QueueRow } from "./queue-row";
+import { QueueSummary } from "./queue-summary";
+import { UnlistedShows } from "./unlisted-shows";
+import { useSteadyOrder } from "./use-steady-order";
+
+const queueIsEmptyAtom = atom((get) => get(queueAtom).length === 0);
+const arrangementAtom = atom((get) => JSON.stringify([get(queueSortAtom), get(queueFiltersAtom)]));
+
+/** The list would otherwise scroll after a row that moves to the front. */
+const STAY_AT_OFFSET = { disabled: true };
+
+function NoRows() {
+  const { t } = useLingui();
+  const read = useAtomValue(libraryReadAtom);
+  const queueIsEmpty = useAtomValue(queueIsEmptyAtom);
+  const setFilters = useSetAtom(queueFiltersAtom);
+  if (!read) {
+    return (
+      <Skeleton className="gap-2 px-4">
+        {[0, 1, 2, 3].map((place) => (
+          <Bone key={place} className="h-29.5" />
+        ))}
+      </Skeleton>
+    );
+  }
+  if (queueIsEmpty) return <EmptyQueue />;
+  return (
+    <EmptyState
+      icon={IconFilterOff}
+      title={t`No matches`}
+      hint={t`Nothing in your queue fits all of these filters.`}
+      action={{ label: t`Show everything`, onPress: () => setFilters(NO_FILTERS) }}
+    />
+  );
+}
+
+function Footer() {
+  return (
+    <View className="gap-6 pt-4 pb-8">
+      <UnlistedShows />
+      <ComingUp />
+    </View>
+  );
+}
+
+export function ReadyToWatch() {
+  const arrangement = useAtomValue(arrangementAtom);
+  const queueIsEmpty = useAtomValue(queueIsEmptyAtom);
+  const { ids, hold } = useSteadyOrder(useAtomValue(filteredQueueAtom), arrangement);
+  const list = useRef<FlashListRef<string>>(null);
+  useLayoutEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [arrangement],
+  );
+  return (
+    <>
+      {(ids.length > 0 || !queueIsEmpty) && (
+        <>
+          <FilterBar />
+          <QueueSummary />
+        </>
+      )}
+      <FlashList
+        ref={list}
+        data={ids}
+        keyExtractor={String}
+        renderItem={({ item }) => <QueueRow titleId={item} hold={hold} />}
+        maintainVisibleContentPosition={STAY_AT_OFFSET}
+        ListEmptyComponent={NoRows}
+        ListFooterComponent={Footer}
+      />
+    </>
+  );
+}
