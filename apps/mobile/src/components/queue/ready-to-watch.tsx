@@ -65,9 +65,13 @@ export function ReadyToWatch() {
   const queueIsEmpty = useAtomValue(queueIsEmptyAtom);
   const { ids, hold } = useSteadyOrder(useAtomValue(filteredQueueAtom), arrangement);
   const list = useRef<FlashListRef<string>>(null);
-  useLayoutEffect(
-    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [arrangement],
+  const atoms = useStore();
+  useEffect(
+    () =>
+      atoms.sub(arrangementAtom, () =>
+        list.current?.scrollToOffset({ offset: 0, animated: false }),
+      ),
+    [atoms],
   );
   return (
     <>
