@@ -1,6 +1,8 @@
 import { t } from "@lingui/core/macro";
 
-import type { TitleSummary } from "@tracker/contract/titles";
+import type { CreditRole, Episode, TitleSummary } from "@tracker/contract/titles";
+import { formatDay } from "@tracker/i18n/format";
+import { airDay } from "@tracker/library/aired";
 import type { TrackedTitle } from "@tracker/library/title-view";
 
 export const typeLabel = ({ type }: Pick<TitleSummary, "type">) =>
@@ -37,3 +39,13 @@ export const seasonLabel = (season: number) => (season === 0 ? t`Specials` : t`S
 
 export const episodeName = ({ name, number }: { name: string; number: number }) =>
   name || t`Episode ${number}`;
+
+export const roleLabel = (role: CreditRole) =>
+  ({ cast: t`Cast`, director: t`Director`, writer: t`Writer`, creator: t`Creator` })[role];
+
+export function airLabel(episode: Episode, aired: boolean) {
+  const day = airDay(episode);
+  const date = day && formatDay(day);
+  if (aired) return date;
+  return date ? t`Airs ${date}` : t`Date to be announced`;
+}

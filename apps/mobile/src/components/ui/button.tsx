@@ -2,35 +2,40 @@ import type { Icon as Glyph } from "@tabler/icons-react-native";
 import { clsx } from "clsx";
 import { ActivityIndicator, Pressable, type PressableProps } from "react-native";
 
-import { colors } from "@/theme/colors";
+import { colors, type Tone } from "@/theme/colors";
 
 import { Icon } from "./icon";
 import { Text } from "./text";
 
 const VARIANTS = {
   solid: { box: "bg-accent", tone: "on-accent" },
-  tinted: { box: "border border-accent/25 bg-accent/10", tone: "accent" },
+  tinted: { box: "border", tone: "accent" },
   plain: { box: "border border-edge bg-raised", tone: "ink" },
   ghost: { box: "", tone: "accent" },
-  danger: { box: "border border-danger/25 bg-danger/10", tone: "danger" },
+  danger: { box: "border", tone: "danger" },
 } as const;
 
-interface Props extends Omit<PressableProps, "children"> {
+interface Props extends Omit<PressableProps, "children" | "style"> {
   label: string;
   icon?: Glyph;
   variant?: keyof typeof VARIANTS;
+  /** The colour of a tinted button. */
+  tone?: Tone;
   small?: boolean;
   busy?: boolean;
 }
 
 export function Button({ label, icon, variant = "solid", small, busy, ...props }: Props) {
-  const { box, tone } = VARIANTS[variant];
+  const { box, tone: usualTone } = VARIANTS[variant];
+  const tone = props.tone ?? usualTone;
+  const tint = { borderColor: `${colors[tone]}40`, backgroundColor: `${colors[tone]}1a` };
   return (
     <Pressable
       role="button"
       aria-busy={busy}
       {...props}
       disabled={props.disabled || busy}
+      style={(variant === "tinted" || variant === "danger") && tint}
       className={clsx(
         "flex-row items-center justify-center gap-2 rounded-xl py-2 active:opacity-70",
         small ? "min-h-11 px-3" : "min-h-12 px-5",

@@ -1,0 +1,36 @@
+import { Text } from "@/components/ui/text";
+import type { TitleDetail } from "@tracker/contract/titles";
+import { isPrivateId } from "@tracker/library/title-facts";
+import type { TitleView } from "@tracker/library/title-view";
+
+import { CastStrip } from "./cast-strip";
+import { Providers } from "./providers";
+import { Seasons } from "./seasons";
+
+/** A title's page below its plot, in order. */
+export function TitleSections({ detail, view }: { detail: TitleDetail; view: TitleView }) {
+  const inCatalog = !isPrivateId(detail.id);
+  return (
+    <>
+      {inCatalog && <Providers providers={detail.providers} />}
+
+      {detail.type === "show" && <Seasons detail={detail} view={view} />}
+
+      {/* note and lists */}
+
+      <CastStrip credits={detail.credits} />
+
+      {/* similar */}
+
+      {/* news */}
+
+      {/* discussion */}
+
+      {detail.attributions.map((credit) => (
+        <Text key={credit} variant="meta" tone="quiet" className="px-4">
+          {credit}
+        </Text>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import { useLingui } from "@lingui/react/macro";
+import IconHeart from "@tabler/icons-react-native/IconHeart";
+import IconHeartFilled from "@tabler/icons-react-native/IconHeartFilled";
+import IconStar from "@tabler/icons-react-native/IconStar";
+import IconStarFilled from "@tabler/icons-react-native/IconStarFilled";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Chip } from "@/components/ui/chip";
+import { Stepper } from "@/components/ui/stepper";
+import { titleActions } from "@/state/library/title-actions";
+import { showTitleMenu } from "@/state/library/title-menu";
+import { changeDateAction, watchLabel } from "@/state/library/watch-menu";
+import type { TitleSummary } from "@tracker/contract/titles";
+import { formatEpisodeCode } from "@tracker/i18n/format";
+import { isTracked, type TitleView } from "@tracker/library/title-view";
+
+import { STATUS_ICONS } from "./status-disc";
+import { statusLabel, statusTone } from "./wording";
+
+interface Props {
+  title: TitleSummary;
+  view: TitleView;
+}
+
+function StatusButton({ title, view }: Props) {
+  const { t } = useLingui();
+  if (!isTracked(view))
+    return <Button {...titleActions(title).add} label={t`Add`} className="grow" />;
+  return (
+    <Button
+      variant="tinted"
+      tone={statusTone(view)}
+      aria-haspopup="dialog"
+      label={statusLabel(view)}
+      icon={STATUS_ICONS[view.status]}
+      onPress={() => showTitleMenu(title)}
+      className="grow"
+    />
+  );
+}
+
+/** The one thing that the viewer most likely came to do. */
+function MainButton({ title, view }: Props) {
+  const { t } = useLingui();
+  const can = titleActions(title);
+  const look = { variant: view.status ? "solid" : "plain", className: "grow" } as const;
+  if (view.status === "dropped") return <Button {...can.resume} {...look} />;
+  if (title.type === "movie") {
+    if (view.watches.length === 0) return <Button {...can.markWatched} {...look} />;
+    return <Button {...can.markUnwatched} {...look} variant="plain" />;
+  }
+  if (view.next) {
+    const code = formatEpisodeCode(view.next);
+    return <Button {...can.markNext} {...look} label={t`Mark ${code} watched`} />;
+  }
+  return view.status === "completed" ? <Button {...can.rewatchSeries} {...look} /> : null;
+}
+
+function Rewatches({ title, view }: Props) {
+  const { t } = useLingui();
+  const can = titleActions(title);
+  const latest = view.watches.at(-1);
+  if (title.type === "movie") {
+    return (
+      latest && (
+        <Stepper
+          label={t`Rewatches`}
+          hint={watchLabel(latest)}
+          value={view.watches.length - 1}
+          less={can.removeRewatch}
+          more={can.addRewatch}
+        />
+      )
+    );
+  }
+  if (view.status !== "completed" && view.seriesRewatchCount === 0) return null;
+  return (
+    <Stepper
+      label={t`Series rewatches`}
+      hint={view.rewatching ? t`Following in your queue` : undefined}
+      value={view.seriesRewatchCount}
+      less={can.removeSeriesRewatch}
+      more={{ ...can.rewatchSeries, label: t`Add a series rewatch` }}
+    />
+  );
+}
+
+export function TrackingControls({ title, view }: Props) {
+  const { t } = useLingui();
+  const can = titleActions(title);
+  const { rating, favorite, watches } = view;
+  const canFollow = view.status === "completed" && view.seriesRewatchCount > 0 && !view.rewatching;
+  return (
+    <View className="-mt-2 gap-2 px-4">
+      <View className="flex-row flex-wrap gap-2">
+        <StatusButton title={title} view={view} />
+        <MainButton title={title} view={view} />
+      </View>
+      <View className="flex-row flex-wrap gap-x-2">
+        <Chip
+          label={rating ? t`Rated ${rating}/10` : t`Rate`}
+          icon={rating ? IconStarFilled : IconStar}
+          onPress={can.askRating.onPress}
+        />
+        <Chip
+          label={t`Favorite`}
+          icon={favorite ? IconHeartFilled : IconHeart}
+          selected={favorite}
+          onPress={(favorite ? can.unfavorite : can.favorite).onPress}
+        />
+        {/* add to list */}
+        {title.type === "movie" && watches.length > 0 && (
+          <Chip {...changeDateAction(title, watches)} />
+        )}
+        {canFollow && <Chip {...can.followRewatch} />}
+      </View>
+      <Rewatches title={title} view={view} />
+    </View>
+  );
+}
