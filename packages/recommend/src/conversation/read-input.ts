@@ -1,0 +1,33 @@
+import type { Conversation, Names, TurnInput } from "@tracker/contract/assistant-turn";
+
+import { type LanguageModel, readWithModel } from "../model/read-with-model";
+import { phrasesToLookUp } from "../understand/phrases";
+import { readPrompt } from "../understand/read-prompt";
+import { emptyReading, type Reading } from "../understand/reading";
+import { splitWords } from "../understand/words";
+
+export interface ReadingPorts {
+  findNames: (phrases: string[]) => Promise<Names>;
+  /** The current year. */
+  year: number;
+  model?: LanguageModel;
+}
+
+const NO_NAMES: Names = { titles: [], people: [], keywords: [], words: [] };
+
+export async function readInput(
+  input: TurnInput,
+  previous: Conversation | undefined,
+  ports: ReadingPorts,
+): Promise<Reading> {
+  if (input.kind === "step") return { ...emptyReading(), steps: [input.step] };
+  if (input.kind === "wish") return { ...emptyReading(), wishes: [input.wish] };
+  if (input.kind === "drop") return emptyReading();
+
+  const words = splitWords(input.text);
+  const phrases = phrasesToLookUp(words);
+  const names = phrases.length > 0 ? await ports.findNames(phrases) : NO_NAMES;
+  const parsed = readPrompt(words, names, ports.year, previous);
+  if (words.length === 0) parsed.unread.push(input.text);
+  return ports.model ? readWithModel(ports.model, input.text, parsed, ports.findNames) : parsed;
+}

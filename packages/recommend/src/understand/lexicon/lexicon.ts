@@ -1,0 +1,108 @@
+import { createSpeller, isSwap } from "../../names/spelling";
+import { type Meaning, phrasesIn } from "../meaning";
+import type { Word } from "../words";
+import { FEELINGS } from "./feelings";
+import { FILLERS } from "./fillers";
+import { GENRES, PROVIDERS } from "./genres";
+import { GRAMMAR } from "./grammar";
+import { SUBJECTS } from "./themes";
+
+const LONGEST_PHRASE = 6;
+const QUANTITY_WORDS =
+  `minute hour before onwards century early late twenties thirties forties fifties
+  sixties seventies eighties nineties noughties ninety hundred half`.split(/\s+/);
+
+const singular = (phrase: string) =>
+  phrase.replace(/ies$/, "y").replace(/([^s]{2}|..[^s])s$/, "$1");
+
+function build() {
+  const meanings = new Map<string, Meaning>();
+  const singulars = new Map<string, Meaning>();
+  const vocabulary = new Set(QUANTITY_WORDS);
+  // Later tables win a phrase that two of them list.
+  for (const [list, meaning] of [
+    ...FILLERS,
+    ...SUBJECTS,
+    ...FEELINGS,
+    ...PROVIDERS,
+    ...GENRES,
+    ...GRAMMAR,
+  ]) {
+    for (const phrase of phrasesIn(list)) {
+      meanings.set(phrase, meaning);
+      if (meaning.is === "wishes") singulars.set(singular(phrase), meaning);
+      for (const word of phrase.split(" ")) vocabulary.add(word);
+    }
+  }
+  for (const plural of [
+    "movies",
+    "films",
+    "shows",
+    "comedies",
+    "dramas",
+    "thrillers",
+    "documentaries",
+    "westerns",
+    "mysteries",
+    "minutes",
+    "hours",
+  ]) {
+    vocabulary.add(plural);
+  }
+  const speller = createSpeller();
+  for (const word of vocabulary) speller.add(word);
+  return { meanings, singulars, vocabulary, speller };
+}
+
+let built: ReturnType<typeof build> | undefined;
+const lexicon = () => (built ??= build());
+
+export function meaningOf(phrase: string): Meaning | undefined {
+  const { meanings, singulars } = lexicon();
+  return (
+    meanings.get(phrase) ??
+    singulars.get(singular(phrase)) ??
+    singulars.get(phrase.replace(/s$/, ""))
+  );
+}
+
+/** The longest known phrase that the words begin with. */
+export function readPhrase(words: Word[]): { length: number; meaning: Meaning } | undefined {
+  for (let length = Math.min(words.length, LONGEST_PHRASE); length > 0; length--) {
+    const meaning = meaningOf(
+      words
+        .slice(0, length)
+        .map(({ spelt }) => spelt)
+        .join(" "),
+    );
+    if (meaning) return { length, meaning };
+  }
+  return undefined;
+}
+
+export const isVocabulary = (word: string): boolean =>
+  lexicon().vocabulary.has(word) || meaningOf(word) !== undefined || /^\d/.test(word);
+
+/** The word of ours that was probably meant, if any. */
+export function respell(typed: string): string | undefined {
+  const { vocabulary, speller } = lexicon();
+  const near = speller.nearest(typed).filter((word) => word[0] === typed[0]);
+  const guess = near.find((word) => meaningOf(word)?.is === "wishes") ?? near[0];
+  if (guess || typed.length < 3 || typed.length > 4) return guess;
+  // Short words are too close to one another for anything but swapped letters, or one left out.
+  return [...vocabulary].find((word) => isSwap(typed, word)) ?? SHORT_TYPOS[typed];
+}
+
+const SHORT_TYPOS: Record<string, string> = {
+  lik: "like",
+  lke: "like",
+  movi: "movie",
+  move: "movie",
+  funy: "funny",
+  wth: "with",
+  wit: "with",
+  abot: "about",
+  abt: "about",
+  undr: "under",
+  scry: "scary",
+};

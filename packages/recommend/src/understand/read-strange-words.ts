@@ -1,0 +1,109 @@
+import type { Wish } from "@tracker/contract/assistant-request";
+import type { Names } from "@tracker/contract/assistant-turn";
+
+import { isCue, isKind, type Mark } from "./mark";
+import { subject } from "./meaning";
+import type { Reading } from "./reading";
+import { titleCue } from "./spot-names";
+import type { Said } from "./stance";
+import { rawOf, startsClause, textOf } from "./words";
+
+const isStrange = (mark: Mark) => mark.is === "unknown" || mark.is === "keyword";
+const ENDS_A_NAME = /^(?:but|or|with|without|for|from|that|thats|which|please|only|under|and)$/;
+
+/**
+ * Finds what stands where a title or a person was announced and is neither. It is taken out of the
+ * marks, so that the words of "like Purple Zombie Wedding" are not read as wishes.
+ */
+export function takeUnknownNames(scanned: Mark[], names: Names, reading: Reading): Mark[] {
+  const marks: Mark[] = [];
+  for (let at = 0; at < scanned.length;) {
+    const first = scanned[at]!.words[0]!;
+    const last = marks.at(-1);
+    const cue = first.quoted ? "firm" : titleCue(marks, first);
+    const wantsPerson = isCue(last, "starring", "by", "with");
+    let end = at + 1;
+    const endsName = ({ words: [word] }: Mark) =>
+      first.quoted
+        ? !word!.quoted
+        : startsClause(word!) ||
+          ENDS_A_NAME.test(word!.spelt) ||
+          (first.proper && !word!.proper && !/^(?:of|the|in|a|to|on)$/.test(word!.text));
+    while (end < scanned.length && !endsName(scanned[end]!)) end++;
+    const run = scanned.slice(at, end);
+    const words = run.flatMap((mark) => mark.words);
+
+    const isForeign = (mark: Mark) =>
+      mark.is === "unknown" && !names.words.includes(mark.words[0]!.text);
+    const isProper = first.proper && (run.some(isStrange) || run.length > 1);
+    const isPhrase =
+      /^(?:an?|some|something|anything|to|it|this|that|these|those|them|when|how)$/.test(
+        first.text,
+      ) && !first.proper;
+    const isName =
+      !isPhrase &&
+      !["title", "person", "cue", "ordinal"].includes(run[0]!.is) &&
+      !isKind(run[0], "type");
+    const isPast = /(?:loved|liked|enjoyed|finished|watched|binged)$/.test(
+      textOf(last?.words ?? []),
+    );
+    let kind: "unknown-title" | "unknown-person" | undefined;
+    if (
+      isName &&
+      cue &&
+      (isProper ||
+        (first.quoted && run.some(isStrange)) ||
+        isForeign(run[0]!) ||
+        ((cue === "firm" || isPast) && run.some(isStrange)))
+    )
+      kind = "unknown-title";
+    else if (
+      isName &&
+      wantsPerson &&
+      ((run.some(isForeign) &&
+        (isProper ||
+          (isForeign(run[0]!) &&
+            (!isCue(last, "with") || (run.length === 2 && run.every(isForeign)))))) ||
+        (isProper && run.length > 1 && run.some(isStrange)))
+    )
+      kind = "unknown-person";
+
+    if (kind) reading.notes.push({ kind, said: rawOf(words) });
+    marks.push(kind ? { is: "filler", words } : scanned[at]!);
+    at = kind ? end : at + 1;
+  }
+  return marks;
+}
+
+/** The subject that a word outside our vocabulary stands for, if its place says that it is one. */
+export function subjectIn({ mark, at, frame, stance }: Said, marks: Mark[]): Wish | undefined {
+  const typed = textOf(mark.words);
+  const next = marks[at + 1];
+  const isAttribute =
+    next !== undefined && !startsClause(next.words[0]!) && isKind(next, "type", "genre", "subject");
+  const isBare = marks.every(
+    (other) =>
+      other === mark ||
+      other.is === "cue" ||
+      (other.is === "filler" && !/^(?:whats?|who|how|why|is|are)$/.test(other.words[0]!.text)),
+  );
+  const isTopical =
+    frame === "with" ||
+    frame === "liked" ||
+    stance !== "for" ||
+    isAttribute ||
+    isBare ||
+    /^(?:in|on)$/.test(textOf(marks[at - 1]?.words ?? []));
+  if (mark.is === "keyword") {
+    return frame === "about" || isTopical
+      ? subject(
+          typed.slice(0, 3) === mark.keyword.slice(0, 3) &&
+            typed.startsWith(mark.keyword.slice(0, -1))
+            ? typed
+            : mark.keyword,
+          [mark.keyword],
+        )
+      : undefined;
+  }
+  return frame === "about" ? subject(typed) : undefined;
+}

@@ -1,0 +1,64 @@
+import { foldText } from "@tracker/contract/fold";
+
+export interface Word {
+  /** Folded, as typed. */
+  text: string;
+  /** `text` with a typo in a word we know put right. */
+  spelt: string;
+  raw: string;
+  /** The punctuation before it. */
+  gap: string;
+  /** Capitalised where only a name would be. */
+  proper: boolean;
+  quoted: boolean;
+}
+
+const SYMBOLS: [RegExp, string][] = [
+  [/\bw\/o\b/gi, "without"],
+  [/\bw\//gi, "with "],
+  [/&/g, " and "],
+  [/<=|≤/g, " max "],
+  [/>=|≥/g, " minimum "],
+  [/</g, " under "],
+  [/>/g, " over "],
+  [/~/g, " around "],
+  [/½/g, ".5"],
+  [/(\d[a-z]*)\+/gi, "$1 plus "],
+];
+const WORD = /[\p{L}\p{N}\p{M}]+(?:['’`´][\p{L}\p{N}]+)*/gu;
+const CAPITAL = /^\p{Lu}/u;
+const QUOTE = /["“”«»]/g;
+
+export const startsSentence = (word: Word): boolean =>
+  /[.!?;\n]/.test(word.gap) && /\s/.test(word.gap);
+export const startsClause = (word: Word): boolean =>
+  startsSentence(word) || /[,:(—–]\s|[,—(]|\s-/.test(word.gap);
+
+export function splitWords(prompt: string): Word[] {
+  const text = SYMBOLS.reduce((sofar, [symbol, word]) => sofar.replace(symbol, word), prompt);
+  const words: Word[] = [];
+  let end = 0;
+  let quotes = 0;
+  for (const { 0: raw, index } of text.matchAll(WORD)) {
+    const gap = text.slice(end, index);
+    end = index + raw.length;
+    quotes += gap.match(QUOTE)?.length ?? 0;
+    const folded = foldText(raw).replaceAll(" ", "");
+    if (!folded) continue;
+    const word = { text: folded, spelt: folded, raw, gap, proper: false, quoted: quotes % 2 === 1 };
+    word.proper =
+      CAPITAL.test(raw) &&
+      words.length > 0 &&
+      !startsSentence(word) &&
+      !/^I(?:$|['’])/.test(raw) &&
+      raw !== "TV";
+    words.push(word);
+  }
+  // In SHOUTING or Title Case, capitals say nothing.
+  if (!words.some(({ raw }) => /^\p{Ll}/u.test(raw))) for (const word of words) word.proper = false;
+  return words;
+}
+
+export const textOf = (words: Word[]): string => words.map(({ text }) => text).join(" ");
+export const rawOf = (words: Word[]): string =>
+  words.map(({ raw, gap }, at) => (at === 0 ? raw : gap + raw)).join("");
