@@ -1,10 +1,12 @@
 import type { Profile } from "@tracker/contract/account";
 import { updateMember } from "@tracker/db/members/accounts";
+import { stampEdit } from "@tracker/library/edit";
+import { nextStamp } from "@tracker/library/stamp";
 
 import type { Context } from "../src/context";
 import { sessionOf } from "../src/services/accounts/sessions";
 import { signUp } from "../src/services/accounts/sign-in";
-import { clientFor } from "./stand-in";
+import { clientFor, NOW } from "./stand-in";
 
 export const PASSWORD = "correct horse battery";
 
@@ -20,4 +22,26 @@ export async function addMember(
   const { id } = sessionOf(context, token)!.member;
   const profile = updateMember(context.members, id, choices, context.clock());
   return { ...profile, token, client: clientFor(url, token) };
+}
+
+export type Member = Awaited<ReturnType<typeof addMember>>;
+
+/** Syncs one watch of each title to a member's account. */
+export function watchOn(
+  { client }: Pick<Member, "client">,
+  titleIds: string[],
+  { at = Date.parse(NOW), rating }: { at?: number | null; rating?: number } = {},
+) {
+  const items = titleIds.map((id) =>
+    stampEdit(
+      {
+        kind: "title",
+        id,
+        fields: { title: { type: "movie", name: id, year: 2000 }, addedAt: 0, rating },
+        entries: { [`movie/${crypto.randomUUID()}`]: { at } },
+      },
+      nextStamp(undefined, Date.parse(NOW), "test"),
+    ),
+  );
+  return client.sync.push({ items });
 }

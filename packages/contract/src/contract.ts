@@ -6,6 +6,7 @@ import { call } from "./errors";
 import { matchingContract } from "./matching";
 import { newsContract } from "./news";
 import { shelvesContract } from "./shelves";
+import { syncContract } from "./sync";
 
 /** Every call under `/api`. It yields the server's types, the app's client and the OpenAPI document. */
 export const contract = {
@@ -17,5 +18,6 @@ export const contract = {
   shelves: shelvesContract,
   news: newsContract,
   account: accountContract,
+  sync: syncContract,
   matching: matchingContract,
 };

@@ -4,6 +4,7 @@ import { catalogRoutes } from "./catalog";
 import { matchingRoutes } from "./matching";
 import { newsRoute } from "./news";
 import { shelvesRoutes } from "./shelves";
+import { syncRoutes } from "./sync";
 
 export const router = api.router({
   health: api.health.handler(() => ({ status: "ok" })),
@@ -11,5 +12,6 @@ export const router = api.router({
   shelves: shelvesRoutes,
   news: newsRoute,
   account: accountRoutes,
+  sync: syncRoutes,
   matching: matchingRoutes,
 });
