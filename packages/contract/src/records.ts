@@ -101,6 +101,8 @@ const listRecordSchema = recordOf("list", {
   description: field(z.string().max(MAX_LIST_DESCRIPTION_LENGTH)),
   published: field(z.boolean()),
   createdAt: field(time),
+  /** Its place among the lists, once the viewer has moved it. */
+  order: field(z.number()),
 }).extend({
   /** Keyed by title id. */
   entries: z

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { foldName, foldText } from "@tracker/contract/fold";
 import { type TitleSummary, titleTypeSchema } from "@tracker/contract/titles";
 
+import type { CustomList } from "./lists";
 import type { Status, TrackedTitle } from "./title-view";
 
 /** A title in a Library tab or a custom list. A list's titles need not be tracked. */
@@ -45,6 +46,15 @@ export function groupTitles(library: readonly TrackedTitle[]) {
     if (view.favorite) groups.favorites.push(view);
   }
   return groups;
+}
+
+/** A list's titles, each with what the library knows of it if it is tracked. */
+export function listItems(list: CustomList, library: readonly TrackedTitle[]): BrowseItem[] {
+  const tracked = new Map(library.map((view) => [view.id, view]));
+  return list.items.map((item) => {
+    const { title = item.title, rating, lastWatchedAt } = tracked.get(item.title.id) ?? {};
+    return { ...item, title, rating, lastWatchedAt };
+  });
 }
 
 // Folding is the dearest step of a sort or a keystroke, and a title's name seldom changes.
@@ -100,10 +110,5 @@ export function sortItems<Item extends BrowseItem>(items: readonly Item[], sort:
     .map(({ item }) => item);
 }
 
-/** The genres among some titles with how many have each, by name. */
-export function genreCounts(items: readonly BrowseItem[]): [genre: string, count: number][] {
-  const counts = new Map<string, number>();
-  for (const { title } of items)
-    for (const genre of title.genres) counts.set(genre, (counts.get(genre) ?? 0) + 1);
-  return [...counts].sort(([a], [b]) => compare(a, b));
-}
+export const genresOf = (items: readonly BrowseItem[]) =>
+  [...new Set(items.flatMap(({ title }) => title.genres))].sort();

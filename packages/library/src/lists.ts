@@ -13,6 +13,8 @@ export interface CustomList {
   published: boolean;
   createdAt: number;
   updatedAt: number;
+  /** Its place among the lists: newest first, until the viewer moves one. */
+  order: number;
   /** In the viewer's order. */
   items: { title: TitleSummary; order: number; addedAt: number }[];
   record: RecordOf<"list">;
@@ -20,7 +22,7 @@ export interface CustomList {
 
 /** The list that a record holds, unless it was deleted. */
 export function listOf(record: RecordOf<"list">): CustomList | undefined {
-  const { name, description, published, createdAt } = record.fields;
+  const { name, description, published, createdAt, order } = record.fields;
   if (!name?.[1]) return undefined;
   const items = Object.entries(record.entries ?? {})
     .flatMap(([id, [, item]]) => (item ? [{ ...item, title: summaryOfRef(id, item.title) }] : []))
@@ -31,10 +33,23 @@ export function listOf(record: RecordOf<"list">): CustomList | undefined {
     description: description?.[1] ?? undefined,
     published: !!published?.[1],
     createdAt: createdAt?.[1] ?? 0,
+    order: order?.[1] ?? -(createdAt?.[1] ?? 0),
     updatedAt: stampTime(latestStamp(record)),
     items,
     record,
   };
+}
+
+export const listHas = (list: CustomList, titleId: string) =>
+  !!own(list.record.entries, titleId)?.[1];
+
+/** Moves the list at `from` to `to`. Places count from zero, so a list made later still comes first. */
+export function moveList(lists: readonly CustomList[], from: number, to: number): Edit<"list">[] {
+  const moved = [...lists];
+  moved.splice(to, 0, ...moved.splice(from, 1));
+  return moved.flatMap(({ id, order }, place) =>
+    order === place ? [] : { kind: "list", id, fields: { order: place } },
+  );
 }
 
 export function addToList(list: CustomList, title: TitleSummary, now: number): Edit<"list"> {

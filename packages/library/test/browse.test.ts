@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { addTitle, dropTitle, setFavorite } from "../src/actions/choices";
 import { markTitle } from "../src/actions/marks";
-import { filterItems, genreCounts, groupTitles, sortItems } from "../src/browse";
+import { filterItems, genresOf, groupTitles, sortItems } from "../src/browse";
 import { film, openViewer } from "./support/viewer";
 
 const items = [
@@ -37,11 +37,8 @@ test.each([
   expect(order(sortItems(items, { by, descending }))).toEqual(expected);
 });
 
-test("genres are counted", () => {
-  expect(genreCounts(items)).toEqual([
-    ["Comedy", 1],
-    ["Sci-Fi", 3],
-  ]);
+test("each genre is offered once", () => {
+  expect(genresOf(items)).toEqual(["Comedy", "Sci-Fi"]);
 });
 
 test("a title is in its status's group, and also among favorites", async () => {

@@ -112,7 +112,7 @@ test("a recap holds its own year's watches, and counts a rewatched movie in both
     months: [4, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0],
     activeDays: 2,
     longestStreak: 2,
-    busiestDay: { date: "2026-01-02", minutes: 215 },
+    busiestDay: "2026-01-02",
   });
   expect(recapOf(library, 2025).topMovies.map(({ view }) => view.id)).toEqual(["heist", "moon"]);
   expect(recap.topShows).toMatchObject([{ minutes: 150, watches: 3 }]);

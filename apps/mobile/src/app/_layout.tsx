@@ -6,6 +6,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { Platform, View } from "react-native";
 
+import { ReminderTaps } from "@/components/reminders/reminder-taps";
 import { AppProviders } from "@/components/shell/app-providers";
 import { CrashScreen } from "@/components/shell/crash-screen";
 import { MenuHost } from "@/components/shell/menu-host";
@@ -30,6 +31,7 @@ export default function RootLayout() {
       <View className="w-full flex-1 self-center" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
         <Stack unstable_screenErrorBoundary={CrashScreen} screenOptions={{ headerShown: false }} />
       </View>
+      <ReminderTaps />
       <MenuHost />
       <TrackingDialogs />
       <ToastHost />

@@ -1,5 +1,6 @@
 import { keepProfileFresh } from "./account/profile";
 import { runClock } from "./clock";
+import { keepRemindersCurrent } from "./collection/reminders";
 import { keepCatalogFresh } from "./library/catalog-refresh";
 import { keepLibraryCurrent } from "./library/upkeep";
 import { offerNewVersion } from "./offer-new-version";
@@ -11,6 +12,7 @@ const WORKERS: (() => () => void)[] = [
   keepLibraryCurrent,
   keepCatalogFresh,
   watchConnection,
+  keepRemindersCurrent,
   keepProfileFresh,
   offerNewVersion,
 ];

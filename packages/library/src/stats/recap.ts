@@ -40,7 +40,7 @@ export function recapOf(library: readonly TrackedTitle[], year: number) {
     months,
     activeDays: tally.days.length,
     longestStreak: Math.max(...runLengths(tally.days)),
-    busiestDay: { date: dateOfDay(busiest.day), minutes: busiest.minutes },
+    busiestDay: dateOfDay(busiest.day),
     topShows: topTitles(tally, "show"),
     topMovies: topTitles(tally, "movie"),
   };

@@ -1,5 +1,6 @@
 import { useAtom } from "jotai";
 
+import { ListPickerSheet } from "@/components/lists/list-picker-sheet";
 import { trackingDialogAtom } from "@/state/library/dialog";
 
 import { EpisodeCountsSheet } from "./episode-counts-sheet";
@@ -14,6 +15,8 @@ export function TrackingDialogs() {
       return <RatingSheet title={dialog.title} onClose={close} />;
     case "episode-counts":
       return <EpisodeCountsSheet title={dialog.title} onClose={close} />;
+    case "lists":
+      return <ListPickerSheet title={dialog.title} onClose={close} />;
     case "date":
       return <WatchDateSheet at={dialog.at} onPick={dialog.onPick} onClose={close} />;
     default:

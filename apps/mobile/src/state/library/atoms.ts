@@ -36,11 +36,11 @@ const listRecordsAtom = recordsAtom("list");
 const followRecordsAtom = recordsAtom("follow");
 const dismissalRecordsAtom = recordsAtom("dismissal");
 
-/** Newest first. */
+/** In the viewer's order. */
 export const customListsAtom = atom((get) =>
   get(listRecordsAtom)
     .flatMap((record) => listOf(record) ?? [])
-    .sort((a, b) => b.createdAt - a.createdAt),
+    .sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1)),
 );
 
 export const followsAtom = atom((get) => followsOf(get(followRecordsAtom)));

@@ -6,6 +6,7 @@ import type { KnownTitle } from "@tracker/library/store/editor";
 export type TrackingDialog =
   | { kind: "rating"; title: KnownTitle }
   | { kind: "episode-counts"; title: KnownTitle }
+  | { kind: "lists"; title: KnownTitle }
   | { kind: "date"; at: number | null; onPick: (at: number) => void };
 
 export const trackingDialogAtom = atom<TrackingDialog | null>(null);

@@ -10,6 +10,7 @@ import { comparePositions } from "@tracker/library/title-facts";
 import { counts, type TitleView, watchesOf } from "@tracker/library/title-view";
 
 import { currentMoment } from "../clock";
+import { addToListAction } from "../collection/list-actions";
 import { type MenuItem, showMenu } from "../menu";
 import { type Command, offered } from "./command";
 import { episodeActions, gapActions, seasonActions } from "./episode-actions";
@@ -73,6 +74,7 @@ export function titleCommands(title: KnownTitle): Command[] {
     ...(title.type === "movie" ? movieCommands(view, can) : showCommands(view, can)),
     view.watches.length > 0 && can.askRating,
     tracked && (view.favorite ? can.unfavorite : can.favorite),
+    addToListAction(title),
     tracked && can.remove,
   ]);
 }

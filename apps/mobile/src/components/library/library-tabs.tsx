@@ -1,0 +1,61 @@
+import { clsx } from "clsx";
+import { useEffect, useRef, useState } from "react";
+import { Pressable, ScrollView, View } from "react-native";
+
+import { Text } from "@/components/ui/text";
+import { haptics } from "@/platform/haptics";
+import type { LibraryTab } from "@/state/collection/browsing";
+import { formatNumber } from "@tracker/i18n/format";
+
+/** How much of the tab before the selected one stays in view. */
+const PEEK = 96;
+
+interface Props {
+  tabs: { tab: LibraryTab; label: string; count: number }[];
+  selected: LibraryTab;
+  onSelect: (tab: LibraryTab) => void;
+}
+
+export function LibraryTabs({ tabs, selected, onSelect }: Props) {
+  const strip = useRef<ScrollView>(null);
+  const [starts, setStarts] = useState<Partial<Record<LibraryTab, number>>>({});
+  const start = starts[selected] ?? 0;
+  useEffect(() => strip.current?.scrollTo({ x: Math.max(0, start - PEEK) }), [start]);
+  return (
+    <ScrollView
+      ref={strip}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="shrink-0 grow-0 border-b border-divider"
+    >
+      <View role="tablist" className="flex-row gap-5 px-4">
+        {tabs.map(({ tab, label, count }) => (
+          <Pressable
+            key={tab}
+            role="tab"
+            aria-selected={tab === selected}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setStarts((known) => ({ ...known, [tab]: layout.x }))
+            }
+            onPress={() => {
+              haptics.light();
+              onSelect(tab);
+            }}
+            className={clsx(
+              "min-h-11 flex-row items-center gap-1.5 border-b-2 active:opacity-70",
+              tab === selected ? "border-accent" : "border-transparent",
+            )}
+          >
+            <Text variant="label" tone={tab === selected ? "accent" : "ink"}>
+              {label}
+            </Text>
+            <Text variant="badge" tone="quiet">
+              {formatNumber(count)}
+            </Text>
+          </Pressable>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,45 @@
+import { useLingui } from "@lingui/react/macro";
+import IconAward from "@tabler/icons-react-native/IconAward";
+import { View } from "react-native";
+
+import { Row, RowGroup } from "@/components/ui/row-group";
+import { SectionHeader } from "@/components/ui/section-header";
+import { Text } from "@/components/ui/text";
+import { formatNumber } from "@tracker/i18n/format";
+import { type ScoreCounts, scoreOf, scoreParts } from "@tracker/library/stats/score";
+
+export function ScoreCard({ counts }: { counts: ScoreCounts }) {
+  const { t } = useLingui();
+  const score = formatNumber(scoreOf(counts));
+  const labels = {
+    movies: t`Movies`,
+    episodes: t`Episodes`,
+    ratings: t`Ratings`,
+    achievements: t`Achievements`,
+  };
+  return (
+    <View>
+      <SectionHeader icon={IconAward} title={t`Score`}>
+        <View accessible role="group" aria-label={t`Score: ${score}`}>
+          <Text variant="hero" tone="accent">
+            {score}
+          </Text>
+        </View>
+      </SectionHeader>
+      <RowGroup footer={t`Rewatches add hours, not points.`}>
+        {scoreParts(counts).map(({ part, count, each, points }) => (
+          <Row
+            key={part}
+            label={labels[part]}
+            value={`${formatNumber(count)} × ${each}`}
+            end={
+              <Text variant="row" className="min-w-16 text-right">
+                {formatNumber(points)}
+              </Text>
+            }
+          />
+        ))}
+      </RowGroup>
+    </View>
+  );
+}
