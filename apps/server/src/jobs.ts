@@ -4,6 +4,7 @@ import type { Context } from "./context";
 import { expireSessionsJob } from "./services/accounts/sessions";
 import { buzzJob } from "./services/buzz/job";
 import { catalogSourcesJob } from "./services/catalog/sources-job";
+import { trainAudienceJob } from "./services/picks/audience";
 
 export interface Job {
   name: string;
@@ -13,7 +14,7 @@ export interface Job {
   run: (context: Context, stopping: AbortSignal) => unknown;
 }
 
-const JOBS: Job[] = [catalogSourcesJob, buzzJob, expireSessionsJob];
+const JOBS: Job[] = [trainAudienceJob, catalogSourcesJob, buzzJob, expireSessionsJob];
 
 /** Starts the background jobs, and gives the function that stops them. */
 export function startJobs(context: Context) {

@@ -5,6 +5,7 @@ import { catalogContract } from "./catalog";
 import { call } from "./errors";
 import { matchingContract } from "./matching";
 import { newsContract } from "./news";
+import { picksContract } from "./picks-calls";
 import { shelvesContract } from "./shelves";
 import { syncContract } from "./sync";
 
@@ -15,6 +16,7 @@ export const contract = {
     .output(z.object({ status: z.literal("ok") })),
 
   catalog: catalogContract,
+  picks: picksContract,
   shelves: shelvesContract,
   news: newsContract,
   account: accountContract,

@@ -4,6 +4,7 @@ import { keepRemindersCurrent } from "./collection/reminders";
 import { keepCatalogFresh } from "./library/catalog-refresh";
 import { keepLibraryCurrent } from "./library/upkeep";
 import { offerNewVersion } from "./offer-new-version";
+import { keepPoolCached } from "./picks/keep-pool";
 import { watchConnection } from "./watch-connection";
 
 /** What runs for as long as the app is open. Each starts its work and returns how to stop it. */
@@ -12,6 +13,7 @@ const WORKERS: (() => () => void)[] = [
   keepLibraryCurrent,
   keepCatalogFresh,
   watchConnection,
+  keepPoolCached,
   keepRemindersCurrent,
   keepProfileFresh,
   offerNewVersion,

@@ -1,8 +1,11 @@
 import { Command } from "commander";
 
+import { askCommand } from "./ask";
 import { catalogCommand } from "./catalog";
 import { previewCommand } from "./preview";
+import { ratingsCommand } from "./ratings";
 import { serveCommand } from "./serve";
+import { similarityCommand } from "./similarity";
 import { userCommand } from "./user";
 
 const program = new Command("tv-movie-tracker")
@@ -10,7 +13,10 @@ const program = new Command("tv-movie-tracker")
   .addCommand(previewCommand)
   .addCommand(serveCommand)
   .addCommand(userCommand)
-  .addCommand(catalogCommand);
+  .addCommand(catalogCommand)
+  .addCommand(ratingsCommand)
+  .addCommand(askCommand)
+  .addCommand(similarityCommand);
 
 try {
   await program.parseAsync();

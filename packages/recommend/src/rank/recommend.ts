@@ -36,6 +36,9 @@ export interface Question {
 
 type Weighted = [signal: Signal, weight: number];
 
+export const seedIdsOf = (wishes: Wish[]) =>
+  wishes.flatMap((wish) => (wish.kind === "like" ? wish.id : []));
+
 function settingOf({ index, region }: Question): Setting {
   const evidence = new Map<Wish, Float32Array>();
   return {
@@ -78,13 +81,20 @@ function signalsOf(question: Question, setting: Setting, isOpen: Filter): Weight
 
 function rank(question: Question, count: number) {
   const { request, taste, index, today } = question;
+  const strangers = request.wishes.flatMap((wish, place) =>
+    wish.kind === "like" && !wish.not && !index.byId.has(wish.id) ? place : [],
+  );
+  if (strangers.length > 0) {
+    const obstacle = { wishes: strangers, together: strangers.length > 1, exhausted: false };
+    return { best: [], signals: [], obstacle };
+  }
+
   const setting = settingOf(question);
   const filters = request.wishes.map((wish) => filterOf(wish, setting));
   const active = filters.filter((filter) => filter !== undefined);
 
   const closed = new Uint8Array(index.entries.length);
-  const seedIds = request.wishes.flatMap((wish) => (wish.kind === "like" ? wish.id : []));
-  for (const id of [...taste.closed, ...request.excludeIds, ...seedIds]) {
+  for (const id of [...taste.closed, ...request.excludeIds, ...seedIdsOf(request.wishes)]) {
     const entry = index.byId.get(id);
     if (entry) closed[entry.position] = 1;
   }

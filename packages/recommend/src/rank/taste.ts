@@ -19,6 +19,7 @@ export interface Opinion {
   liking: number;
   /** 1 for the latest, falling toward 0. */
   recency: number;
+  watched: boolean;
 }
 
 export const NO_TASTE: Taste = { closed: new Set(), opinions: [] };
@@ -48,10 +49,16 @@ export function tasteOf(history: HistoryEntry[], unwantedIds: readonly string[] 
         titleId: entry.titleId,
         liking: likingOf(entry),
         recency: recencyAt(place),
+        watched: entry.status !== "planned",
       })),
       ...unwantedIds
         .slice(-RECENCY_HALF * 3)
-        .map((titleId) => ({ titleId, liking: UNWANTED, recency: recencyAt(RECENCY_HALF) })),
+        .map((titleId) => ({
+          titleId,
+          liking: UNWANTED,
+          recency: recencyAt(RECENCY_HALF),
+          watched: false,
+        })),
     ],
   };
 }

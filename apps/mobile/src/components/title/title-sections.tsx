@@ -4,6 +4,7 @@ import { isPrivateId } from "@tracker/library/title-facts";
 import type { TitleView } from "@tracker/library/title-view";
 
 import { CastStrip } from "./cast-strip";
+import { MoreLikeThis } from "./more-like-this";
 import { Providers } from "./providers";
 import { Seasons } from "./seasons";
 
@@ -20,7 +21,7 @@ export function TitleSections({ detail, view }: { detail: TitleDetail; view: Tit
 
       <CastStrip credits={detail.credits} />
 
-      {/* similar */}
+      <MoreLikeThis detail={detail} />
 
       {/* news */}
 

@@ -1,0 +1,20 @@
+import { answerInCloud } from "../services/picks/cloud";
+import { lookUps } from "../services/picks/look-up";
+import { poolPage } from "../services/picks/pool";
+import { api } from "./base";
+import { memberApi } from "./guards";
+
+export const picksRoutes = {
+  pool: api.picks.pool.handler(({ context, input }) => poolPage(context.catalog, input)),
+
+  names: api.picks.names.handler(({ context, input }) => lookUps(context).names(input)),
+
+  lookUp: api.picks.lookUp.handler(({ context, input }) => lookUps(context).lookUp(input)),
+
+  cloud: memberApi.picks.cloud.handler(({ context, input, errors }) => {
+    if (!context.member.cloudAiOptIn) {
+      throw errors.FORBIDDEN({ message: "Turn on cloud recommendations in Settings first." });
+    }
+    return answerInCloud(context, input);
+  }),
+};

@@ -1,0 +1,42 @@
+import type { Wish } from "@tracker/contract/assistant-request";
+import type { TitleSummary } from "@tracker/contract/titles";
+
+import type { LocalEngine, Viewer } from "./local-engine";
+
+const SHELF_LENGTH = 40;
+const SEEDS = 2;
+const CLEARLY_LIKED = 0.7;
+
+export interface PersonalShelves {
+  picks: TitleSummary[];
+  onServices: TitleSummary[];
+  becauseYouWatched: { seed: Pick<TitleSummary, "id" | "name">; titles: TitleSummary[] }[];
+}
+
+/** Home's personal shelves. They ask the server nothing, since a seed would give the library away. */
+export async function personalShelves(
+  engine: LocalEngine,
+  viewer: Viewer,
+  providers: string[],
+): Promise<PersonalShelves> {
+  async function shelf(...wishes: Wish[]) {
+    const { cards } = await engine.pick(viewer, { wishes, excludeIds: [] }, SHELF_LENGTH);
+    return cards.map(({ title }) => title);
+  }
+
+  const { opinions } = viewer.taste;
+  const becauseYouWatched: PersonalShelves["becauseYouWatched"] = [];
+  for (const { titleId, liking, watched } of opinions) {
+    if (becauseYouWatched.length === SEEDS) break;
+    const seed = watched && liking >= CLEARLY_LIKED && (await viewer.describe(titleId));
+    if (!seed || (seed.genres.length === 0 && !seed.plot)) continue;
+    const { id, name, year } = seed;
+    const titles = await shelf({ kind: "like", id, name, year });
+    becauseYouWatched.push({ seed: { id, name }, titles });
+  }
+  return {
+    picks: opinions.some(({ liking }) => liking > 0) ? await shelf() : [],
+    onServices: providers.length > 0 ? await shelf({ kind: "provider", anyOf: providers }) : [],
+    becauseYouWatched,
+  };
+}
