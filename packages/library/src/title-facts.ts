@@ -17,6 +17,10 @@ export interface TitleFacts extends TitleSummary {
 export const isPrivateId = (titleId: string) => titleId.startsWith(PRIVATE_PREFIX);
 export const privateId = (key: string) => PRIVATE_PREFIX + key;
 
+/** Whether a title came whole from the catalog, with its episodes. */
+export const isFromCatalog = (title: TitleSummary | TitleFacts) =>
+  "revision" in title && title.revision !== NO_REVISION;
+
 export const comparePositions = (a: Position, b: Position) =>
   a.season - b.season || a.number - b.number;
 

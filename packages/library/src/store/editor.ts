@@ -4,7 +4,7 @@ import type { TitleDetail, TitleSummary } from "@tracker/contract/titles";
 import { type Edit, inverseEdit, stampEdit } from "../edit";
 import { latestStamp, mergeRecords } from "../merge";
 import { nextStamp, stampTime } from "../stamp";
-import { isPrivateId, NO_REVISION, type TitleFacts } from "../title-facts";
+import { isFromCatalog, isPrivateId, type TitleFacts } from "../title-facts";
 import { batches, countEntries } from "./batches";
 import { factsWrites, parseJson, recordKey } from "./format";
 import { LibraryError } from "./library-error";
@@ -38,6 +38,7 @@ const weigh = (step: Step) =>
 interface EditorParts {
   storage: KeyValueStorage;
   vault: Vault;
+  isTracked: (titleId: string) => boolean;
   /** The time for stamps, and this device's mark in them. */
   clock: () => number;
   device: string;
@@ -52,7 +53,15 @@ function checked(edit: Edit, stamp: string) {
 }
 
 /** Writes the viewer's own changes: stamped, marked for upload, and all or nothing. */
-export function createEditor({ storage, vault, clock, device, newId, pause }: EditorParts) {
+export function createEditor({
+  storage,
+  vault,
+  isTracked,
+  clock,
+  device,
+  newId,
+  pause,
+}: EditorParts) {
   /** Applies an edit within a transaction, and gives the edit that undoes it. */
   function writeEdit(draft: Draft, edit: Edit): Edit {
     const key = recordKey(edit);
@@ -65,12 +74,10 @@ export function createEditor({ storage, vault, clock, device, newId, pause }: Ed
     return inverseEdit(record, edit);
   }
 
-  /** Stores a title's facts, unless the catalog's own are held already. */
+  /** Stores a title's facts, unless refreshes keep better ones current already. */
   function writeNewFacts(draft: Draft, title: KnownTitle) {
     const held = vault.facts.get(title.id);
-    const better =
-      !held ||
-      (held.revision === NO_REVISION && "revision" in title && title.revision !== NO_REVISION);
+    const better = !held || (isFromCatalog(title) && !(isFromCatalog(held) && isTracked(title.id)));
     if (better && !isPrivateId(title.id)) draft.write(...factsWrites(title));
   }
 

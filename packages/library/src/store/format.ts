@@ -51,7 +51,10 @@ export const parseStored = (text: string | undefined): Stored | undefined =>
 export function parseFacts(text: string | undefined): TitleFacts | undefined {
   const facts = parseJson(text) as Partial<TitleFacts> | null | undefined;
   const whole =
-    typeof facts?.name === "string" && Array.isArray(facts.genres) && Array.isArray(facts.episodes);
+    typeof facts?.name === "string" &&
+    Array.isArray(facts.genres) &&
+    Array.isArray(facts.episodes) &&
+    facts.episodes.every((episode) => typeof episode?.id === "string");
   return whole ? (facts as TitleFacts) : undefined;
 }
 

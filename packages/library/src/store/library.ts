@@ -6,7 +6,7 @@ import type { Moment } from "../aired";
 import { isWithin } from "../aired";
 import type { Edit } from "../edit";
 import { DEFAULT_SORT, type QueueSort, UP_NEXT_LENGTH } from "../queue";
-import { factsOf, isPrivateId, NO_REVISION, summaryOfRef } from "../title-facts";
+import { factsOf, isFromCatalog, isPrivateId, summaryOfRef } from "../title-facts";
 import { createTitleIndex } from "../title-index";
 import { type TitleView, viewTitle } from "../title-view";
 import { batches } from "./batches";
@@ -93,10 +93,7 @@ export function createLibrary({
     const tracked = index.get(title.id);
     const held = tracked && tracked.record === record ? tracked : undefined;
     const facts = heldFacts(title.id, record);
-    const knowsMore =
-      "revision" in title &&
-      title.revision !== NO_REVISION &&
-      (!tracked || facts?.revision === NO_REVISION);
+    const knowsMore = isFromCatalog(title) && !(tracked && isFromCatalog(tracked.title));
     const at = moment();
     if (held && !knowsMore && isWithin(held.quiet, at)) return held;
     return viewTitle(record, facts && !knowsMore ? facts : factsOf(title), at);
@@ -111,6 +108,7 @@ export function createLibrary({
   const editor = createEditor({
     storage,
     vault,
+    isTracked: (id) => !!index.get(id),
     clock: () => moment().now + clockOffset,
     device: newId(),
     newId,
@@ -236,7 +234,9 @@ export function createLibrary({
     async saveDetails(details: readonly TitleDetail[]) {
       const changed = details.filter(
         ({ id, revision }) =>
-          index.get(id) && !isPrivateId(id) && vault.facts.get(id)?.revision !== revision,
+          (index.get(id) || vault.facts.has(id)) &&
+          !isPrivateId(id) &&
+          vault.facts.get(id)?.revision !== revision,
       );
       for (const batch of batches(
         changed,

@@ -1,0 +1,107 @@
+import { localDate } from "@tracker/library/aired";
+import { createLibrary } from "@tracker/library/store/library";
+import { memoryStorage } from "@tracker/library/store/storage";
+
+export const DAY = 24 * 60 * 60 * 1000;
+export const NOW = Date.parse("2027-03-10T12:00:00Z");
+
+const EXTRAS = {
+  genres: [],
+  revision: 1,
+  altNames: [],
+  keywords: [],
+  credits: [],
+  attributions: [],
+};
+
+export const movie = (id, more = {}) => ({
+  id,
+  type: "movie",
+  name: id,
+  year: 2000,
+  runtimeMin: 100,
+  episodes: [],
+  ...EXTRAS,
+  ...more,
+});
+
+export const episode = (season, number, more = {}) => ({
+  id: `s${season}e${number}`,
+  season,
+  number,
+  name: `Episode ${number}`,
+  airDate: "2020-01-01",
+  ...more,
+});
+
+export const seasons = (...counts) =>
+  counts.flatMap((count, season) =>
+    Array.from({ length: count }, (_, index) => episode(season + 1, index + 1)),
+  );
+
+export const show = (id, episodes, more = {}) => ({
+  id,
+  type: "show",
+  name: id,
+  year: 2020,
+  runtimeMin: 40,
+  episodes,
+  ...EXTRAS,
+  ...more,
+});
+
+export const at = (title, season, number) =>
+  title.episodes.find((e) => e.season === season && e.number === number);
+
+export const code = (position) => position && `S${position.season}E${position.number}`;
+
+export const queued = (library) =>
+  library.queue().map(({ id, next }) => (next ? `${id} ${code(next)}` : id));
+
+let ids = 0;
+const newId = () => `00000000-0000-4000-8000-${String(++ids).padStart(12, "0")}`;
+
+/** An open library with a clock to set, over storage that a test can look into and open again. */
+export async function openDevice({
+  stored = new Map(),
+  clock = { now: NOW },
+  storage = memoryStorage(stored),
+  whileOpening,
+  ...options
+} = {}) {
+  const moment = () => ({
+    now: clock.now,
+    today: clock.zone
+      ? new Date(clock.now).toLocaleDateString("sv", { timeZone: clock.zone })
+      : localDate(clock.now),
+  });
+  const library = createLibrary({
+    storage,
+    moment,
+    newId,
+    pause: async () => whileOpening?.(library),
+    ...options,
+  });
+  await library.open();
+  return {
+    ...library,
+    stored,
+    clock,
+    moment,
+    restart: (more) => openDevice({ stored, clock, ...more }),
+    travel(time, zone = clock.zone) {
+      Object.assign(clock, { now: typeof time === "string" ? Date.parse(time) : time, zone });
+      library.tick();
+    },
+  };
+}
+
+/** Hands each device all that the others have waiting, as a round of sync does. */
+export async function exchange(...devices) {
+  const uploads = devices.map((device) => [...device.waiting()]);
+  const records = JSON.parse(JSON.stringify(uploads.flat().map(({ record }) => record)));
+  for (const [index, device] of devices.entries()) {
+    await device.acknowledge(uploads[index]);
+    await device.receive(records);
+  }
+}
