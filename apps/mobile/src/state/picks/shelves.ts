@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useFocusEffect } from "expo-router";
-import { atom, useAtomValue } from "jotai";
+import { atom, getDefaultStore, useAtomValue } from "jotai";
 import { useCallback, useEffect } from "react";
 
 import type { TitleDetail } from "@tracker/contract/titles";
@@ -16,19 +16,19 @@ const recommender = () => import("./local-shelves");
 const SHELVES_KEY = ["personal-shelves"];
 const refreshShelves = () => void queryClient.invalidateQueries({ queryKey: SHELVES_KEY });
 
-/** Each of a viewer's first titles changes the shelves at once. Later ones wait for the next visit, so that cards hold still. */
+/** The first titles change the shelves at once. Later ones wait for the next visit, so cards hold still. */
 const FIRST_TITLES = 3;
-const firstTitlesAtom = atom((get) => Math.min(FIRST_TITLES, get(trackedTitlesAtom).length));
+const groundsAtom = atom(
+  (get) => `${Math.min(FIRST_TITLES, get(trackedTitlesAtom).length)} ${get(poolEditionAtom)}`,
+);
 
 /** Home's personal shelves: the last ones at once from the cache, then worked out again. */
 export function usePersonalShelves({ providers }: { providers: string[] }) {
   const isRead = useAtomValue(libraryReadAtom);
-  const firstTitles = useAtomValue(firstTitlesAtom);
-  const edition = useAtomValue(poolEditionAtom);
   const region = useAtomValue(regionAtom);
 
   useFocusEffect(useCallback(() => refreshShelves(), []));
-  useEffect(() => refreshShelves(), [firstTitles, edition]);
+  useEffect(() => getDefaultStore().sub(groundsAtom, refreshShelves), []);
   return useQuery({
     queryKey: [...SHELVES_KEY, region, providers],
     queryFn: async () => (await recommender()).computePersonalShelves(providers),
