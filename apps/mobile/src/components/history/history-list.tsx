@@ -62,7 +62,7 @@ export function HistoryList({ titleId }: { titleId?: string }) {
   return (
     <>
       {!titleId && (lines.length > 0 || typed !== "") && (
-        <View className="flex-row px-4 pb-1">
+        <View className="flex-row pr-3 pb-1 pl-4">
           <NameFilter text={typed} onChange={setTyped} />
         </View>
       )}

@@ -3,16 +3,20 @@ import { View } from "react-native";
 import { TitleCard } from "@/components/title/title-card";
 import { TitleRow } from "@/components/title/title-row";
 import { Button } from "@/components/ui/button";
+import { useTextWidth } from "@/hooks/use-text-width";
 import type { Command } from "@/state/library/command";
 import { GUTTER, useContentWidth } from "@/theme/layout";
 import type { BrowseItem } from "@tracker/library/browse";
 
 const GAP = 8;
 const NARROWEST_CARD = 130;
+/** With less room than this, a row's button goes below it. */
+const NARROWEST_ROW = 208;
 
 /** What a collection adds to one of its titles. */
 export interface ItemDetails {
-  caption?: string;
+  /** Short phrases. A grid has room for the first. */
+  standing?: string[];
   /** Shown as a button beside the title. */
   action?: Command;
   menuExtras?: Command[];
@@ -46,29 +50,31 @@ function ActionButton(props: { action: Command; name: string; className: string 
 }
 
 export function RowCell({ item: { title, rating }, details }: Props) {
-  const { caption, action, menuExtras } = details;
+  const { standing = [], action, menuExtras } = details;
+  const minWidth = useTextWidth(NARROWEST_ROW);
   return (
-    <TitleRow
-      title={title}
-      caption={[rating && `★ ${rating}`, caption].filter(Boolean).join(" · ")}
-      menuExtras={menuExtras}
-      end={
-        action && (
-          <ActionButton action={action} name={title.name} className="mr-1 max-w-[5.75rem]" />
-        )
-      }
-    />
+    <View className="flex-row flex-wrap items-center justify-end">
+      <View className="flex-1" style={{ minWidth: action && minWidth }}>
+        <TitleRow
+          title={title}
+          caption={[rating && `★ ${rating}`, ...standing].filter(Boolean).join(" · ")}
+          menuExtras={menuExtras}
+          end={action && null}
+        />
+      </View>
+      {action && <ActionButton action={action} name={title.name} className="mr-4" />}
+    </View>
   );
 }
 
 export function GridCell({ item: { title }, details, column }: Props & { column: number }) {
-  const { caption, action, menuExtras } = details;
+  const { standing, action, menuExtras } = details;
   const { cardWidth, cellWidth } = useGrid();
   // The list cuts its whole width into equal cells, so each card moves to where gutters and gaps put it.
   const marginStart = GUTTER + column * (cardWidth + GAP - cellWidth);
   return (
     <View className="py-2" style={{ width: cardWidth, marginStart }}>
-      <TitleCard title={title} width={cardWidth} caption={caption} menuExtras={menuExtras} />
+      <TitleCard title={title} width={cardWidth} caption={standing?.[0]} menuExtras={menuExtras} />
       {action && <ActionButton action={action} name={title.name} className="mt-2" />}
     </View>
   );

@@ -22,40 +22,41 @@ export function LibraryTabs({ tabs, selected, onSelect }: Props) {
   const start = starts[selected] ?? 0;
   useEffect(() => strip.current?.scrollTo({ x: Math.max(0, start - PEEK) }), [start]);
   return (
-    <ScrollView
-      ref={strip}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="shrink-0 grow-0 border-b border-divider"
-    >
-      <View role="tablist" className="flex-row gap-5 px-4">
-        {tabs.map(({ tab, label, count }) => (
-          <Pressable
-            key={tab}
-            role="tab"
-            aria-selected={tab === selected}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setStarts((known) => ({ ...known, [tab]: layout.x }))
-            }
-            onPress={() => {
-              haptics.light();
-              onSelect(tab);
-            }}
-            className={clsx(
-              "min-h-11 flex-row items-center gap-1.5 border-b-2 active:opacity-70",
-              tab === selected ? "border-accent" : "border-transparent",
-            )}
-          >
-            <Text variant="label" tone={tab === selected ? "accent" : "ink"}>
-              {label}
-            </Text>
-            <Text variant="badge" tone="quiet">
-              {formatNumber(count)}
-            </Text>
-          </Pressable>
-        ))}
-      </View>
-    </ScrollView>
+    <View className="border-b border-divider">
+      <ScrollView
+        ref={strip}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View role="tablist" className="flex-row gap-5 px-4">
+          {tabs.map(({ tab, label, count }) => (
+            <Pressable
+              key={tab}
+              role="tab"
+              aria-selected={tab === selected}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setStarts((known) => ({ ...known, [tab]: layout.x }))
+              }
+              onPress={() => {
+                haptics.light();
+                onSelect(tab);
+              }}
+              className={clsx(
+                "min-h-11 flex-row items-center gap-1.5 border-b-2 active:opacity-70",
+                tab === selected ? "border-accent" : "border-transparent",
+              )}
+            >
+              <Text variant="label" tone={tab === selected ? "accent" : "ink"}>
+                {label}
+              </Text>
+              <Text variant="badge" tone="quiet">
+                {formatNumber(count)}
+              </Text>
+            </Pressable>
+          ))}
+        </View>
+      </ScrollView>
+    </View>
   );
 }

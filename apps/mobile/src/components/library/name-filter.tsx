@@ -19,7 +19,7 @@ export function NameFilter({ text, onChange }: { text: string; onChange: (text: 
       maxLength={200}
       value={text}
       onChangeText={onChange}
-      className="flex-1"
+      className="mr-1 flex-1"
     >
       {text !== "" && (
         <IconButton label={t`Clear name`} icon={IconX} tone="quiet" onPress={() => onChange("")} />

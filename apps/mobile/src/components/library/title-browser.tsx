@@ -24,7 +24,7 @@ import {
 import { GridCell, type ItemDetails, RowCell, useGrid } from "./browse-cell";
 import { FilterChips } from "./filter-chips";
 import { NameFilter } from "./name-filter";
-import { naturalSort, SortChip } from "./sort-chip";
+import { naturalSort, SortButton } from "./sort-button";
 import { titleCount } from "./title-count";
 
 const SORTS = ["added", "watched", "title", "year", "rating", "runtime"] as const;
@@ -85,10 +85,15 @@ export function TitleBrowser<Item extends BrowseItem>(props: Props<Item>) {
       ListHeaderComponent={
         <View className="gap-1 pt-3 pb-1">
           {header}
-          <View className="flex-row items-center gap-1 pr-2 pl-4">
+          <View className="flex-row items-center pr-2 pl-4">
             <NameFilter
               text={filter.text ?? ""}
               onChange={(text) => setFilter({ ...filter, text })}
+            />
+            <SortButton
+              sort={sort}
+              choices={[...new Set([firstSort, ...SORTS])]}
+              onChange={(next) => setSorts((all) => ({ ...all, [sortKey]: next }))}
             />
             <IconButton
               label={asGrid ? t`Show as list` : t`Show as grid`}
@@ -98,11 +103,6 @@ export function TitleBrowser<Item extends BrowseItem>(props: Props<Item>) {
           </View>
           <ChipStrip>
             <FilterChips items={items} filter={filter} onChange={setFilter} />
-            <SortChip
-              sort={sort}
-              choices={[...new Set([firstSort, ...SORTS])]}
-              onChange={(next) => setSorts((all) => ({ ...all, [sortKey]: next }))}
-            />
           </ChipStrip>
         </View>
       }

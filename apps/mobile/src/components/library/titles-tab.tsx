@@ -36,26 +36,23 @@ const WHEN_EMPTY = {
   ],
 } as const;
 
-function standing({ title, status, progress, next, ...view }: TrackedTitle) {
+function standingOf({ title, status, progress, next, ...view }: TrackedTitle): string[] {
   const { watched, total } = progress;
-  if (status === "planned") return undefined;
-  if (title.type === "movie") {
-    const date = view.lastWatchedAt && formatInstant(view.lastWatchedAt);
-    return date ? t`Watched ${date}` : undefined;
-  }
+  if (status === "planned") return [];
+  if (title.type === "movie") return view.lastWatchedAt ? [formatInstant(view.lastWatchedAt)] : [];
   if (status === "completed") {
     const rewatches = plural(view.seriesRewatchCount, { one: "# rewatch", other: "# rewatches" });
-    return view.caughtUp ? t`Caught up · ${rewatches}` : rewatches;
+    return view.caughtUp ? [rewatches, t`Caught up`] : [rewatches];
   }
   const code = next && formatEpisodeCode(next);
-  return code && t`${watched} of ${total} · Next ${code}`;
+  return code ? [t`${watched} of ${total}`, t`Next ${code}`] : [];
 }
 
 function detailsOf(view: TrackedTitle): ItemDetails {
-  const caption = standing(view);
-  if (view.status === "dropped") return { caption, action: titleActions(view.title).resume };
+  const standing = standingOf(view);
+  if (view.status === "dropped") return { standing, action: titleActions(view.title).resume };
   const canRewatch = view.status === "completed" && view.title.type === "show" && !view.rewatching;
-  return { caption, action: canRewatch ? titleActions(view.title).rewatchSeries : undefined };
+  return { standing, action: canRewatch ? titleActions(view.title).rewatchSeries : undefined };
 }
 
 function NoTitles({ group }: { group: TitleGroup }) {

@@ -5,7 +5,7 @@ import IconPencil from "@tabler/icons-react-native/IconPencil";
 import { useSetAtom } from "jotai";
 import { useState } from "react";
 
-import { naturalSort } from "@/components/library/sort-chip";
+import { naturalSort } from "@/components/library/sort-button";
 import { goBack, Screen } from "@/components/shell/screen";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";

@@ -8,6 +8,7 @@ import { Icon } from "@/components/ui/icon";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
+import { useTextWidth } from "@/hooks/use-text-width";
 import { formatDay, formatNumber } from "@tracker/i18n/format";
 import type { Achievement } from "@tracker/library/stats/achievements";
 
@@ -16,12 +17,13 @@ import { ACHIEVEMENT_LOOKS } from "./achievement-looks";
 function AchievementCard({ achievement }: { achievement: Achievement }) {
   const { t, i18n } = useLingui();
   const { key, unlocked, unlockedOn, progress, goal } = achievement;
+  const minWidth = useTextWidth(128);
   const [icon, name, task] = ACHIEVEMENT_LOOKS[key];
   const [done, total] = [progress, goal].map(formatNumber);
   const date = unlockedOn && formatDay(unlockedOn);
   const earned = date ? t`Unlocked ${date}` : t`Unlocked`;
   return (
-    <Card accessible role="listitem" className="grow basis-2/5 gap-0.5 p-3">
+    <Card accessible role="listitem" className="grow basis-2/5 gap-0.5 p-3" style={{ minWidth }}>
       <View
         className={clsx("mb-1.5 self-start rounded-full p-2", unlocked ? "bg-accent" : "bg-raised")}
       >
@@ -45,9 +47,12 @@ export function AchievementGrid({ achievements }: { achievements: Achievement[] 
   const total = achievements.length;
   return (
     <View>
-      <SectionHeader icon={IconTrophy} title={t`Achievements`}>
-        <Text tone="quiet">{t`${done} of ${total}`}</Text>
-      </SectionHeader>
+      <SectionHeader icon={IconTrophy} title={t`Achievements`} />
+      <Text
+        variant="meta"
+        tone="quiet"
+        className="-mt-2 px-4 pb-3"
+      >{t`${done} of ${total} unlocked`}</Text>
       <View role="list" className="flex-row flex-wrap gap-3 px-4">
         {achievements.map((achievement) => (
           <AchievementCard key={achievement.key} achievement={achievement} />

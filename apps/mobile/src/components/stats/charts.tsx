@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
+import { useTextWidth } from "@/hooks/use-text-width";
 import { formatNumber } from "@tracker/i18n/format";
 
 const COLUMN_HEIGHT = 88;
@@ -35,6 +36,7 @@ const fill = (value: number, most: number) => (value === most ? "bg-accent" : "b
 /** One bar a row, each with its name and figure. */
 export function BarChart({ data }: { data: (Datum & { figure: string })[] }) {
   const most = highest(data);
+  const [labelWidth, figureWidth] = [useTextWidth(80), useTextWidth(36)];
   return (
     <View className="gap-2.5">
       {data.map(({ label, value, figure }) => (
@@ -45,7 +47,7 @@ export function BarChart({ data }: { data: (Datum & { figure: string })[] }) {
           aria-label={`${label}: ${figure}`}
           className="flex-row items-center gap-3"
         >
-          <Text variant="label" numberOfLines={1} className="w-[32%]">
+          <Text variant="label" numberOfLines={1} style={{ width: labelWidth }}>
             {label}
           </Text>
           <View className="flex-1">
@@ -54,7 +56,7 @@ export function BarChart({ data }: { data: (Datum & { figure: string })[] }) {
               style={{ width: `${(value / most) * 100}%` }}
             />
           </View>
-          <Text variant="badge" tone="quiet" className="w-[17%] text-right">
+          <Text variant="badge" tone="quiet" className="text-right" style={{ width: figureWidth }}>
             {figure}
           </Text>
         </View>

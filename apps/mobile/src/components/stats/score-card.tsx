@@ -31,12 +31,8 @@ export function ScoreCard({ counts }: { counts: ScoreCounts }) {
           <Row
             key={part}
             label={labels[part]}
-            value={`${formatNumber(count)} × ${each}`}
-            end={
-              <Text variant="row" className="min-w-16 text-right">
-                {formatNumber(points)}
-              </Text>
-            }
+            hint={`${formatNumber(count)} × ${each}`}
+            end={<Text variant="row">{formatNumber(points)}</Text>}
           />
         ))}
       </RowGroup>

@@ -9,6 +9,7 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useTextWidth } from "@/hooks/use-text-width";
 import type { Tone } from "@/theme/colors";
 import { formatNumber } from "@tracker/i18n/format";
 import type { Sums } from "@tracker/library/stats/tally";
@@ -17,12 +18,14 @@ import { formatHours } from "./figures";
 
 function Tile(props: { label: string; value: string; icon: Glyph; tone: Tone }) {
   const { label, value, icon, tone } = props;
+  const minWidth = useTextWidth(120);
   return (
     <Card
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
       className="grow basis-2/5 gap-1 p-3"
+      style={{ minWidth }}
     >
       <View className="flex-row items-center gap-1.5">
         <Icon icon={icon} size={16} tone={tone} />

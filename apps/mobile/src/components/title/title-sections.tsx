@@ -1,3 +1,4 @@
+import { OwnRecords } from "@/components/notes/own-records";
 import { Text } from "@/components/ui/text";
 import type { TitleDetail } from "@tracker/contract/titles";
 import { isPrivateId } from "@tracker/library/title-facts";
@@ -17,7 +18,7 @@ export function TitleSections({ detail, view }: { detail: TitleDetail; view: Tit
 
       {detail.type === "show" && <Seasons detail={detail} view={view} />}
 
-      {/* note and lists */}
+      <OwnRecords title={detail} watches={view.watches.length} />
 
       <CastStrip credits={detail.credits} />
 

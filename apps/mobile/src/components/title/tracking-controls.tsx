@@ -5,6 +5,7 @@ import IconStar from "@tabler/icons-react-native/IconStar";
 import IconStarFilled from "@tabler/icons-react-native/IconStarFilled";
 import { View } from "react-native";
 
+import { AddToList } from "@/components/lists/add-to-list";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { Stepper } from "@/components/ui/stepper";
@@ -109,7 +110,7 @@ export function TrackingControls({ title, view }: Props) {
           selected={favorite}
           onPress={(favorite ? can.unfavorite : can.favorite).onPress}
         />
-        {/* add to list */}
+        <AddToList title={title} />
         {title.type === "movie" && watches.length > 0 && (
           <Chip {...changeDateAction(title, watches)} />
         )}

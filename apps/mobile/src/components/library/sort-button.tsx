@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import IconArrowsSort from "@tabler/icons-react-native/IconArrowsSort";
 
-import { Chip } from "@/components/ui/chip";
+import { IconButton } from "@/components/ui/icon-button";
 import { showMenu } from "@/state/menu";
 import type { BrowseSort } from "@tracker/library/browse";
 
@@ -17,7 +17,7 @@ interface Props {
   onChange: (sort: BrowseSort) => void;
 }
 
-export function SortChip({ sort, choices, onChange }: Props) {
+export function SortButton({ sort, choices, onChange }: Props) {
   const { t } = useLingui();
   const [oldest, newest] = [t`Oldest first`, t`Newest first`];
   const words = {
@@ -46,12 +46,5 @@ export function SortChip({ sort, choices, onChange }: Props) {
         };
       }),
     });
-  return (
-    <Chip
-      icon={IconArrowsSort}
-      label={name}
-      aria-label={t`Sort: ${name}, ${way}`}
-      onPress={choose}
-    />
-  );
+  return <IconButton icon={IconArrowsSort} label={t`Sort: ${name}, ${way}`} onPress={choose} />;
 }
