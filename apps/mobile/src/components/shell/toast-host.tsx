@@ -8,9 +8,11 @@ import { Text } from "@/components/ui/text";
 import type { ToastContent } from "@/state/toast";
 
 const ABOVE_TABS = 68;
+/** Longer actions go under the message. */
+const MOST_LETTERS_BESIDE = 14;
 
 function ToastCard({ message, tone, actions = [] }: ToastContent) {
-  const stacked = actions.length > 1;
+  const stacked = actions.map(({ label }) => label).join("").length > MOST_LETTERS_BESIDE;
   return (
     <View pointerEvents="box-none" className="w-full max-w-130 px-3">
       <View

@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import IconBookmarkFilled from "@tabler/icons-react-native/IconBookmarkFilled";
 import IconCircleCheckFilled from "@tabler/icons-react-native/IconCircleCheckFilled";
 import IconPlayerPauseFilled from "@tabler/icons-react-native/IconPlayerPauseFilled";
-import IconPlayerPlayFilled from "@tabler/icons-react-native/IconPlayerPlayFilled";
+import IconEyeFilled from "@tabler/icons-react-native/IconEyeFilled";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 
 import { IconButton } from "@/components/ui/icon-button";
@@ -14,7 +14,7 @@ import { statusLabel, statusTone } from "./wording";
 
 export const STATUS_ICONS = {
   planned: IconBookmarkFilled,
-  watching: IconPlayerPlayFilled,
+  watching: IconEyeFilled,
   completed: IconCircleCheckFilled,
   dropped: IconPlayerPauseFilled,
 };

@@ -112,7 +112,7 @@ export function TrackingControls({ title, view }: Props) {
         />
         <AddToList title={title} />
         {title.type === "movie" && watches.length > 0 && (
-          <Chip {...changeDateAction(title, watches)} />
+          <Chip {...changeDateAction(title, watches)} label={t`Date`} aria-label={t`Change watch date`} />
         )}
         {canFollow && <Chip {...can.followRewatch} />}
       </View>

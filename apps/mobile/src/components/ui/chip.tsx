@@ -66,7 +66,7 @@ export function ChipStrip(props: PropsWithChildren<{ role?: "tablist" | "radiogr
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      className="shrink-0 grow-0"
+      style={{ flexGrow: 0, flexShrink: 0 }}
     >
       <View role={props.role} className="flex-row items-center gap-2 px-4">
         {props.children}

@@ -1,0 +1,2 @@
+// Metro compiles the style sheet; a render test needs none of it.
+module.exports = {};
