@@ -7,9 +7,9 @@ import type { Meaning } from "./meaning";
 import { startsClause, textOf, type Word } from "./words";
 
 /** Popularity from which a title's name is likelier meant than its plain words. */
-const FAMOUS = 65;
+const FAMOUS = 45;
 /** Summed popularity from which a surname alone is taken for its bearer. */
-const RENOWNED = 150;
+const RENOWNED = 110;
 
 /** Words that may stand between "like" and the title: "like the old movie Heat". */
 const LEAD_IN =
