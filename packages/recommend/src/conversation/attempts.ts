@@ -4,11 +4,14 @@ import type { Step, TitleRef } from "@tracker/contract/assistant-turn";
 import { SHOW_GENRES } from "../understand/lexicon/themes";
 import type { Vague } from "../understand/meaning";
 import type { Reading } from "../understand/reading";
+import { isContent, overlap } from "../understand/wish-logic";
 import { withWish } from "./revise";
 
 /** The cards that a viewer takes in, and so what "shorter" is shorter than. */
 const NOTICED = 10;
 const MOSTLY = 0.6;
+const CHEERFUL = ["uplifting", "cozy"];
+const COMEDY: Wish = { kind: "genre", anyOf: ["Comedy"] };
 const WITHOUT_REFERENCE: Record<Exclude<Step, "different">, Vague> = {
   shorter: "short",
   longer: "long",
@@ -88,6 +91,16 @@ export function attempts(
   year: number,
 ): Wish[][] {
   let wishes = reading.wishes.reduce(withWish, kept);
+  // Cheering up, with nothing else asked for, is a job for a comedy.
+  const [topic, ...others] = wishes.filter(isContent);
+  if (
+    topic?.kind === "mood" &&
+    CHEERFUL.includes(topic.mood) &&
+    others.length === 0 &&
+    reading.wishes.includes(topic) &&
+    !wishes.some((wish) => overlap(wish, COMEDY))
+  )
+    wishes = [...wishes, COMEDY];
   const steps = reading.steps.filter((step) => step !== "different");
   const reference = reading.seeds.length > 0 ? reading.seeds : shown.slice(0, NOTICED);
 

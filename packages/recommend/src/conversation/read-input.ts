@@ -1,9 +1,10 @@
 import type { Conversation, Names, TurnInput } from "@tracker/contract/assistant-turn";
 
 import { type LanguageModel, readWithModel } from "../model/read-with-model";
+import { wordsOf } from "../names/name-keys";
 import { phrasesToLookUp } from "../understand/phrases";
 import { readPrompt } from "../understand/read-prompt";
-import { emptyReading, type Reading } from "../understand/reading";
+import { asksForSomething, emptyReading, type Reading } from "../understand/reading";
 import { splitWords } from "../understand/words";
 
 export interface ReadingPorts {
@@ -29,5 +30,13 @@ export async function readInput(
   const names = phrases.length > 0 ? await ports.findNames(phrases) : NO_NAMES;
   const parsed = readPrompt(words, names, ports.year, previous);
   if (words.length === 0) parsed.unread.push(input.text);
-  return ports.model ? readWithModel(ports.model, input.text, parsed, ports.findNames) : parsed;
+  // Beside what was understood, small talk needs no remark; a word that nobody knows does.
+  const reading = ports.model
+    ? await readWithModel(ports.model, input.text, parsed, ports.findNames)
+    : parsed;
+  const isSmallTalk = (said: string) =>
+    /(?:ing|ed|ly)$/.test(said) || wordsOf(said).every((word) => names.words.includes(word));
+  return asksForSomething(reading)
+    ? { ...reading, unread: reading.unread.filter((said) => !isSmallTalk(said)) }
+    : reading;
 }

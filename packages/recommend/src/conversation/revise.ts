@@ -26,6 +26,9 @@ function rulesOut(wish: Wish, other: Wish): boolean {
 
 /** Adds a wish, in place of any that it repeats or contradicts. */
 export function withWish(wishes: Wish[], wish: Wish): Wish[] {
+  // A genre outranks a mood that would rule it out: "a horror film that is fun".
+  if (wishes.some((other) => !isAgainst(other) && other.kind === "genre" && rulesOut(wish, other)))
+    return wishes;
   const held = wishes.find((other): other is Range => isRange(other) && other.kind === wish.kind);
   const added = held && isRange(wish) ? narrow(held, wish) : wish;
   const kept = wishes.flatMap((other): Wish[] => {

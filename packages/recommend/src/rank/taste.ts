@@ -51,14 +51,12 @@ export function tasteOf(history: HistoryEntry[], unwantedIds: readonly string[] 
         recency: recencyAt(place),
         watched: entry.status !== "planned",
       })),
-      ...unwantedIds
-        .slice(-RECENCY_HALF * 3)
-        .map((titleId) => ({
-          titleId,
-          liking: UNWANTED,
-          recency: recencyAt(RECENCY_HALF),
-          watched: false,
-        })),
+      ...unwantedIds.slice(-RECENCY_HALF * 3).map((titleId) => ({
+        titleId,
+        liking: UNWANTED,
+        recency: recencyAt(RECENCY_HALF),
+        watched: false,
+      })),
     ],
   };
 }

@@ -45,7 +45,7 @@ export const MOODS: Record<Mood, MoodProfile> = {
   sad: profile(
     { Drama: 1, Romance: 0.3, War: 0.2, Comedy: -0.8, Action: -0.8, Thriller: -0.6, Crime: -0.4 },
     "tragedy, grief, dying, terminal illness, cancer, loss, holocaust, farewell, widow",
-    { needs: ["Drama"] },
+    { needs: ["Drama"], never: ["Horror"] },
   ),
   dark: profile(
     { Thriller: 0.7, Crime: 0.7, "Film-Noir": 1, Horror: 0.5, Drama: 0.3, Comedy: -0.7 },

@@ -7,6 +7,7 @@ import { subjectIn, takeUnknownNames } from "./read-strange-words";
 import { absorbHints, chooseAlternative, readTitle } from "./read-titles";
 import { asksForSomething, emptyReading, type Reading } from "./reading";
 import { scan } from "./scan";
+import { SIBLINGS } from "./spot-names";
 import { readStances, type Said } from "./stance";
 import { either, isAgainst, isContent, likeWish, opposite, overlap } from "./wish-logic";
 import { rawOf, startsClause, textOf, type Word } from "./words";
@@ -41,7 +42,7 @@ function wishesIn(said: Said, marks: Mark[]): Wish[] {
   const { mark, at, frame } = said;
   const next = marks[at + 1];
   if (mark.is === "person") {
-    const isFamily = /^(?:brothers|sisters|bros)$/.test(textOf(next?.words ?? []));
+    const isFamily = SIBLINGS.test(textOf(next?.words ?? []));
     const wish = personWish(
       mark.matches,
       isFamily ? "family" : frame === "starring" || frame === "with" ? frame : undefined,

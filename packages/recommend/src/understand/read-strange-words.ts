@@ -4,7 +4,7 @@ import type { Names } from "@tracker/contract/assistant-turn";
 import { isCue, isKind, type Mark } from "./mark";
 import { subject } from "./meaning";
 import type { Reading } from "./reading";
-import { titleCue } from "./spot-names";
+import { titleCue } from "./spot-title";
 import type { Said } from "./stance";
 import { rawOf, startsClause, textOf } from "./words";
 
@@ -75,35 +75,42 @@ export function takeUnknownNames(scanned: Mark[], names: Names, reading: Reading
   return marks;
 }
 
-/** The subject that a word outside our vocabulary stands for, if its place says that it is one. */
-export function subjectIn({ mark, at, frame, stance }: Said, marks: Mark[]): Wish | undefined {
-  const typed = textOf(mark.words);
+const QUESTION = /^(?:whats?|who|how|why|is|are)$/;
+
+/** Whether a keyword stands where a subject would: "chess films", "with sharks", "dragons". */
+function isTopical({ at, frame, stance }: Said, marks: Mark[]): boolean {
   const next = marks[at + 1];
   const isAttribute =
-    next !== undefined && !startsClause(next.words[0]!) && isKind(next, "type", "genre", "subject");
+    next !== undefined &&
+    !startsClause(next.words[0]!) &&
+    isKind(next, "type", "genre", "subject", "mood");
   const isBare = marks.every(
     (other) =>
-      other === mark ||
+      other.is === "keyword" ||
       other.is === "cue" ||
-      (other.is === "filler" && !/^(?:whats?|who|how|why|is|are)$/.test(other.words[0]!.text)),
+      (other.is === "filler" && !QUESTION.test(other.words[0]!.text)),
   );
-  const isTopical =
-    frame === "with" ||
-    frame === "liked" ||
+  const isPlace = /^(?:in|on)$/.test(textOf(marks[at - 1]?.words ?? []));
+  return (
+    ["about", "with", "liked"].includes(frame ?? "") ||
     stance !== "for" ||
     isAttribute ||
     isBare ||
-    /^(?:in|on)$/.test(textOf(marks[at - 1]?.words ?? []));
+    isPlace
+  );
+}
+
+/** The subject that a word outside our vocabulary stands for, if its place says that it is one. */
+export function subjectIn(said: Said, marks: Mark[]): Wish | undefined {
+  const { mark, frame } = said;
+  const typed = textOf(mark.words);
   if (mark.is === "keyword") {
-    return frame === "about" || isTopical
-      ? subject(
-          typed.slice(0, 3) === mark.keyword.slice(0, 3) &&
-            typed.startsWith(mark.keyword.slice(0, -1))
-            ? typed
-            : mark.keyword,
-          [mark.keyword],
-        )
+    const isSpeltRight = typed.startsWith(mark.keyword.slice(0, -1));
+    return isTopical(said, marks)
+      ? subject(isSpeltRight ? typed : mark.keyword, [mark.keyword])
       : undefined;
   }
-  return frame === "about" ? subject(typed) : undefined;
+  // Beside a known subject, a word that labels no title is only narration: "a teacher who inspires".
+  const hasSubject = marks.some((other) => other.is === "keyword" || isKind(other, "subject"));
+  return frame === "about" && !hasSubject ? subject(typed) : undefined;
 }

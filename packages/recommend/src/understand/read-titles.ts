@@ -108,6 +108,8 @@ export function addSeed(
     .map(toTitleRef);
   if (others.length === 0) return;
   reading.alternatives = others;
+  // A namesake is offered as what may have been meant, so it is no answer as well.
+  reading.excludeIds.push(...others.filter(({ name }) => name === chosen.name).map(({ id }) => id));
   reading.notes.push({ kind: "ambiguous", chosen: toTitleRef(chosen), others });
 }
 
@@ -120,13 +122,13 @@ export function readTitle(
   const { mark, at, stance, cue, frame } = said;
   const title = matches[0]!;
   const next = marks[at + 1];
+  const isBeforeKind = next !== undefined && !startsClause(next.words[0]!) && isKind(next, "type");
+  // "Batman movies" and "not Star Wars" speak of a series, not of one title.
   const isSeries =
     frame !== "like" &&
     frame !== "liked" &&
     matches.length > 2 &&
-    next !== undefined &&
-    !startsClause(next.words[0]!) &&
-    isKind(next, "type");
+    (isBeforeKind || stance === "against");
   const asked = marks
     .flatMap((other) => (other.is === "wishes" ? other.wishes : []))
     .find((wish) => wish.kind === "type");

@@ -3,7 +3,8 @@ import type { Names } from "@tracker/contract/assistant-turn";
 import { isVocabulary, readPhrase, respell } from "./lexicon/lexicon";
 import type { Mark } from "./mark";
 import { readQuantity } from "./quantities";
-import { spotKeyword, spotPerson, spotTitle } from "./spot-names";
+import { spotKeyword, spotPerson } from "./spot-names";
+import { spotTitle } from "./spot-title";
 import { startsClause, type Word } from "./words";
 
 const BUDGET = /^(?:have|got|ive|only|spare|kill|left|free|fits?|finish|before|until)$/;

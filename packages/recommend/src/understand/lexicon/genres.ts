@@ -35,6 +35,12 @@ export const GENRES: Entry[] = [
     wishes({ kind: "ended", ended: false }),
   ],
 
+  // Catalogs record neither sound nor colour, so the years stand in for them.
+  ["silent, silent era", wishes({ kind: "years", max: 1929 })],
+  ["black and white, b and w", wishes({ kind: "years", max: 1952 })],
+  ["two thousands", wishes({ kind: "years", min: 2000, max: 2009 })],
+  ["twenty tens", wishes({ kind: "years", min: 2010, max: 2019 })],
+
   ["action, action packed, shoot em up", wishes(genre("Action"))],
   ["adventure, adventurous", wishes(genre("Adventure"))],
   ["animation, animated, cartoon, cartoony, toon, hand drawn", wishes(genre("Animation"))],
@@ -68,7 +74,7 @@ export const GENRES: Entry[] = [
   [
     `family, family friendly, kid friendly, child friendly, kid, kiddie, kiddo, child, children,
      childrens, toddler, little one, all ages, whole family, family night, grandkid, grandchildren,
-     preschooler, youngster, my son, my daughter, my niece, my nephew, g rated, rated g, babysitting`,
+     preschooler, youngster, my son, my daughter, niece, nephew, little brother, little sister, little boy, little girl, g rated, rated g, babysitting`,
     wishes(genre("Family")),
   ],
   ["fantasy, fantastical, magical", wishes(genre("Fantasy"))],

@@ -98,7 +98,7 @@ dance: dancing, dancer, ballet > dance, dancer, ballet
 art: artist, painter, painting > artist, painter, painting
 writers: author, novelist, writing, poet > writer, novelist, author, poet
 filmmaking: hollywood, making movies, making a movie, movie making, film industry, show business, showbiz > hollywood, filmmaking, film director, movie star, film making
-food: cooking, chef, restaurant, baking, culinary, foodie, cook > food, cooking, chef, restaurant, cuisine, baking
+food: cooking, chef, restaurant, baking, culinary, foodie > food, cooking, chef, restaurant, cuisine, baking
 nature: wildlife, the natural world, environment > nature, wildlife, environment
 animals: pet, talking animal > animal, dog, pet, wildlife
 dogs: puppy, puppies, canine > dog, puppy
@@ -132,8 +132,6 @@ Stephen King: steven king > stephen king
 Studio Ghibli: ghibli > ghibli, miyazaki
 stop motion: claymation > stop motion, claymation
 independent films: indie, independent, low budget > independent film
-silent films: silent > silent film
-black and white: b and w > black and white, film noir, silent film
 neo-noir: neonoir, modern noir > neo noir
 video games: videogame, gaming, gamer > video game, gamer
 New York: nyc, new york city, manhattan > new york, manhattan, brooklyn
