@@ -8,8 +8,12 @@ import { memoryStorage } from "@tracker/library/store/storage";
 import { putInBrowser } from "../../bench/support/libraries";
 import { NOW } from "./server";
 
-/** Gives the page a library in which these actions were done, the first most recently. */
-export async function seedLibrary(page: Page, steps: [titleId: string, ...TitleAction[]][]) {
+/** Gives the page a library in which these actions were done, the first most recently, and opens `path`. */
+export async function seedLibrary(
+  page: Page,
+  steps: [titleId: string, ...TitleAction[]][],
+  path = "/",
+) {
   const stored = new Map<string, string>();
   let now = Date.parse(NOW) - 60_000;
   const library = createLibrary({
@@ -24,4 +28,28 @@ export async function seedLibrary(page: Page, steps: [titleId: string, ...TitleA
     now -= 60_000;
   }
   await putInBrowser(page, stored);
+  await page.goto(path);
 }
+
+export const queueRow = (page: Page, text: string) =>
+  page.getByTestId("queue-row").filter({ hasText: text, visible: true });
+
+export const markButton = (page: Page, name: string) =>
+  page
+    .getByRole("button", { name: `Mark next watched: ${name}`, exact: true })
+    .filter({ visible: true });
+
+/** The titles of the drawn rows or cards in their order on screen, which a recycling list does not keep in the page. */
+export const queueNames = (page: Page, testId = "queue-row") =>
+  page
+    .getByTestId(testId)
+    .filter({ visible: true })
+    .evaluateAll((rows) =>
+      rows
+        .map((row) => ({
+          box: row.getBoundingClientRect(),
+          name: row.querySelector("[dir]")?.textContent,
+        }))
+        .sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x)
+        .map(({ name }) => name),
+    );

@@ -122,8 +122,6 @@ const followRecordSchema = recordOf("follow", {
   ),
 });
 
-const achievementRecordSchema = recordOf("achievement", { unlockedAt: field(time) });
-
 /** "Not interested", keyed by title id. */
 const dismissalRecordSchema = recordOf("dismissal", {
   title: field(titleRefSchema),
@@ -135,7 +133,6 @@ export const libraryRecordSchema = z.discriminatedUnion("kind", [
   titleRecordSchema,
   listRecordSchema,
   followRecordSchema,
-  achievementRecordSchema,
   dismissalRecordSchema,
 ]);
 export type LibraryRecord = z.infer<typeof libraryRecordSchema>;

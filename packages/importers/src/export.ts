@@ -9,7 +9,7 @@ import type { Pause } from "./pause";
 import { historyOf } from "./plan/carry";
 import { privateTitles } from "./private-titles";
 
-const OTHER_KINDS = ["list", "follow", "achievement", "dismissal"] as const satisfies RecordKind[];
+const OTHER_KINDS = ["list", "follow", "dismissal"] as const satisfies RecordKind[];
 const COLUMNS =
   "Type,Title,Year,Season,Episode,Episode Name,Watched At,Rewatch,Rating,IMDb,TMDB,TVDB";
 /** Makes spreadsheets read the file as UTF-8. */

@@ -13,6 +13,7 @@ import { MenuHost } from "@/components/shell/menu-host";
 import { ToastHost } from "@/components/shell/toast-host";
 import { TrackingDialogs } from "@/components/tracking/tracking-dialogs";
 import { startBackgroundWork } from "@/state/background-work";
+import { noteTouch } from "@/state/toast";
 import { fonts } from "@/theme/fonts";
 import { MAX_CONTENT_WIDTH } from "@/theme/layout";
 
@@ -28,7 +29,11 @@ export default function RootLayout() {
   return (
     <AppProviders>
       <StatusBar style="light" />
-      <View className="w-full flex-1 self-center" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
+      <View
+        className="w-full flex-1 self-center"
+        style={{ maxWidth: MAX_CONTENT_WIDTH }}
+        onStartShouldSetResponderCapture={noteTouch}
+      >
         <Stack unstable_screenErrorBoundary={CrashScreen} screenOptions={{ headerShown: false }} />
       </View>
       <ReminderTaps />

@@ -7,5 +7,5 @@ export const pause = () =>
       resume();
     });
     port1.start();
-    port2.postMessage(null);
+    port2.postMessage("resume");
   });

@@ -1,4 +1,4 @@
-import { openDB } from "idb";
+import { openDB, unwrap } from "idb";
 
 import type { KeyValueStorage } from "@tracker/library/store/storage";
 
@@ -23,16 +23,26 @@ export function openStorage(name: string): KeyValueStorage {
     async update(keys, decide) {
       const transaction = (await opened).transaction(VALUES, "readwrite");
       const { store } = transaction;
-      const write = async () => {
-        const writes = decide(await Promise.all(keys.map((key) => store.get(key))));
-        const requests = writes.map(([key, value]) =>
-          value === null ? store.delete(key) : store.put(value, key),
-        );
-        transaction.commit();
-        await Promise.all(requests);
-        return writes.map(([key]) => key);
+      const write = (values: (string | undefined)[]) => {
+        try {
+          const writes = decide(values);
+          // Plain requests, since the transaction's end reports their outcome.
+          for (const [key, value] of writes) {
+            if (value === null) unwrap(store).delete(key);
+            else unwrap(store).put(value, key);
+          }
+          transaction.commit();
+          return writes.map(([key]) => key);
+        } catch (error) {
+          // Requests made before the failure would otherwise commit.
+          transaction.abort();
+          throw error;
+        }
       };
-      const [written] = await Promise.all([write(), transaction.done]);
+      const [written] = await Promise.all([
+        Promise.all(keys.map((key) => store.get(key))).then(write),
+        transaction.done,
+      ]);
       // oxlint-disable-next-line unicorn/require-post-message-target-origin -- a channel takes none
       if (written.length > 0) otherTabs.postMessage(written);
     },

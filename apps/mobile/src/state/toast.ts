@@ -1,20 +1,38 @@
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Dimensions, type GestureResponderEvent } from "react-native";
 import Toast from "react-native-toast-message";
 
 export interface ToastContent {
   message: string;
   tone?: "plain" | "error";
-  position?: "top" | "bottom";
+
   actions?: { label: string; onPress: () => void }[];
 }
 
-/** Shows one message at the foot of the screen, in place of any earlier one. */
+/** How far up the screen a toast at the foot can reach. */
+const TOAST_REACH = 220;
+const RECENT_TOUCH_MS = 1500;
+let lastTouch = { y: 0, at: -Infinity };
+
+/** Watches touches go by, without claiming them. */
+export function noteTouch({ nativeEvent }: GestureResponderEvent) {
+  lastTouch = { y: nativeEvent.pageY, at: performance.now() };
+  return false;
+}
+
+const fingerIsLow = () =>
+  performance.now() - lastTouch.at < RECENT_TOUCH_MS &&
+  lastTouch.y > Dimensions.get("window").height - TOAST_REACH;
+
+/**
+ * Shows one message, in place of any earlier one. It goes at the foot of the screen, unless that is
+ * under the finger, where it would turn the next tap into Undo.
+ */
 export function showToast(content: ToastContent) {
   const lingers = content.tone === "error" || content.actions !== undefined;
   Toast.show({
     type: "app",
     props: content,
-    position: content.position ?? "bottom",
+    position: fingerIsLow() ? "top" : "bottom",
     visibilityTime: lingers ? 7000 : 4000,
   });
   AccessibilityInfo.announceForAccessibility(content.message);

@@ -7,6 +7,7 @@ import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { todayAtom } from "@/state/clock";
 import { showTitleMenu } from "@/state/library/title-menu";
+import { openTitle } from "@/state/open-title";
 import { regionAtom } from "@/state/region";
 import { formatDay, formatEpisodeCode, formatInstant } from "@tracker/i18n/format";
 import { addDays, isFullDate } from "@tracker/library/aired";
@@ -16,7 +17,6 @@ import { providersOf } from "@tracker/library/queue-filters";
 
 import { HighlightBadges } from "./queue-lines";
 import { dotted } from "./queue-words";
-import { openTitle } from "./use-queue-item";
 
 function dayLabel(day: string, today: string) {
   if (!isFullDate(day)) return t`Sometime in ${day}`;
@@ -62,7 +62,7 @@ export function ArrivalRow({ arrival, previous }: { arrival: Arrival; previous?:
       )}
       <Tappable
         label={[title.name, what, when, facts].filter(Boolean).join(", ")}
-        onPress={() => openTitle(title.id)}
+        onPress={() => openTitle(title)}
         onLongPress={() => showTitleMenu(title)}
         className="flex-row items-center gap-3 py-1.5"
       >

@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import IconCheck from "@tabler/icons-react-native/IconCheck";
 import IconConfetti from "@tabler/icons-react-native/IconConfetti";
 import { clsx } from "clsx";
-import { type GestureResponderEvent, Pressable, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import type { TrackedTitle } from "@tracker/library/title-view";
@@ -15,7 +15,7 @@ interface Props {
   /** Solid, to stand out on artwork. */
   solid?: boolean;
   onPressIn: () => void;
-  onPress: (event: GestureResponderEvent) => void;
+  onPress: () => void;
 }
 
 /** One tap marks the next episode. When none is left it stays put, and takes the extra taps. */

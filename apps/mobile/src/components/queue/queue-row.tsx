@@ -16,7 +16,7 @@ import { EpisodeLine, HighlightBadges } from "./queue-lines";
 import { SwipeRow } from "./swipe-row";
 import { useQueueItem } from "./use-queue-item";
 
-export const ROW_COVER_WIDTH = 64;
+const ROW_COVER_WIDTH = 64;
 
 function Row({ item, hold }: { item: TrackedTitle; hold: () => void }) {
   const { t } = useLingui();
@@ -24,7 +24,7 @@ function Row({ item, hold }: { item: TrackedTitle; hold: () => void }) {
   const { title, progress } = item;
   const { name } = title;
   return (
-    <SwipeRow onSwipeRight={() => mark()} onSwipeLeft={tappable.onLongPress}>
+    <SwipeRow onSwipeRight={mark} onSwipeLeft={tappable.onLongPress}>
       <View
         className={clsx(
           "flex-row rounded-xl border bg-card",
@@ -34,7 +34,7 @@ function Row({ item, hold }: { item: TrackedTitle; hold: () => void }) {
         <Tappable {...tappable} className="flex-1 flex-row items-center gap-3 py-2.5 pl-2.5">
           <Cover title={title} width={ROW_COVER_WIDTH} />
           <View className="flex-1 gap-0.5">
-            <Text variant="row" numberOfLines={1}>
+            <Text variant="row" numberOfLines={2}>
               {name}
             </Text>
             <EpisodeLine words={words} />
@@ -54,9 +54,9 @@ function Row({ item, hold }: { item: TrackedTitle; hold: () => void }) {
                 <ProgressBar
                   value={progress.watched / progress.total}
                   tone={words.finished ? "completed" : "accent"}
-                  className="min-w-6 flex-1"
+                  className="w-1/4"
                 />
-                <Text variant="meta" tone="quiet" numberOfLines={1} className="shrink">
+                <Text variant="meta" tone="quiet" numberOfLines={1} className="flex-1">
                   {words.left}
                 </Text>
               </View>

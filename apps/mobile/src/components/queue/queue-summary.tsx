@@ -83,8 +83,10 @@ function SortButtons() {
 export function QueueSummary() {
   const building = useAtomValue(buildProgressAtom);
   return (
-    <View className="min-h-11 flex-row items-center pr-2 pl-4">
-      <View className="flex-1 pr-2">{building ? <BuildProgress /> : <Totals />}</View>
+    <View className="min-h-11 flex-row flex-wrap items-center pr-2 pl-4">
+      <View className={building ? "flex-1 pr-2" : "max-w-full"}>
+        {building ? <BuildProgress /> : <Totals />}
+      </View>
       {!building && <SortButtons />}
     </View>
   );

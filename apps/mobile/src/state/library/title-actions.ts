@@ -19,11 +19,11 @@ import * as choices from "@tracker/library/actions/choices";
 import * as marks from "@tracker/library/actions/marks";
 import * as rewatches from "@tracker/library/actions/rewatches";
 import type { KnownTitle } from "@tracker/library/store/editor";
-import { isPrivateId, NO_REVISION } from "@tracker/library/title-facts";
+import { isFromCatalog, isPrivateId } from "@tracker/library/title-facts";
 
 import { api } from "../api";
 import { errorMessage } from "../error-message";
-import { showToast, type ToastContent } from "../toast";
+import { showToast } from "../toast";
 import { announceMark } from "./announce-mark";
 import { command } from "./command";
 import { showDialog } from "./dialog";
@@ -34,7 +34,7 @@ import { perform } from "./perform";
 async function markWholeShow(show: KnownTitle) {
   const { name, id } = show;
   let title = show;
-  if (library.view(show).title.revision === NO_REVISION && !isPrivateId(id)) {
+  if (!isFromCatalog(library.view(show).title) && !isPrivateId(id)) {
     try {
       title = await api.catalog.title({ id });
     } catch (error) {
@@ -54,11 +54,11 @@ async function markWholeShow(show: KnownTitle) {
 export function titleActions(title: KnownTitle) {
   const { name } = title;
 
-  const markNext = (toast?: Partial<ToastContent>) =>
+  const markNext = () =>
     perform(title, marks.markNext, (outcome) => {
       const code = outcome.before.next && formatEpisodeCode(outcome.before.next);
       const message = code ? t`Marked ${name} ${code} watched` : t`Marked ${name} watched`;
-      return { ...announceMark(outcome, message), ...toast };
+      return announceMark(outcome, message);
     });
 
   const followRewatch = command(t`Follow in my queue`, IconPlayerPlay, () =>
@@ -72,7 +72,7 @@ export function titleActions(title: KnownTitle) {
     startWatching: command(t`Start watching`, IconPlayerPlay, () =>
       perform(title, choices.startWatching, () => t`Started watching ${name}`),
     ),
-    markNext: { ...command(t`Mark next watched`, IconCheck, markNext), run: markNext },
+    markNext: command(t`Mark next watched`, IconCheck, markNext),
     markWatched:
       title.type === "movie"
         ? command(t`Mark watched`, IconCheck, markNext)
