@@ -24,6 +24,7 @@ const expectOrder = (page: Page, names: string[]) =>
   expect.poll(() => queueNames(page)).toEqual(names);
 
 async function middleOf(target: Locator) {
+  await target.hover();
   const { x, y, width, height } = (await target.boundingBox())!;
   return [x + width / 2, y + height / 2] as const;
 }
