@@ -73,7 +73,7 @@ export const turnInputSchema = z.discriminatedUnion("kind", [
       .max(MAX_PROMPT_LENGTH, `A request can be at most ${MAX_PROMPT_LENGTH} characters long.`),
   }),
   z.object({ kind: z.literal("step"), step: stepSchema }),
-  z.object({ kind: z.literal("wish"), wish: wishSchema }),
+  z.object({ kind: z.literal("wish"), wish: wishSchema, insteadOf: wishSchema.optional() }),
   z.object({ kind: z.literal("drop"), indexes: wishIndexes }),
 ]);
 export type TurnInput = z.infer<typeof turnInputSchema>;

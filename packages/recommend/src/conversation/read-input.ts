@@ -1,6 +1,7 @@
 import type { Conversation, Names, TurnInput } from "@tracker/contract/assistant-turn";
 
-import { type LanguageModel, readWithModel } from "../model/read-with-model";
+import type { LanguageModel } from "../model/language-model";
+import { readWithModel } from "../model/read-with-model";
 import { wordsOf } from "../names/name-keys";
 import { phrasesToLookUp } from "../understand/phrases";
 import { readPrompt } from "../understand/read-prompt";
@@ -22,7 +23,14 @@ export async function readInput(
   ports: ReadingPorts,
 ): Promise<Reading> {
   if (input.kind === "step") return { ...emptyReading(), steps: [input.step] };
-  if (input.kind === "wish") return { ...emptyReading(), wishes: [input.wish] };
+  if (input.kind === "wish") {
+    const { wish, insteadOf } = input;
+    return {
+      ...emptyReading(),
+      wishes: [wish],
+      ...(insteadOf && { drops: [insteadOf], manner: "add" }),
+    };
+  }
   if (input.kind === "drop") return emptyReading();
 
   const words = splitWords(input.text);

@@ -10,23 +10,18 @@ import { personWish } from "../understand/read-prompt";
 import { addSeed } from "../understand/read-titles";
 import { asksForSomething, emptyReading, type Reading } from "../understand/reading";
 import { isContent, opposite, overlap } from "../understand/wish-logic";
+import type { LanguageModel } from "./language-model";
 import { INSTRUCTIONS, type ModelReading, modelReadingSchema } from "./model-reading";
-
-/** Answers with JSON text. It rejects when the model fails or takes too long. */
-export type LanguageModel = (question: {
-  instructions: string;
-  prompt: string;
-  schema: Record<string, unknown>;
-}) => Promise<string>;
 
 type FindNames = (phrases: string[]) => Promise<Names>;
 
 async function ask(model: LanguageModel, prompt: string): Promise<ModelReading | undefined> {
+  const schema = { title: "Filters", ...z.toJSONSchema(modelReadingSchema) };
   try {
     const answer = await model({
-      instructions: INSTRUCTIONS,
+      instructions: `${INSTRUCTIONS}\n${JSON.stringify(schema)}`,
       prompt,
-      schema: z.toJSONSchema(modelReadingSchema),
+      schema,
     });
     return modelReadingSchema.parse(JSON.parse(answer));
   } catch {

@@ -1,8 +1,5 @@
-import { useLingui } from "@lingui/react/macro";
-
-import { Screen } from "@/components/shell/screen";
+import { Assistant } from "@/components/assistant/assistant";
 
 export default function AssistantRoute() {
-  const { t } = useLingui();
-  return <Screen tab title={t`Assistant`} />;
+  return <Assistant />;
 }

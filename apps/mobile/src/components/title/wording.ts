@@ -22,7 +22,7 @@ export const statusTone = ({ status }: Pick<TrackedTitle, "status">) =>
   status === "dropped" ? "quiet" : status;
 
 /** "Movie · 1995". A private title's year may be unknown. */
-export const typeAndYear = (title: TitleSummary) =>
+export const typeAndYear = (title: Pick<TitleSummary, "type" | "year">) =>
   [typeLabel(title), title.year].filter(Boolean).join(" · ");
 
 /** All that a card or a row says, as one label for screen readers. */

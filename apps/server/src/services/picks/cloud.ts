@@ -6,6 +6,7 @@ import { tasteOf } from "@tracker/recommend/rank/taste";
 import type { Context } from "../../context";
 import { currentAudience } from "./audience";
 import { catalogCorpus } from "./corpus";
+import { operatorModel } from "./language-model";
 
 /** One turn of the cloud engine. Nothing of the question is stored or logged. */
 export async function answerInCloud(context: Context, question: CloudQuestion) {
@@ -16,6 +17,7 @@ export async function answerInCloud(context: Context, question: CloudQuestion) {
 
   return takeTurn(conversation, input, {
     year: Number(today.slice(0, 4)),
+    model: operatorModel(context),
     findNames: async (phrases) => findNames(phrases),
     async recommend(request) {
       include(seedIdsOf(request.wishes));

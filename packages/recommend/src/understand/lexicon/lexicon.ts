@@ -1,4 +1,5 @@
 import { createSpeller, isSwap } from "../../names/spelling";
+import { isKind } from "../mark";
 import { type Meaning, phrasesIn } from "../meaning";
 import type { Word } from "../words";
 import { FEELINGS } from "./feelings";
@@ -8,6 +9,7 @@ import { GRAMMAR } from "./grammar";
 import { SUBJECTS } from "./themes";
 
 const LONGEST_PHRASE = 6;
+const SAFE_LENGTH = 7;
 const QUANTITY_WORDS =
   `minute hour before onwards century early late twenties thirties forties fifties
   sixties seventies eighties nineties noughties ninety hundred half`.split(/\s+/);
@@ -87,7 +89,16 @@ export const isVocabulary = (word: string): boolean =>
 export function respell(typed: string): string | undefined {
   const { vocabulary, speller } = lexicon();
   const near = speller.nearest(typed).filter((word) => word[0] === typed[0]);
-  const guess = near.find((word) => meaningOf(word)?.is === "wishes") ?? near[0];
+  // A letter missed, doubled or swapped is a likelier slip than a wrong one, which often makes
+  // another real word: "somthing" is not "soothing", nor "worm" "warm".
+  const slips = near.filter((word) => word.length !== typed.length || isSwap(typed, word));
+  const likely =
+    slips.length > 0
+      ? slips
+      : near.filter(
+          (word) => word.length >= SAFE_LENGTH || isKind(meaningOf(word), "genre", "type"),
+        );
+  const guess = likely.find((word) => meaningOf(word)?.is === "wishes") ?? likely[0];
   if (guess || typed.length < 3 || typed.length > 4) return guess;
   // Short words are too close to one another for anything but swapped letters, or one left out.
   return [...vocabulary].find((word) => isSwap(typed, word)) ?? SHORT_TYPOS[typed];

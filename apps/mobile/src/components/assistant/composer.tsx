@@ -1,0 +1,55 @@
+import { useLingui } from "@lingui/react/macro";
+import IconArrowUp from "@tabler/icons-react-native/IconArrowUp";
+import { useAtomValue } from "jotai";
+import { useState } from "react";
+import { Keyboard } from "react-native";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { TextField } from "@/components/ui/text-field";
+import { ask, isThinkingAtom } from "@/state/assistant/ask";
+import { MAX_PROMPT_LENGTH } from "@tracker/contract/assistant-request";
+
+export function Composer({ isFollowUp }: { isFollowUp: boolean }) {
+  const { t } = useLingui();
+  const isThinking = useAtomValue(isThinkingAtom);
+  const [draft, setDraft] = useState("");
+  const prompt = draft.trim();
+  const excess = prompt.length - MAX_PROMPT_LENGTH;
+  const canSend = prompt !== "" && excess <= 0 && !isThinking;
+
+  function send() {
+    if (!canSend) return;
+    setDraft("");
+    // The cards need the room.
+    Keyboard.dismiss();
+    void ask(prompt);
+  }
+
+  return (
+    <TextField
+      hideLabel
+      label={t`Ask the assistant`}
+      placeholder={isFollowUp ? t`Refine it, or ask anew` : t`Ask in your own words`}
+      error={
+        excess > 0
+          ? t`A request can be at most ${MAX_PROMPT_LENGTH} characters. This is ${excess} over.`
+          : undefined
+      }
+      value={draft}
+      onChangeText={setDraft}
+      onSubmitEditing={send}
+      enterKeyHint="send"
+      submitBehavior="submit"
+      className="px-4 pb-3"
+    >
+      <IconButton
+        label={t`Send`}
+        icon={IconArrowUp}
+        variant="solid"
+        disabled={!canSend}
+        onPress={send}
+        className="mr-0.5"
+      />
+    </TextField>
+  );
+}
