@@ -8,6 +8,8 @@ import {
 } from "./assistant-request";
 import { creditRoleSchema, titleTypeSchema } from "./titles";
 
+export const MAX_PHRASES = 20;
+export const MAX_PHRASES_LENGTH = 2 * MAX_PROMPT_LENGTH;
 export const MAX_SHOWN = 20;
 export const MAX_ALTERNATIVES = 4;
 
@@ -24,7 +26,10 @@ const titleRefSchema = z.object({
 export type TitleRef = z.infer<typeof titleRefSchema>;
 
 /** The stretches of a prompt that may name a title, a person or a subject, as folded words. */
-export const phrasesSchema = z.array(z.string().max(2 * MAX_PROMPT_LENGTH)).max(20);
+export const phrasesSchema = z
+  .array(z.string())
+  .max(MAX_PHRASES)
+  .refine((phrases) => phrases.join("").length <= MAX_PHRASES_LENGTH, "The phrases are too long.");
 
 /** `said` holds the words that matched: the whole name, a part such as a surname, or a misspelling. */
 const match = { said: z.string(), fit: z.enum(["whole", "part", "typo"]) };

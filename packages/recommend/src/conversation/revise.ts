@@ -84,6 +84,9 @@ function movesOn(held: Wish[], reading: Reading): boolean {
     (wish) => isContent(wish) && held.some((other) => isContent(other) && overlap(other, wish)),
   );
   const namesKind = reading.wishes.some(({ kind }) => kind === "type");
+  const isDetailed =
+    reading.wishes.length > 1 && reading.wishes.some(({ kind }) => kind === "genre");
+  if (isDetailed && held.some((wish) => wish.kind === "like" && !wish.not)) return true;
   return (
     !isRestated &&
     reading.wishes.some((wish) =>

@@ -1,13 +1,22 @@
 import type { Names, TitleRef } from "@tracker/contract/assistant-turn";
 import type { CreditRole } from "@tracker/contract/titles";
 
-import { canEndName, canEndPart, keyOf, personKeys, shortTitleKeys, wordsOf } from "./name-keys";
+import {
+  canEndName,
+  canEndPart,
+  initialsOf,
+  keyOf,
+  personKeys,
+  shortTitleKeys,
+  wordsOf,
+} from "./name-keys";
 import { createNameTable, type Fit } from "./name-table";
 
 const LONGEST_NAME = 14;
 const LONGEST_PERSON_OR_KEYWORD = 4;
 const LONGEST_MISSPELT = 6;
 const MATCHES_KEPT = 5;
+const KNOWN_BY_INITIALS = 70;
 const MAIN_ROLE_SHARE = 0.7;
 
 /** How much less a partial or misspelt match counts, in points of popularity. */
@@ -75,6 +84,7 @@ export function createNameIndex(initial: Iterable<Named> = []) {
     const name = learn(title.name);
     titles.addWhole(keyOf(name), title);
     for (const key of shortTitleKeys(title.name, name)) titles.addPart(key, title);
+    if ((title.popularity ?? 0) >= KNOWN_BY_INITIALS) titles.addPart(initialsOf(title.name), title);
     for (const altName of title.altNames ?? []) titles.addWhole(keyOf(wordsOf(altName)), title);
     for (const credit of title.people ?? []) {
       const person = personNamed(credit.name);
@@ -135,7 +145,7 @@ export function createNameIndex(initial: Iterable<Named> = []) {
     const forms = [key, key.replace(/s$/, ""), key.replace(/ies$/, "y"), `${key}s`];
     const found = forms.flatMap(keywords.find);
     if (found.length === 0 && span.length === 1 && !words.has(key)) {
-      found.push(...keywords.findMisspelt(key));
+      found.push(...keywords.findMisspelt(key).filter(({ item }) => item[0] === key[0]));
     }
     return found.slice(0, 1).map(({ item, fit }) => ({ said: span.join(" "), fit, keyword: item }));
   }

@@ -1,4 +1,4 @@
-import { foldText } from "@tracker/contract/fold";
+import { foldName, foldText } from "@tracker/contract/fold";
 
 const NUMERALS = new Map(
   [
@@ -48,6 +48,12 @@ export function shortTitleKeys(name: string, words: string[]): string[] {
     keys.push(keyOf(words.slice(1)), keyOf(words.slice(1, 3)));
   }
   return keys;
+}
+
+/** "lotr", "himym". Fewer than four letters would mean too many things, and give nothing. */
+export function initialsOf(name: string): string {
+  const words = foldName(name.split(":")[0]!).split(" ");
+  return words.length < 4 ? "" : words.map((word) => word[0]).join("");
 }
 
 /** A person's name with and without initials and "Jr.", their surname, and their first name. */

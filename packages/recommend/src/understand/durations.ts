@@ -18,6 +18,7 @@ const SPANS: [string, (...parts: number[]) => number][] = [
   [String.raw`(\d):([0-5]\d)(?: ${HOURS})?`, (hours, minutes) => hours * 60 + minutes],
   [`(${NUMBER}) ?${HOURS}`, (hours) => hours * 60],
   [`(?:an? )?(\\d{1,2}0) (\\d) ${MINUTES}`, (tens, ones) => tens + ones],
+  [`(?:a |1 )?100 (?:and )?(\\d\\d?) ${MINUTES}`, (minutes) => 100 + minutes],
   [`(?:a |1 (?=100))?(${NUMBER}) ?(?:ish )?${MINUTES}`, (minutes) => minutes],
   ["(?:an? |the )?hour(?:long)?", () => 60],
 ];
@@ -36,9 +37,7 @@ const BEFORE = new RegExp(
 );
 const AFTER =
   /^(?: long)?(?: (?:((?:or|and) (?:less|under|shorter|fewer|below)|max(?:imum)?|tops|at (?:the )?most|limit)|((?:or|and) (?:more|over|longer|up)|plus|minimum|at least)|(or so|ish)))?\b/;
-const RANGE = new RegExp(
-  `^(?:between |from )?(${NUMBER})(?: ?(${HOURS}|${MINUTES}))?(?:-| to | and | or )`,
-);
+const FIGURE = new RegExp(`^${NUMBER}`);
 
 function readSpan(line: string): { text: string; minutes: number } | undefined {
   for (const { pattern, minutes } of SPAN_RULES) {
@@ -50,14 +49,24 @@ function readSpan(line: string): { text: string; minutes: number } | undefined {
   return undefined;
 }
 
+/** "90 to 110 minutes", "between an hour and a half and two hours". */
 function readRange(line: string): Quantity | undefined {
-  const start = RANGE.exec(line);
-  const end = start && readSpan(line.slice(start[0].length));
-  if (!start || !end || /^\d(?: ?h\w*)? and (?:a |\d\d)/.test(line)) return undefined;
-  const from = Number(start[1]);
-  const min = Math.round(from < 10 ? from * 60 : from);
-  if (min >= end.minutes) return undefined;
-  return { matched: start[0] + end.text, wish: { kind: "runtime", min, max: end.minutes } };
+  const [lead = ""] = /^(?:between|from) /.exec(line) ?? [];
+  const [figure] = FIGURE.exec(line.slice(lead.length)) ?? [];
+  const start =
+    readSpan(line.slice(lead.length)) ??
+    (figure && {
+      text: figure,
+      minutes: Math.round(Number(figure) * (Number(figure) < 10 ? 60 : 1)),
+    });
+  if (!start) return undefined;
+  const [link] = /^(?:-| to | and | or )/.exec(line.slice((lead + start.text).length)) ?? [];
+  const end = link && readSpan(line.slice((lead + start.text + link).length));
+  if (!end || start.minutes >= end.minutes) return undefined;
+  return {
+    matched: lead + start.text + link + end.text,
+    wish: { kind: "runtime", min: start.minutes, max: end.minutes },
+  };
 }
 
 /** What "a 90 minute movie" or "a three hour epic" leaves room for. */

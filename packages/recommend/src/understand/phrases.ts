@@ -1,10 +1,11 @@
+import { MAX_PHRASES, MAX_PHRASES_LENGTH } from "@tracker/contract/assistant-turn";
+
 import { isVocabulary, readPhrase } from "./lexicon/lexicon";
 import type { Cue } from "./meaning";
 import { startsClause, startsSentence, textOf, type Word } from "./words";
 
 const BEFORE_A_TITLE = new Set<Cue>(["like", "liked", "disliked", "seen"]);
 const AFTER_A_TITLE = new Set<Cue>(["alike", "but"]);
-const MOST_PHRASES = 20;
 
 /**
  * The stretches of a prompt that may name something in the catalog. Only these are looked up, so a
@@ -36,5 +37,11 @@ export function phrasesToLookUp(words: Word[]): string[] {
     if (wanted[at - 1]) phrases.at(-1)!.push(word);
     else phrases.push([word]);
   }
-  return phrases.slice(0, MOST_PHRASES).map(textOf);
+  return phrases
+    .slice(0, MAX_PHRASES)
+    .map(textOf)
+    .join()
+    .slice(0, MAX_PHRASES_LENGTH)
+    .split(",")
+    .filter(Boolean);
 }

@@ -92,8 +92,14 @@ function addWishes(
       (held) => overlap(held, first) && (isAgainst(held) || held.kind === "type"),
     );
 
-  if (said.stance === "drop" || isAllowed) reading.drops.push(first);
-  else if (said.stance === "against" || isUnwanted) reading.wishes.push(...opposite(first));
+  // "Drop the horror" forgets a wish for it, or else rules it out.
+  const isRuledOut =
+    said.cue === "drop" &&
+    isContent(first) &&
+    !previous?.request.wishes.some((held) => overlap(held, first));
+  if ((said.stance === "drop" && !isRuledOut) || isAllowed) reading.drops.push(first);
+  else if (said.stance === "against" || isUnwanted || isRuledOut)
+    reading.wishes.push(...opposite(first));
   else if (
     first.kind === "type" &&
     isAlternative &&

@@ -1,6 +1,7 @@
 import type { Wish } from "@tracker/contract/assistant-request";
 import type { Names } from "@tracker/contract/assistant-turn";
 
+import { meaningOf } from "./lexicon/lexicon";
 import { isCue, isKind, type Mark } from "./mark";
 import { subject } from "./meaning";
 import type { Reading } from "./reading";
@@ -78,7 +79,7 @@ export function takeUnknownNames(scanned: Mark[], names: Names, reading: Reading
 const QUESTION = /^(?:whats?|who|how|why|is|are)$/;
 
 /** Whether a keyword stands where a subject would: "chess films", "with sharks", "dragons". */
-function isTopical({ at, frame, stance }: Said, marks: Mark[]): boolean {
+function isTopical({ mark, at, frame, stance }: Said, marks: Mark[]): boolean {
   const next = marks[at + 1];
   const isAttribute =
     next !== undefined &&
@@ -94,6 +95,7 @@ function isTopical({ at, frame, stance }: Said, marks: Mark[]): boolean {
   return (
     ["about", "with", "liked"].includes(frame ?? "") ||
     stance !== "for" ||
+    mark.words.some(({ spelt }) => isKind(meaningOf(spelt), "subject", "genre")) ||
     isAttribute ||
     isBare ||
     isPlace

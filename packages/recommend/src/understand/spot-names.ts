@@ -52,8 +52,12 @@ function isPerson(
     );
   }
   const isEveryday = span.every(({ text }) => isVocabulary(text) || names.words.includes(text));
+  const opens =
+    before.length === 0 &&
+    !names.keywords.some(({ said, fit }) => said === person.said && fit === "whole");
   return (
     !isEveryday ||
+    (opens && (after.length === 0 || person.renown >= A_STAR)) ||
     isProper ||
     isCue(last, "by", "starring") ||
     (isFramed && person.renown >= A_STAR)
@@ -80,7 +84,7 @@ export function spotKeyword({ words, names }: Place): Found | undefined {
     if (
       isPlain(span) ||
       isLoose(span[0]!) ||
-      isLoose(span.at(-1)!) ||
+      (isLoose(span.at(-1)!) && !isCue(meaningOf(span.at(-1)!.spelt), "swap", "liked")) ||
       span.slice(1).some(startsClause)
     )
       continue;

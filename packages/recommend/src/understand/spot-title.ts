@@ -57,7 +57,10 @@ function weigh(title: Names["titles"][number], span: Word[], before: Mark[], aft
     opensCapitalised: opensPrompt && /^\p{Lu}/u.test(span[0]!.raw),
     isAlone: opensPrompt && after.length === 0,
     /** "Heat vibes", "Heat but funnier", "Heat-like". */
-    isAnnounced: isCue(next, "alike", "but") || (isCue(next, "like") && after[0]!.gap === "-"),
+    isAnnounced:
+      isCue(next, "alike", "but") ||
+      (opensPrompt && isCue(next, "and", "or") && after[1]?.proper === true) ||
+      (isCue(next, "like") && after[0]!.gap === "-"),
     /** The words are all ours, as those of "Scary Movie" are. */
     isPlain: isPlain(span),
     /** What they would mean together if they were no title. */
@@ -109,9 +112,13 @@ export function spotTitle({ words, before, names }: Place): Found | undefined {
     if (!matches[0]) continue;
     const evidence = weigh(matches[0], span, before, after);
     const isQuoted = span.every(({ quoted }) => quoted) && !after[0]?.quoted;
+    const isSubject =
+      !evidence.isWhole &&
+      !evidence.isLong &&
+      names.keywords.some(({ said }) => said === matches[0]!.said);
     const isMeant = cue
       ? isTitleAfterCue(cue, evidence)
-      : !isCue(before.at(-1), "about", "starring", "by") && isTitleByItself(evidence);
+      : !isCue(before.at(-1), "about", "starring", "by") && !isSubject && isTitleByItself(evidence);
     if (isQuoted || (isMeant && endsCleanly(after, evidence.isFamous))) {
       return { length: span.length, meaning: { is: "title", matches } };
     }

@@ -76,6 +76,7 @@ export function either(first: Wish, second: Wish): Wish | undefined {
   const anyOf = [...new Set([...a.anyOf, ...b.anyOf])].slice(0, 60);
   if (a.kind === b.kind && a.kind !== "subject") return { ...a, anyOf };
   if (!isTopic(a) || !isTopic(b)) return undefined;
+  if (overlap(a, b)) return a;
   const label = [a, b]
     .map((wish) => ("label" in wish ? wish.label : wish.anyOf.join(" / ")))
     .join(" / ");

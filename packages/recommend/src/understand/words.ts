@@ -23,9 +23,11 @@ const SYMBOLS: [RegExp, string][] = [
   [/>/g, " over "],
   [/~/g, " around "],
   [/½/g, ".5"],
+  [/([\d.]+)\+ ?(?=h|min)/gi, "minimum $1 "],
   [/(\d[a-z]*)\+/gi, "$1 plus "],
 ];
 const WORD = /[\p{L}\p{N}\p{M}]+(?:['’`´][\p{L}\p{N}]+)*/gu;
+const LONGEST_WORD = 60;
 const CAPITAL = /^\p{Lu}/u;
 const QUOTE = /["“”«»]/g;
 
@@ -43,7 +45,7 @@ export function splitWords(prompt: string): Word[] {
     const gap = text.slice(end, index);
     end = index + raw.length;
     quotes += gap.match(QUOTE)?.length ?? 0;
-    const folded = foldText(raw).replaceAll(" ", "");
+    const folded = foldText(raw).replaceAll(" ", "").slice(0, LONGEST_WORD);
     if (!folded) continue;
     const word = { text: folded, spelt: folded, raw, gap, proper: false, quoted: quotes % 2 === 1 };
     word.proper =

@@ -7,11 +7,11 @@ interface Period {
 }
 
 const DECADE = /^(?:the )?(?:(early|mid|late) )?(19|20)?(\d0)(?:s| s|ies)\b/;
-const YEAR = /^(?:the year )?(18[89]\d|19\d\d|20\d\d)\b/;
+const YEAR = /^(?:the year )?(18\d\d|19\d\d|20\d\d)\b/;
 const PARTS = { early: [0, 4], mid: [3, 7], late: [5, 9] } as const;
 
 const BEFORE =
-  /^(?:(before|pre|prior to|older than|earlier than)|(until|till|up to|up until|through)|(after|post|newer than|later than|more recent than)|(since|starting(?: from| in)?)|between|from) /;
+  /^(?:(before|pre|prior to|older than|earlier than)|(until|till|up to|up until|through)|(after|post|newer than|later than|more recent than)|(since|starting(?: from| in)?)|(around|circa)|between|from) /;
 const AFTER =
   /^ (?:((?:or|and) (?:later|newer|after|up|beyond|above|more recent|onwards?)|onwards?|forward|on$|plus|(?:to|until|till) (?:now|today|(?:the )?present))|((?:or|and) (?:earlier|older|before)))\b/;
 
@@ -54,7 +54,7 @@ function readRelative(line: string, thisYear: number): Quantity | undefined {
 }
 
 export function readYears(line: string, thisYear: number): Quantity | undefined {
-  const [lead = "", before, until, after, since] = BEFORE.exec(line) ?? [];
+  const [lead = "", before, until, after, since, around] = BEFORE.exec(line) ?? [];
   const first = readPeriod(line.slice(lead.length), thisYear);
   if (!first) return readRelative(line, thisYear);
   const matched = lead + first.text;
@@ -68,6 +68,14 @@ export function readYears(line: string, thisYear: number): Quantity | undefined 
   if (until) return years("", undefined, first.max);
   if (after) return years("", first.max + 1);
   if (since) return years("", first.min);
+  if (around) return years("", first.min - 2, first.max + 2);
+  const [shortEnd, ending] = /^-(\d\d)\b/.exec(rest) ?? [];
+  if (shortEnd)
+    return years(
+      shortEnd,
+      first.min,
+      first.min + ((Number(ending) - (first.min % 100) + 100) % 100),
+    );
 
   const [link] = /^(?:-|\/| (?:to|through|thru|until|till|and|or) | (?=\d\d+s))/.exec(rest) ?? [];
   const second = link && readPeriod(rest.slice(link.length), thisYear);

@@ -89,7 +89,7 @@ export function EnginePicker() {
       aria-label={t`Engine: ${name}`}
       endIcon={IconChevronDown}
       onPress={showEngines}
-      className="max-w-[40%]"
+      className="max-w-[45%]"
     />
   );
 }

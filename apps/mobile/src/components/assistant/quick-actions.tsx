@@ -1,9 +1,4 @@
 import { useLingui } from "@lingui/react/macro";
-import IconArrowsShuffle from "@tabler/icons-react-native/IconArrowsShuffle";
-import IconCalendarUp from "@tabler/icons-react-native/IconCalendarUp";
-import IconHourglassLow from "@tabler/icons-react-native/IconHourglassLow";
-import IconMovie from "@tabler/icons-react-native/IconMovie";
-import IconSparkles from "@tabler/icons-react-native/IconSparkles";
 import { useAtomValue } from "jotai";
 import { useState } from "react";
 
@@ -27,22 +22,16 @@ export function QuickActions({ hasAnswer }: { hasAnswer: boolean }) {
       <ChipStrip>
         <Chip
           label={t`Similar to…`}
-          icon={IconSparkles}
+
           disabled={disabled}
           onPress={() => setPicking(true)}
         />
-        <Chip icon={IconHourglassLow} {...asking(t`Shorter`, { kind: "step", step: "shorter" })} />
+        <Chip {...asking(t`Shorter`, { kind: "step", step: "shorter" })} />
         <Chip
-          icon={IconMovie}
           {...asking(t`Only movies`, { kind: "wish", wish: { kind: "type", type: "movie" } })}
         />
-        <Chip icon={IconCalendarUp} {...asking(t`Newer`, { kind: "step", step: "newer" })} />
-        {hasAnswer && (
-          <Chip
-            icon={IconArrowsShuffle}
-            {...asking(t`Different ones`, { kind: "step", step: "different" })}
-          />
-        )}
+        <Chip {...asking(t`Newer`, { kind: "step", step: "newer" })} />
+        {hasAnswer && <Chip {...asking(t`Different ones`, { kind: "step", step: "different" })} />}
       </ChipStrip>
       {isPicking && <SeedPicker onClose={() => setPicking(false)} />}
     </>

@@ -35,7 +35,7 @@ function wordsFor(reason: Reason, isAbout: (title: string) => boolean): string {
       const genres = allOf(reason.genres).toLowerCase();
       if (reason.yours) return t`you watch a lot of ${genres}`;
       if (!of) return genres;
-      return isAbout(of) ? t`${genres} too` : t`${genres}, like ${of}`;
+      return isAbout(of) ? t`also ${genres}` : t`${genres}, like ${of}`;
     }
     case "mood":
       return moodWord(reason.mood);

@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
 import IconX from "@tabler/icons-react-native/IconX";
 import { router } from "expo-router";
-import { useWindowDimensions, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { typeAndYear } from "@/components/title/wording";
 import { Button } from "@/components/ui/button";
@@ -39,17 +39,23 @@ function Wishes({ exchange }: { exchange: Exchange }) {
     <View
       role="group"
       aria-label={t`What I understood`}
-      className="flex-row flex-wrap gap-x-2 px-4"
+      className="-my-1 flex-row flex-wrap gap-x-1.5 px-4"
     >
       {exchange.conversation.request.wishes.map(wishLabel).map((label, index) => (
-        <Chip
+        <Pressable
           key={label}
-          label={label}
+          role="button"
           aria-label={t`Remove ${label}`}
-          endIcon={IconX}
           onPress={drop([index]).onPress}
-          className="-my-0.5 max-w-full"
-        />
+          className="min-h-11 min-w-11 max-w-full justify-center rounded-full active:opacity-60"
+        >
+          <View className="flex-row items-center gap-1 rounded-full bg-accent/15 py-1.5 pr-2 pl-3">
+            <Text variant="badge" tone="accent" numberOfLines={1} className="shrink">
+              {label}
+            </Text>
+            <Icon icon={IconX} size={13} tone="accent" />
+          </View>
+        </Pressable>
       ))}
     </View>
   );

@@ -9,6 +9,7 @@ import type { Exchange } from "@tracker/recommend/conversation/sessions";
 
 import { AwaitedReply } from "./awaited-reply";
 import { Reply } from "./reply";
+import { Scroller, useReveal } from "./use-reveal";
 
 const VIEWER = { id: "viewer" };
 const ASSISTANT = { id: "assistant" };
@@ -24,7 +25,9 @@ interface Props {
   question?: Question;
 }
 
-const ThreadContext = createContext<Props>({ exchanges: [] });
+const ThreadContext = createContext<
+  (Props & Pick<ReturnType<typeof useReveal>, "onReplyLayout">) | null
+>(null);
 
 /** Newest first, as the chat wants them. A question and its reply keep their ids once answered. */
 const messagesOf = (turns: Pick<Exchange, "id" | "said">[]): MessageType.Any[] =>
@@ -43,20 +46,23 @@ interface CellProps extends PropsWithChildren {
 
 /** The chat caps a bubble at three quarters of its width, so replies are drawn as whole rows. */
 function Cell({ item, style, onLayout, children }: CellProps) {
-  const { exchanges, question } = use(ThreadContext);
+  const { exchanges, question, onReplyLayout } = use(ThreadContext)!;
   const { id } = item as MessageType.Any;
   const exchange = exchanges.find((held) => held.id === id);
+  const isNewest = id === (question ?? exchanges.at(-1))?.id;
+  const key = exchange ? id : `awaited:${id}`;
   return (
     <View style={style} onLayout={onLayout}>
-      {exchange ? (
-        <Reply
-          exchange={exchange}
-          isLatest={exchange === exchanges.at(-1) && (!question || question.failed === true)}
-        />
-      ) : question?.id === id ? (
-        <AwaitedReply question={question} />
+      {exchange || isNewest ? (
+        <View key={key} onLayout={(event) => isNewest && onReplyLayout(key, event)}>
+          {exchange ? (
+            <Reply exchange={exchange} isLatest={isNewest} />
+          ) : (
+            <AwaitedReply question={question!} />
+          )}
+        </View>
       ) : (
-        <View className="pr-4">{children}</View>
+        children
       )}
     </View>
   );
@@ -69,28 +75,30 @@ const renderText = ({ text }: MessageType.Text) => (
 );
 
 export function Thread({ exchanges, question }: Props) {
-  const turns = question ? [...exchanges, question] : exchanges;
+  const { onReady, onRoomLayout, onReplyLayout } = useReveal();
   return (
-    <ThreadContext value={{ exchanges, question }}>
-      <Chat
-        // A new question starts the list afresh at its foot; the chat has no way to scroll there.
-        key={turns.at(-1)?.id}
-        user={VIEWER}
-        messages={messagesOf(turns)}
-        theme={THEME}
-        usePreviewData={false}
-        renderTextMessage={renderText}
-        customBottomComponent={() => null}
-        onSendPress={() => {}}
-        flatListProps={{
-          CellRendererComponent: Cell,
-          initialNumToRender: 3,
-          maxToRenderPerBatch: 2,
-          windowSize: 5,
-          keyboardShouldPersistTaps: "handled",
-          contentContainerStyle: { flexGrow: 1, justifyContent: "flex-end" },
-        }}
-      />
+    <ThreadContext value={{ exchanges, question, onReplyLayout }}>
+      <View className="flex-1" onLayout={onRoomLayout}>
+        <Chat
+          user={VIEWER}
+          messages={messagesOf(question ? [...exchanges, question] : exchanges)}
+          theme={THEME}
+          usePreviewData={false}
+          renderTextMessage={renderText}
+          // The composer stands outside the chat, since the welcome screen needs it too.
+          customBottomComponent={() => null}
+          onSendPress={() => {}}
+          flatListProps={{
+            CellRendererComponent: Cell,
+            renderScrollComponent: (props) => <Scroller {...props} onReady={onReady} />,
+            initialNumToRender: 3,
+            maxToRenderPerBatch: 2,
+            windowSize: 5,
+            keyboardShouldPersistTaps: "handled",
+            contentContainerStyle: { flexGrow: 1, justifyContent: "flex-end" },
+          }}
+        />
+      </View>
     </ThreadContext>
   );
 }

@@ -66,7 +66,7 @@ export const FEELINGS: Entry[] = [
   [
     `tense, tenser, tension, suspenseful, gripping, edge of my seat, edge of your seat,
      edge of the seat, edge of our seats, on edge, nail biter, nail biting, nailbiter, intense,
-     thrilling, thrill, riveting, white knuckle, stressful, heart pounding, keep me hooked`,
+     thrilling, thrill, riveting, white knuckle, stressful, heart pounding, heart racing, pulse racing, pulse pounding, heart pumping, keep me hooked`,
     wishes(mood("tense")),
   ],
   [
@@ -129,6 +129,10 @@ export const FEELINGS: Entry[] = [
   [
     "sex, sex scene, nudity, erotic, explicit, sexual",
     wishes(subject("sex", ["sex", "nudity", "erotic", "eroticism", "sexual", "seduction"])),
+  ],
+  [
+    "scare easily, scares easily, easily scared, get scared, gets scared, scaredy cat, squeamish",
+    wishes({ kind: "genre", anyOf: ["Horror"], not: true }),
   ],
   [
     "for adults, for grown ups, for grownups, adults only",

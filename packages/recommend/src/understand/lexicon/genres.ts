@@ -65,7 +65,7 @@ export const GENRES: Entry[] = [
   ["true crime", wishes(CRIME, DOCUMENTARY)],
   ["procedural, police procedural, cop show, cop drama", wishes(CRIME, SHOW)],
   [
-    "documentary, doc, docs, docu, doco, non fiction, nonfiction, factual, educational, learn something",
+    "documentary, doc, docs, docu, doco, non fiction, nonfiction, no fiction, factual, educational, learn something",
     wishes(DOCUMENTARY),
   ],
   ["docuseries, docu series", wishes(DOCUMENTARY, SHOW)],
@@ -77,7 +77,10 @@ export const GENRES: Entry[] = [
      preschooler, youngster, my son, my daughter, niece, nephew, little brother, little sister, little boy, little girl, g rated, rated g, babysitting`,
     wishes(genre("Family")),
   ],
-  ["fantasy, fantastical, magical", wishes(genre("Fantasy"))],
+  [
+    "fantasy, fantastical, magical, sword and sorcery, swords and sorcery",
+    wishes(genre("Fantasy")),
+  ],
   ["noir, film noir, noirish", wishes(genre("Film-Noir"))],
   ["horror, jump scare, jumpscare, chiller", wishes(HORROR)],
   ["slasher", wishes(subject("slashers", ["slasher", "serial killer", "masked killer"]), HORROR)],

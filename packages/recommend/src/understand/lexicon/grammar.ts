@@ -57,7 +57,7 @@ const CUES: Record<Cue, string> = {
   restart: `start over, starting over, start again, start fresh, start afresh, from scratch, restart,
     reset, clear, forget that, forget it, forget all, forget everything, forget about that,
     forget about it, forget those, forget this, never mind, nevermind, nvm, scratch that, scrap that,
-    cancel that, ignore that, new search, new request, new topic, new idea, different idea,
+    cancel that, ignore that, new search, new request, new topic, new idea, different idea, different question, new question, new plan, forget what i said,
     changed my mind, change of plan, completely different, totally different, entirely different,
     something else entirely, clean slate, begin again`,
   yes: "yes, yeah, yep, yup, sure, ok, okay, fine, go ahead, do it, drop it, drop that, alright",
@@ -77,7 +77,7 @@ const STEPS: Record<Step, string> = {
 };
 
 const VAGUE: Record<Vague, string> = {
-  short: `short, shortish, quick, brief, bite sized, bite size, snappy, dont have much time,
+  short: `short, shortish, quick, brief, bite sized, bite size, snappy, dont have much time, dont have that much time, dont have time, no time, pressed for time,
     dont have long, dont have a lot of time, havent got long, not much time, little time,
     short on time, in a hurry, lunch break`,
   long: "long, lengthy, all afternoon, all evening",

@@ -1,3 +1,5 @@
+import { distance } from "fastest-levenshtein";
+
 import { createSpeller, isSwap } from "../../names/spelling";
 import { isKind } from "../mark";
 import { type Meaning, phrasesIn } from "../meaning";
@@ -101,14 +103,20 @@ export function respell(typed: string): string | undefined {
   const guess = likely.find((word) => meaningOf(word)?.is === "wishes") ?? likely[0];
   if (guess || typed.length < 3 || typed.length > 4) return guess;
   // Short words are too close to one another for anything but swapped letters, or one left out.
-  return [...vocabulary].find((word) => isSwap(typed, word)) ?? SHORT_TYPOS[typed];
+  const lacksLetter = (word: string) =>
+    word.length === 5 &&
+    word[0] === typed[0] &&
+    distance(typed, word) === 1 &&
+    isKind(meaningOf(word), "genre", "type");
+  return (
+    SHORT_TYPOS[typed] ?? [...vocabulary].find((word) => isSwap(typed, word) || lacksLetter(word))
+  );
 }
 
 const SHORT_TYPOS: Record<string, string> = {
   lik: "like",
   lke: "like",
-  movi: "movie",
-  move: "movie",
+
   funy: "funny",
   wth: "with",
   wit: "with",
