@@ -40,7 +40,10 @@ export async function readInput(
   if (words.length === 0) parsed.unread.push(input.text);
   // Beside what was understood, small talk needs no remark; a word that nobody knows does.
   const reading = ports.model
-    ? await readWithModel(ports.model, input.text, parsed, ports.findNames)
+    ? await readWithModel(ports.model, input.text, parsed, {
+        findNames: ports.findNames,
+        earlier: parsed.manner === "restart" ? [] : (previous?.request.wishes ?? []),
+      })
     : parsed;
   const isSmallTalk = (said: string) =>
     /(?:ing|ed|ly)$/.test(said) || wordsOf(said).every((word) => names.words.includes(word));

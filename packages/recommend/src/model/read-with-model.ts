@@ -76,7 +76,7 @@ export async function readWithModel(
   model: LanguageModel,
   prompt: string,
   parsed: Reading,
-  findNames: FindNames,
+  { findNames, earlier }: { findNames: FindNames; earlier: Wish[] },
 ): Promise<Reading> {
   const isOnlyFollowUp =
     parsed.wishes.length === 0 &&
@@ -97,6 +97,7 @@ export async function readWithModel(
     (wish) =>
       !(hasBounds && (wish.kind === "years" || wish.kind === "runtime")) &&
       !parsed.dropKinds.includes(wish.kind) &&
+      !earlier.some((held) => !isContent(held) && overlap(held, wish)) &&
       ![...sure, ...parsed.drops].some(
         (held) => overlap(held, wish) || (held.kind === wish.kind && wish.kind !== "genre"),
       ),

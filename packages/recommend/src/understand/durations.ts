@@ -28,7 +28,7 @@ const SPAN_RULES = SPANS.map(([pattern, minutes]) => ({
 }));
 
 const BELOW = "under|less than|shorter than|below|fewer than|sub";
-const AT_MOST = "at most|max(?:imum)?(?: of)?|up to|within|inside";
+const AT_MOST = "no more than|at most|max(?:imum)?(?: of)?|up to|within|inside";
 const ABOVE = "over|more than|longer than|above|exceed(?:s|ing)?";
 const AT_LEAST = "at least|min(?:imum)?(?: of)?";
 const AROUND = "around|about|roughly|approximately|approx|close to";

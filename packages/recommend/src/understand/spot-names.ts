@@ -52,15 +52,13 @@ function isPerson(
     );
   }
   const isEveryday = span.every(({ text }) => isVocabulary(text) || names.words.includes(text));
-  const opens =
-    before.length === 0 &&
-    !names.keywords.some(({ said, fit }) => said === person.said && fit === "whole");
+  const isKeyword = names.keywords.some(({ said, fit }) => said === person.said && fit === "whole");
   return (
     !isEveryday ||
-    (opens && (after.length === 0 || person.renown >= A_STAR)) ||
+    (before.length + after.length === 0 && !isKeyword) ||
     isProper ||
     isCue(last, "by", "starring") ||
-    (isFramed && person.renown >= A_STAR)
+    ((isFramed || before.length === 0) && person.renown >= A_STAR)
   );
 }
 

@@ -30,7 +30,10 @@ function readPeriod(line: string, thisYear: number): Period | undefined {
 function readRelative(line: string, thisYear: number): Quantity | undefined {
   const rules: [RegExp, (count: number) => { min?: number; max?: number }][] = [
     [/^(?:last|past) (\d\d?) years\b/, (count) => ({ min: thisYear - count })],
-    [/^(?:less than|under|at most) (\d\d?) years old\b/, (count) => ({ min: thisYear - count })],
+    [
+      /^(?:less than|under|at most|no more than) (\d\d?) years old\b/,
+      (count) => ({ min: thisYear - count }),
+    ],
     [
       /^(?:more than|over|at least|older than) (\d\d?) years(?: old| ago)?\b/,
       (count) => ({ max: thisYear - count }),

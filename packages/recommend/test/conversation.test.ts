@@ -1,0 +1,144 @@
+import { describe, expect, test } from "vitest";
+
+import { readSessions, withExchange, withSession } from "@tracker/recommend/conversation/sessions";
+import { takeTurn } from "@tracker/recommend/conversation/take-turn";
+
+import { namesIn, PORTS, talk, wishesOf } from "./talk";
+
+describe("a follow-up", () => {
+  test.each(
+    Object.entries({
+      "thrillers > only movies > no horror": "Thriller, movie, !Horror",
+      "crime films > make it funny": "Crime, movie, ~funny",
+      "90s crime > actually the 70s": "Crime, 1970..1979",
+      "90s crime > what about comedies?": "1990..1999, Comedy",
+      "crime after 1990 > before 2000": "Crime, 1991..1999",
+      "Tom Hanks > comedies": "Tom Hanks, Comedy",
+      "Tom Hanks > Al Pacino instead": "Al Pacino",
+      "thrillers, no horror > horror is fine": "Thriller",
+      "90s comedies > forget the 90s": "Comedy",
+      "comedies > drop the cartoons": "Comedy, !Animation",
+      "90s crime, no horror > a fantasy movie": "!Horror, Fantasy, movie",
+      "90s crime, no horror > start over": "",
+      "horror > forget that, I want a drama": "Drama",
+      "comedies > Similar to Heat > Similar to Big": "Comedy, like Big 1988",
+      "like Fargo > no, the 2014 one": "like Fargo 2014",
+      "by Michael Mann > more like the first one": "Michael Mann, like Heat 1995",
+    }),
+  )("%s", async (script, wishes) => {
+    expect(wishesOf(await talk(script))).toBe(wishes);
+  });
+
+  test("that compares is measured against the seed, or else the last answer", async () => {
+    const lengths = async (script: string) =>
+      (await talk(script)).result.cards.map(({ title }) => title.runtimeMin!);
+    expect(Math.max(...(await lengths("like Big but shorter")))).toBeLessThan(104);
+    expect(await lengths("with Tom Hanks > too long")).toEqual([81]);
+    expect(namesIn(await talk("with Tom Hanks > newer"))).toEqual(["Cast Away"]);
+  });
+
+  test("for different ones repeats nothing, and says when nothing is left", async () => {
+    const { result } = await talk("comedies > seen them all");
+    expect(result).toMatchObject({ cards: [], obstacle: { exhausted: true } });
+  });
+});
+
+test('case 21: "No anime" still holds after "Shorter"', async () => {
+  expect(namesIn(await talk("cartoons > Shorter"))).toContain("My Neighbor Totoro");
+  expect(namesIn(await talk("cartoons > No anime > Shorter"))).toEqual(["Luxo Jr."]);
+});
+
+test("a yes drops the wish that was in the way, as its chip does", async () => {
+  const stuck = await talk("a Tom Hanks comedy from the 50s");
+  expect(stuck.result.cards).toEqual([]);
+  expect(wishesOf(await talk("a Tom Hanks comedy from the 50s > yes please"))).toBe(
+    "Tom Hanks, Comedy",
+  );
+  expect(wishesOf(await takeTurn(stuck.conversation, { kind: "drop", indexes: [2] }, PORTS))).toBe(
+    "Tom Hanks, Comedy",
+  );
+});
+
+test.each([
+  ["like Purple Shark Wedding", { kind: "unknown-title", said: "Purple Shark Wedding" }],
+  ["starring Tom Vortigax", { kind: "unknown-person", said: "Tom Vortigax" }],
+  ["flurble wibble", { kind: "not-understood" }],
+  ["?!", { kind: "not-understood" }],
+])("%s gets no cards, and leaves the request as it was", async (prompt, note) => {
+  const turn = await talk(`comedies > ${prompt}`);
+  expect(turn.notes).toEqual([note]);
+  expect(namesIn(turn)).toEqual([]);
+  expect(wishesOf(turn)).toBe("Comedy");
+});
+
+test("an ambiguous title takes the most popular, and offers the other instead of suggesting it", async () => {
+  const turn = await talk("like fargo");
+  expect(turn.notes).toMatchObject([
+    { kind: "ambiguous", chosen: { year: 1996 }, others: [{ year: 2014 }] },
+  ]);
+  expect(namesIn(turn)).not.toContain("Fargo");
+});
+
+describe("a language model", () => {
+  const answering = (answer: object) => ({
+    model: async () => JSON.stringify({ type: "any", ...answer }),
+  });
+
+  test("fills in what the parser missed, with names that the catalog holds", async () => {
+    const model = answering({
+      likeTitles: ["Jaws", "The Invented Film"],
+      people: ["Nobody Real"],
+      genres: ["Thriller"],
+    });
+    const turn = await talk("that fishy seaside one", model);
+    expect(wishesOf(turn)).toBe("Thriller, like Jaws 1975");
+    expect(turn.notes).toEqual([]);
+  });
+
+  test("cannot undo a stated constraint, from this prompt or an earlier one", async () => {
+    const model = answering({ type: "show", genres: ["Horror"], maxMinutes: 300 });
+    expect(wishesOf(await talk("a movie under 2 hours, no horror > gnarly crime", model))).toBe(
+      "movie, ..119, !Horror, Crime",
+    );
+  });
+
+  test.each([
+    ["prose", async () => "Watch The Invented Film!"],
+    ["an unknown genre", async () => '{"type":"any","genres":["Blorp"]}'],
+    ["titles of its own", async () => '{"type":"any","answers":["The Invented Film"]}'],
+    ["an error", () => Promise.reject(new Error("Too slow"))],
+  ])("that answers with %s is passed over, with a notice", async (_, model) => {
+    const turn = await talk("comedies", { model });
+    expect(wishesOf(turn)).toBe("Comedy");
+    expect(turn.notes).toEqual([{ kind: "model-failed" }]);
+  });
+});
+
+describe("sessions", async () => {
+  const turn = await talk("comedies");
+  const sessionAt = (time: number) =>
+    withExchange(
+      undefined,
+      {
+        id: `${time}`,
+        said: "comedies",
+        input: { kind: "prompt", text: "comedies" },
+        engine: "local",
+        ...turn,
+      },
+      time,
+    );
+
+  test("come back from storage newest first, without any from a newer version", () => {
+    const stored = JSON.parse(
+      JSON.stringify([sessionAt(1), { ...sessionAt(3), format: 2 }, null, sessionAt(2)]),
+    );
+    expect(readSessions(stored)).toEqual([sessionAt(2), sessionAt(1)]);
+  });
+
+  test("make room by letting the oldest go", () => {
+    const held = Array.from({ length: 30 }, (_, age) => sessionAt(30 - age));
+    expect(withSession(held, sessionAt(31)).expired).toEqual([sessionAt(1)]);
+    expect(withSession(held, sessionAt(1)).expired).toEqual([]);
+  });
+});

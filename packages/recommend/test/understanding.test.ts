@@ -1,0 +1,122 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+
+import { conversationSchema, phrasesSchema } from "@tracker/contract/assistant-turn";
+
+import { PORTS, talk, wishesOf } from "./talk";
+
+const reads = (cases: Record<string, string>) =>
+  test.each(Object.entries(cases))("%s", async (prompt, wishes) => {
+    expect(wishesOf(await talk(prompt))).toBe(wishes);
+  });
+
+describe("genres, moods and subjects", () =>
+  reads({
+    "ANY GOOD ROM-COMS?": "Romance, Comedy",
+    "a sitcom": "Comedy, show",
+    "show me whodunits or westerns": "Mystery|Western",
+    "somthing like a comdey moive": "Comedy, movie",
+    "a drma": "Drama",
+    "cartoons for my 6-year-old": "Animation, Family",
+    "a film about a family": "movie, #families",
+    "had an awful day, cheer me up": "~uplifting, Comedy",
+    "a horror film that is fun": "Horror, movie",
+    "bank job movies": "#heists, movie",
+    "sharks!": "#sharks",
+    "set in the 80s": "#1980s",
+    "on netflix or amazon prime": "Netflix|Prime Video",
+    "a series that has ended, rated above 8": "show, ended, score 8",
+    "what should I watch tonight?": "",
+  }));
+
+describe("years and lengths", () =>
+  reads({
+    "late '70s": "1975..1979",
+    "the eighties or nineties": "1980..1999",
+    "1990-95": "1990..1995",
+    "after 2000 but before 2010": "2001..2009",
+    "nothing older than 2005": "2005..",
+    "the last 5 years": "2022..",
+    "under an hour and 45 minutes": "..104",
+    "I have two and a half hours": "..150",
+    "no more than 1h30": "..90",
+    "2+ hours": "120..",
+    "between an hour and a half and two hours": "90..120",
+  }));
+
+describe("people", () =>
+  reads({
+    "a kubrick film": "Stanley Kubrick, movie",
+    "with tom hnaks": "Tom Hanks",
+    "Pacino and de niro": "Al Pacino, Robert De Niro",
+    "Pacino without De Niro": "Al Pacino, !Robert De Niro",
+    "sci-fi that Kubrick didn't direct": "Sci-Fi, !Stanley Kubrick",
+  }));
+
+describe("negation", () =>
+  reads({
+    "no horror, crime or war, just a drama": "!Horror, !Crime, !War, Drama",
+    "no horror, something funny": "!Horror, ~funny",
+    "a non-animated family film": "!Animation, Family, movie",
+    "comedies, but no war movies": "Comedy, !War",
+    "I don't want a movie with Tom Hanks": "!Tom Hanks",
+    "not a show": "movie",
+    "horror isn't my thing": "!Horror",
+    "I don't know, maybe a western": "Western",
+    "not too long or scary": "..100, !Horror",
+  }));
+
+describe("titles", () =>
+  reads({
+    "more like scary movie": "like Scary Movie 2000",
+    "I'd like a scary movie": "~scary, movie",
+    "like 2001": "like 2001: A Space Odyssey 1968",
+    "from 2001": "2001..2001",
+    "like no country for old men but funnier": "like No Country for Old Men 2007, ~funny",
+    "similar to teh godfahter 2": "like The Godfather: Part II 1974",
+    "I loved Jaws, Big and the shinning": "like Jaws 1975, like Big 1988, like The Shining 1980",
+    "loved Shrek, hated Heat": "like Shrek 2001, !like Heat 1995",
+    "like Fargo (2014)": "like Fargo 2014",
+    "shows like Fargo": "show, like Fargo 2014",
+    "like lotr": "like The Lord of the Rings: The Two Towers 2002",
+  }));
+
+test("only words that may be a name are looked up", async () => {
+  const sent: string[] = [];
+  const findNames = (phrases: string[]) => {
+    sent.push(...phrases);
+    return PORTS.findNames(phrases);
+  };
+  await talk("80s horror films under 90 minutes > I feel sad. Something like Shrek", { findNames });
+  expect(sent).toEqual(["something like shrek"]);
+});
+
+test("any text gives a turn that the contract accepts", async () => {
+  const fragment = fc.oneof(
+    fc.constantFrom(
+      ...`no not like or and but , . " < + about with by too more Heat Fargo Hanks horror funny show 0 999 1990 90s hours minutes under over shorter older constructor __proto__ ﷺ`.split(
+        " ",
+      ),
+    ),
+    fc.string({ unit: "grapheme", maxLength: 6 }),
+  );
+  const prompt = fc
+    .array(fragment, { minLength: 1, maxLength: 14 })
+    .map((parts) => parts.join(" "));
+  const findNames = (phrases: string[]) => PORTS.findNames(phrasesSchema.parse(phrases));
+  await fc.assert(
+    fc.asyncProperty(fc.array(prompt, { minLength: 1, maxLength: 3 }), async (prompts) => {
+      const { conversation } = await talk(prompts.join(" > "), { findNames });
+      expect(conversationSchema.safeParse(conversation).error).toBeUndefined();
+    }),
+    {
+      seed: 4,
+      numRuns: 400,
+      examples: [
+        [[`about ${"ﷺ".repeat(490)}`]],
+        [[`like ${"<".repeat(490)}`]],
+        [["no 0 minutes", "shorter"]],
+      ],
+    },
+  );
+});
