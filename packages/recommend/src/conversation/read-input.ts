@@ -46,7 +46,7 @@ export async function readInput(
       })
     : parsed;
   const isSmallTalk = (said: string) =>
-    /(?:ing|ed|ly)$/.test(said) || wordsOf(said).every((word) => names.words.includes(word));
+    /(?:ing|ed|ly|^\d\d?)$/.test(said) || wordsOf(said).every((word) => names.words.includes(word));
   return asksForSomething(reading)
     ? { ...reading, unread: reading.unread.filter((said) => !isSmallTalk(said)) }
     : reading;

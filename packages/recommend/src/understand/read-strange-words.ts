@@ -53,6 +53,7 @@ export function takeUnknownNames(scanned: Mark[], names: Names, reading: Reading
       isName &&
       cue &&
       (isProper ||
+        (cue === "firm" && /^\d+$/.test(textOf(words))) ||
         (first.quoted && run.some(isStrange)) ||
         isForeign(run[0]!) ||
         ((cue === "firm" || isPast) && run.some(isStrange)))
@@ -84,7 +85,8 @@ function isTopical({ mark, at, frame, stance }: Said, marks: Mark[]): boolean {
   const isAttribute =
     next !== undefined &&
     !startsClause(next.words[0]!) &&
-    isKind(next, "type", "genre", "subject", "mood");
+    (isKind(next, "type", "genre", "subject", "mood") ||
+      /^(?:stor|adaptation|stuff|theme)/.test(next.words[0]!.spelt));
   const isBare = marks.every(
     (other) =>
       other.is === "keyword" ||

@@ -74,6 +74,12 @@ export function spotPerson(place: Place): Found | undefined {
   return undefined;
 }
 
+/** A "murder mystery" is a mystery, though a "drug war" is no war film. */
+function endsOnGenre(span: Word[]): boolean {
+  const last = span.at(-1)!.spelt;
+  return isKind(meaningOf(last), "genre") && !/^(?:war|crime|famil|child|kid)/.test(last);
+}
+
 export function spotKeyword({ words, names }: Place): Found | undefined {
   for (const { span, found } of spans(words, names.keywords)) {
     const isLoose = (word: Word) =>
@@ -81,8 +87,9 @@ export function spotKeyword({ words, names }: Place): Found | undefined {
       isKind(meaningOf(word.spelt), "type");
     if (
       isPlain(span) ||
-      isLoose(span[0]!) ||
+      (isLoose(span[0]!) && span[0]!.spelt !== "love") ||
       (isLoose(span.at(-1)!) && !isCue(meaningOf(span.at(-1)!.spelt), "swap", "liked")) ||
+      endsOnGenre(span) ||
       span.slice(1).some(startsClause)
     )
       continue;

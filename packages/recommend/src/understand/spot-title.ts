@@ -34,10 +34,10 @@ export function titleCue(before: Mark[], word: Word): "firm" | "weak" | undefine
   return isListed ? "weak" : undefined;
 }
 
-function endsCleanly(after: Word[], isFamous: boolean): boolean {
+function endsCleanly(after: Word[], { isFamous, isProper }: Evidence): boolean {
   const next = after[0];
   if (!next || next.gap.trim() || FOLLOWS.test(next.spelt)) return true;
-  if (next.proper) return false;
+  if (next.proper || isProper) return !next.proper;
   const { meaning } = readPhrase(after) ?? {};
   return meaning ? meaning.is !== "filler" || isFamous : false;
 }
@@ -52,7 +52,7 @@ function weigh(title: Names["titles"][number], span: Word[], before: Mark[], aft
     isFamous: title.popularity - FIT_COST[title.fit] / 2 >= FAMOUS,
     isWhole: title.fit === "whole",
     isMisspelt: title.fit === "typo",
-    isLong: named.length > 1,
+    isLong: named.length > 1 && /\W/.test(title.name),
     isProper: named.length > 0 && named.at(-1)!.proper && (named[0]!.proper || opensPrompt),
     opensCapitalised: opensPrompt && /^\p{Lu}/u.test(span[0]!.raw),
     isAlone: opensPrompt && after.length === 0,
@@ -119,7 +119,7 @@ export function spotTitle({ words, before, names }: Place): Found | undefined {
     const isMeant = cue
       ? isTitleAfterCue(cue, evidence)
       : !isCue(before.at(-1), "about", "starring", "by") && !isSubject && isTitleByItself(evidence);
-    if (isQuoted || (isMeant && endsCleanly(after, evidence.isFamous))) {
+    if (isQuoted || (isMeant && endsCleanly(after, evidence))) {
       return { length: span.length, meaning: { is: "title", matches } };
     }
   }

@@ -68,6 +68,20 @@ function onlyCarries(marks: Mark[], at: number): boolean {
   );
 }
 
+/** In "not aimed at children" the strange word only leads on to what is unwanted. */
+function passesThrough(marks: Mark[], last: number, at: number): boolean {
+  const between = marks.slice(last + 1, at + 1);
+  const isStrange = (mark: Mark) => mark.is === "unknown" || mark.is === "keyword";
+  const leadsOn =
+    marks[last]!.is === "unknown" ||
+    (isStrange(marks[last]!) && /^(?:at|to|towards?|on)$/.test(between[0]!.words[0]!.spelt));
+  return (
+    leadsOn &&
+    between.every((mark) => !startsClause(mark.words[0]!)) &&
+    between.slice(0, -1).every((mark) => mark.is === "filler")
+  );
+}
+
 /** Works out how far each "no", "about" and "or" reaches. */
 export function readStances(marks: Mark[]): Said[] {
   const said: Said[] = [];
@@ -125,7 +139,8 @@ export function readStances(marks: Mark[]): Said[] {
       if (
         link !== "or" &&
         !(link === "and" && isSameSort) &&
-        !(link === "adjacent" && mark.is === "unknown")
+        !(link === "adjacent" && mark.is === "unknown") &&
+        !passesThrough(marks, held.at, at)
       )
         opener = held = undefined;
     }

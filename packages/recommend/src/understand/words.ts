@@ -28,6 +28,7 @@ const SYMBOLS: [RegExp, string][] = [
 ];
 const WORD = /[\p{L}\p{N}\p{M}]+(?:['’`´][\p{L}\p{N}]+)*/gu;
 const LONGEST_WORD = 60;
+const SHORT_PROMPT = 3;
 const CAPITAL = /^\p{Lu}/u;
 const QUOTE = /["“”«»]/g;
 
@@ -57,7 +58,11 @@ export function splitWords(prompt: string): Word[] {
     words.push(word);
   }
   // In SHOUTING or Title Case, capitals say nothing.
-  if (!words.some(({ raw }) => /^\p{Ll}/u.test(raw))) for (const word of words) word.proper = false;
+  if (
+    text === text.toUpperCase() ||
+    (words.length > SHORT_PROMPT && words.every(({ raw }) => !/^\p{Ll}/u.test(raw)))
+  )
+    for (const word of words) word.proper = false;
   return words;
 }
 

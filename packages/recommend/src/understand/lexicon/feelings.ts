@@ -36,7 +36,7 @@ export const FEELINGS: Entry[] = [
     wishes(mood("cozy")),
   ],
   [
-    `romantic, date night, first date, date, valentine, valentines day, anniversary, swoon, swoony,
+    `romantic, date night, first date, a date, my date, valentine, valentines day, anniversary, swoon, swoony,
      fall in love, falling in love, about love, steamy, sexy`,
     wishes(mood("romantic")),
   ],
@@ -58,7 +58,7 @@ export const FEELINGS: Entry[] = [
   ],
   [
     `scary, scarier, scariest, scare, scared, scare me, terrifying, terrify, terrified, frightening,
-     frighten, frightened, fright, creepy, creepier, creep me out, spooky, spookier, eerie, chilling,
+     frighten, frightened, fright, creepy, creepier, creep me out, spooky, spookier, eerie, chills, goosebumps, chilling,
      horrifying, nightmare, nightmare fuel, halloween, keep me up at night, freak me out, freaky,
      unsettling, spine chilling, hair raising`,
     wishes(mood("scary")),

@@ -26,7 +26,7 @@ const WORDS = `a an the i im ive id ill me my mine myself we weve were wed us ou
   exactly particularly possible use own two three five ten number instead back away keeps keep leave
   rated rating ratings ago left spare kill free dinner lunch bed couch sofa flight tired handle stand
   matter matters doing oriented related driven centric focused setting side touch dash hint gives give
-  bring throw hit sounds sound seems work works career filmography brothers bros duo question appeal industry plays acts appears gone stuck before early late direct directed directs
+  bring throw hit sounds sound seems work works career filmography brothers bros duo hollywood adaptation adaptations toward towards question appeal industry plays acts appears gone stuck before early late direct directed directs
   man woman men women guy girl boy young group life lives world tries try finds finding must becomes
   living falls fall against into across among behind turns happens wrong whole famous experience`;
 
@@ -37,7 +37,7 @@ const PHRASES = `dont know, do not know, dunno, no idea, not sure, cant decide, 
   after work, after dinner, after school, this time, of course, right now, at least, or so, or something,
   each other, no one, come over, coming over, look like, sounds like, long time, old friend, real good,
   make sure, not only, at all, good time, by myself, by the way, that like, i think, you think, dont think,
-  my best friend,  later tonight, for later,
+  my best friend, year old, years old, year olds, long running, cant go wrong, who doesnt love, who doesnt like,  later tonight, for later,
   earlier today, last night, last week, next week, no one else`;
 
 /** Wording that asks for nothing. */

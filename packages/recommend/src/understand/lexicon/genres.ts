@@ -22,7 +22,7 @@ export const GENRES: Entry[] = [
   ],
   ["miniseries, mini series, limited series", wishes(SHOW, { kind: "ended", ended: true })],
   [
-    `ended, has ended, already ended, is finished, thats finished, has finished, already finished,
+    `ended, has ended, a finished, already ended, is finished, thats finished, has finished, already finished,
      completed, concluded, wrapped up, is over, thats over, proper ending`,
     wishes({ kind: "ended", ended: true }),
   ],
@@ -38,6 +38,7 @@ export const GENRES: Entry[] = [
   // Catalogs record neither sound nor colour, so the years stand in for them.
   ["silent, silent era", wishes({ kind: "years", max: 1929 })],
   ["black and white, b and w", wishes({ kind: "years", max: 1952 })],
+  ["turn of the millennium, y2k", wishes({ kind: "years", min: 1998, max: 2002 })],
   ["two thousands", wishes({ kind: "years", min: 2000, max: 2009 })],
   ["twenty tens", wishes({ kind: "years", min: 2010, max: 2019 })],
 
@@ -65,7 +66,7 @@ export const GENRES: Entry[] = [
   ["true crime", wishes(CRIME, DOCUMENTARY)],
   ["procedural, police procedural, cop show, cop drama", wishes(CRIME, SHOW)],
   [
-    "documentary, doc, docs, docu, doco, non fiction, nonfiction, no fiction, factual, educational, learn something",
+    "documentary, doc, docs, docu, doco, non fiction, nonfiction, no fiction, factual, educational, learn something, teach me something, informative",
     wishes(DOCUMENTARY),
   ],
   ["docuseries, docu series", wishes(DOCUMENTARY, SHOW)],
@@ -74,7 +75,7 @@ export const GENRES: Entry[] = [
   [
     `family, family friendly, kid friendly, child friendly, kid, kiddie, kiddo, child, children,
      childrens, toddler, little one, all ages, whole family, family night, grandkid, grandchildren,
-     preschooler, youngster, my son, my daughter, niece, nephew, little brother, little sister, little boy, little girl, g rated, rated g, babysitting`,
+     preschooler, youngster, my son, my daughter, niece, nephew, little brother, little sister, little boy, little girl, g rated, rated g, pg rated, rated pg, babysitting`,
     wishes(genre("Family")),
   ],
   [
@@ -86,7 +87,7 @@ export const GENRES: Entry[] = [
   ["slasher", wishes(subject("slashers", ["slasher", "serial killer", "masked killer"]), HORROR)],
   ["creature feature", wishes(subject("monsters", ["monster", "creature"]), HORROR)],
   [
-    "musical, sing along, singalong, song and dance, show tunes, with songs",
+    "musical, sing along, singalong, song and dance, show tunes, singing, singing and dancing, with songs",
     wishes(genre("Musical")),
   ],
   ["mystery, whodunit, whodunnit, who done it, who dun it, mysterious", wishes(genre("Mystery"))],
@@ -96,6 +97,19 @@ export const GENRES: Entry[] = [
   ],
   ["romance, love story, love stories, lovey dovey, mushy, sappy, soppy, kissing", wishes(ROMANCE)],
   ["sci fi, scifi, science fiction, sf, syfy, sy fy, futuristic", wishes(SCI_FI)],
+  [
+    "period romance",
+    wishes(
+      ROMANCE,
+      subject("period pieces", [
+        "period drama",
+        "19th century",
+        "18th century",
+        "victorian",
+        "jane austen",
+      ]),
+    ),
+  ],
   ["space opera", wishes(SCI_FI, subject("space", ["space", "galaxy", "starship", "spaceship"]))],
   ["thriller, suspense", wishes(genre("Thriller"))],
   ["war, wartime, warfare, combat", wishes(genre("War"))],

@@ -72,13 +72,13 @@ the Civil War: civil war, american civil war > civil war, confederate
 the Holocaust: holocaust, concentration camp > holocaust, concentration camp, auschwitz
 the military: military, army, soldier, marines, navy > military, army, soldier, navy, marine corps
 history: historical, historic > history, historical, 19th century, 18th century, 17th century, 16th century, ancient rome, medieval
-period pieces: period drama, costume drama, period film, period movie, victorian, regency > period drama, costume drama, 19th century, 18th century, victorian, jane austen, aristocrat
+period pieces: period drama, costume drama, period film,  period movie, victorian, regency > period drama, costume drama, 19th century, 18th century, victorian, jane austen, aristocrat
 the Middle Ages: middle ages, medieval, knight > medieval, middle ages, knight, king arthur
 ancient Rome: roman empire, romans, gladiators, sword and sandal > ancient rome, roman empire, gladiator
 royalty: royal, monarchy, royal family, kings and queens > royalty, monarchy, royal, queen, british monarch
 true stories: true story, real story, true events, real events, real life, based on a true story, based on true events, based on real events, really happened, actually happened > based on true story, true story, biography, true events
 biographies: biography, biopic, bio pic, biographical, real person, real people > biography, biopic, biographical
-books: based on a book, based on books, based on a novel, based on novels, book adaptation, adaptation, literary > based on novel, based on book, based on young adult novel
+books: based on a book, based on books, based on a novel, based on novels, book adaptation, literary > based on novel, based on book, based on young adult novel
 politics: political, politician, election, president, white house > politics, political, politician, election, president, senator
 journalism: journalist, reporter, newspaper, news, newsroom, the press > journalist, journalism, reporter, newspaper
 finance: wall street, stock market, banking, financial, money, stockbroker > wall street, stock market, stockbroker, finance, financial, banker
@@ -93,11 +93,11 @@ sports: sport, athlete, sporting, sporty > sport, baseball, basketball, football
 boxing: boxer > boxing, boxer
 football: american football, nfl > football, quarterback
 soccer: world cup > soccer, world cup
-music: musician, band, rock band, rock and roll, rock n roll, singer, rock star, singing > music, musician, rock band, singer, concert, rock and roll
+music: musician, band, rock band, rock and roll, rock n roll, singer, rock star > music, musician, rock band, singer, concert, rock and roll
 dance: dancing, dancer, ballet > dance, dancer, ballet
 art: artist, painter, painting > artist, painter, painting
 writers: author, novelist, writing, poet > writer, novelist, author, poet
-filmmaking: hollywood, making movies, making a movie, movie making, film industry, show business, showbiz > hollywood, filmmaking, film director, movie star, film making
+filmmaking: about hollywood, set in hollywood, making movies, making a movie, movie making, film industry, show business, showbiz > hollywood, filmmaking, film director, movie star, film making
 food: cooking, chef, restaurant, baking, culinary, foodie > food, cooking, chef, restaurant, cuisine, baking
 nature: wildlife, the natural world, environment > nature, wildlife, environment
 animals: pet, talking animal > animal, dog, pet, wildlife
