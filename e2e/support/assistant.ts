@@ -9,7 +9,8 @@ export const picks = (page: Page) => reply(page).getByTestId("pick");
 export async function answered(page: Page, asking: () => Promise<unknown>) {
   const before = await reply(page).elementHandles();
   await asking();
-  for (const old of before) await old.waitForElementState("hidden");
+  const isLatest = (old: Element) => old.isConnected && old.matches("[data-testid=latest-reply]");
+  for (const old of before) await expect.poll(() => old.evaluate(isLatest)).toBe(false);
   await expect(reply(page)).toBeVisible({ timeout: 20_000 });
 }
 
