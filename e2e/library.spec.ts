@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { addTitle, dropTitle, rateTitle, setFavorite } from "@tracker/library/actions/choices";
 import { markSeason, markTitle } from "@tracker/library/actions/marks";
 
-import { seedLibrary } from "./support/seed";
+import { seedLibrary } from "./support/library";
 import { button, longPress, openTab, shown } from "./support/steps";
 import { expect, test } from "./support/test";
 
@@ -27,14 +27,14 @@ const expectTitles = (page: Page, names: string[]) =>
   expectInOrder(page, /, (Movie|Show), \d{4}/, names);
 
 test.beforeEach(({ page }) =>
-  seedLibrary(page, {
-    "heat-1995": [markTitle(), rateTitle(9), setFavorite(true)],
-    "up-2009": [markTitle(), rateTitle(6)],
-    "chernobyl-2019": [markTitle()],
-    "breaking-bad-2008": [markSeason(1)],
-    "harbor-lights-2026": [markSeason(1), dropTitle],
-    "collateral-2004": [addTitle],
-  }),
+  seedLibrary(page, [
+    ["collateral-2004", addTitle],
+    ["harbor-lights-2026", markSeason(1), dropTitle],
+    ["breaking-bad-2008", markSeason(1)],
+    ["chernobyl-2019", markTitle()],
+    ["up-2009", markTitle(), rateTitle(6)],
+    ["heat-1995", markTitle(), rateTitle(9), setFavorite(true)],
+  ]),
 );
 
 test("tabs count their titles, and a dropped show is found and resumed offline", async ({

@@ -5,7 +5,7 @@ import type { Page } from "@playwright/test";
 import { addTitle } from "@tracker/library/actions/choices";
 import { markTitle } from "@tracker/library/actions/marks";
 
-import { seedLibrary } from "./support/seed";
+import { seedLibrary } from "./support/library";
 import { button, shown } from "./support/steps";
 import { expect, test } from "./support/test";
 
@@ -18,7 +18,10 @@ const storedRows = (page: Page) =>
   });
 
 test.beforeEach(({ page }) =>
-  seedLibrary(page, { "harbor-lights-2026": [markTitle()], "the-long-thaw-2027": [addTitle] }),
+  seedLibrary(page, [
+    ["the-long-thaw-2027", addTitle],
+    ["harbor-lights-2026", markTitle()],
+  ]),
 );
 
 test("check 9: with notifications denied, reminders give guidance and make no rows", async ({

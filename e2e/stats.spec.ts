@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { rateTitle } from "@tracker/library/actions/choices";
 import { addWatch, markTitle } from "@tracker/library/actions/marks";
 
-import { seedLibrary } from "./support/seed";
+import { seedLibrary } from "./support/library";
 import { button, longPress, openTab, shown } from "./support/steps";
 import { expect, test } from "./support/test";
 
@@ -20,10 +20,10 @@ async function openStats(page: Page) {
 
 // Heat is 170 minutes, seen twice. Chernobyl is five episodes of 62, on New Year's Eve in New York.
 test.beforeEach(({ page }) =>
-  seedLibrary(page, {
-    "heat-1995": [markTitle(Date.parse("2026-06-01T23:00:00Z")), addWatch(), rateTitle(9)],
-    "chernobyl-2019": [markTitle(Date.parse("2027-01-01T03:00:00Z"))],
-  }),
+  seedLibrary(page, [
+    ["chernobyl-2019", markTitle(Date.parse("2027-01-01T03:00:00Z"))],
+    ["heat-1995", markTitle(Date.parse("2026-06-01T23:00:00Z")), addWatch(), rateTitle(9)],
+  ]),
 );
 
 test("removing a title takes its watches out of Stats", async ({ page }) => {

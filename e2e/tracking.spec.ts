@@ -147,7 +147,7 @@ test("a write that fails is shown, and changes nothing", async ({ page }) => {
 test("an unreadable record is reported once, and the rest of the library opens", async ({
   page,
 }) => {
-  await seedLibrary(page, [["heat-1995", addTitle]], "/api/health");
+  await seedLibrary(page, [["heat-1995", addTitle]]);
   await putInBrowser(page, new Map([["record:title:up-2009", "{broken"]]));
   await page.goto("/ready");
   await expect(page.getByRole("dialog")).toContainText("1 item couldn't be read");

@@ -8,11 +8,11 @@ import { memoryStorage } from "@tracker/library/store/storage";
 import { putInBrowser } from "../../bench/support/libraries";
 import { NOW } from "./server";
 
-/** Gives the page a library in which these actions were done, the first most recently, and opens `path`. */
+/** Gives the page a library in which these actions were done, the first most recently, and opens `path` if given. */
 export async function seedLibrary(
   page: Page,
   steps: [titleId: string, ...TitleAction[]][],
-  path = "/",
+  path?: string,
 ) {
   const stored = new Map<string, string>();
   let now = Date.parse(NOW) - 60_000;
@@ -28,7 +28,7 @@ export async function seedLibrary(
     now -= 60_000;
   }
   await putInBrowser(page, stored);
-  await page.goto(path);
+  if (path) await page.goto(path);
 }
 
 export const queueRow = (page: Page, text: string) =>

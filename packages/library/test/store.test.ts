@@ -117,18 +117,20 @@ test("a value past its limit is refused", async () => {
   expect(library.titles()).toEqual([]);
 });
 
-test.each(["{not json", "null", '{"record":{"kind":"title","id":"wire","fields":{"rating":3}}}'])(
-  "the record %s is set aside and the rest opens",
-  async (damaged) => {
-    const library = await openDevice();
-    await library.change(heat, addTitle);
-    library.stored.set("record:title:wire", damaged);
-    const again = await library.restart();
-    expect(queued(again)).toEqual(["heat"]);
-    expect((await again.unreadable()).map((key) => again.stored.get(key))).toEqual([damaged]);
-    expect((await again.change(wire, markNext)).after.status).toBe("watching");
-  },
-);
+test.each([
+  "{not json",
+  "null",
+  '{"record":{"kind":"title","id":"wire","fields":{"rating":3}}}',
+  '{"record":{"kind":"title","id":"wire","fields":{},"entries":{"1:1/a":["x",7]}}}',
+])("the record %s is set aside and the rest opens", async (damaged) => {
+  const library = await openDevice();
+  await library.change(heat, addTitle);
+  library.stored.set("record:title:wire", damaged);
+  const again = await library.restart();
+  expect(queued(again)).toEqual(["heat"]);
+  expect((await again.unreadable()).map((key) => again.stored.get(key))).toEqual([damaged]);
+  expect((await again.change(wire, markNext)).after.status).toBe("watching");
+});
 
 test.each(["{not json", '{"name":"x","genres":[],"episodes":[null]}'])(
   "the damaged facts %s cost no watch",

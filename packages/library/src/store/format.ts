@@ -44,8 +44,22 @@ export function parseJson(text: string | undefined): unknown {
   }
 }
 
-export const parseStored = (text: string | undefined): Stored | undefined =>
-  text === undefined ? undefined : storedSchema.safeParse(parseJson(text)).data;
+const isWatchCell = (cell: unknown) =>
+  Array.isArray(cell) &&
+  typeof cell[0] === "string" &&
+  (cell[1] === null || cell[1]?.at === null || typeof cell[1]?.at === "number");
+
+/** Watches met the schema when written, and only their shape is checked here: the schema would double a launch's work. */
+export function parseStored(text: string | undefined): Stored | undefined {
+  const stored = parseJson(text) as Stored | null | undefined;
+  if (stored?.record?.kind !== "title")
+    return stored ? storedSchema.safeParse(stored).data : undefined;
+  const { entries, ...rest } = stored.record;
+  const whole =
+    storedSchema.safeParse({ ...stored, record: rest }).success &&
+    Object.values(entries ?? {}).every(isWatchCell);
+  return whole ? stored : undefined;
+}
 
 /** Damaged facts are dropped, since the catalog can send them again. */
 export function parseFacts(text: string | undefined): TitleFacts | undefined {

@@ -167,7 +167,9 @@ export function createLibrary({
 
   /** Reads one title ahead of its turn. */
   async function readTitle(id: string) {
-    if (opening.state === "reading" && !recordOf(id)) await vault.load([TITLE_RECORDS + id]);
+    if (opening.state !== "reading" || recordOf(id)) return;
+    // Storage that cannot be read fails the opening too, which reports it.
+    await vault.load([TITLE_RECORDS + id]).catch(() => {});
   }
 
   return {
@@ -204,7 +206,7 @@ export function createLibrary({
 
     /** Runs an action on a title as it stands once all earlier ones are done. `undefined` if nothing changed. */
     async change(title: KnownTitle, action: TitleAction): Promise<TitleOutcome | undefined> {
-      void readTitle(title.id).catch(() => {});
+      void readTitle(title.id);
       const key = TITLE_RECORDS + title.id;
       let done: Omit<TitleOutcome, "after"> | undefined;
       await vault.transact([key], (draft) => {

@@ -30,3 +30,23 @@ export function EpisodeLine({ words: { lead, subject, finished } }: { words: Que
     </Text>
   );
 }
+
+/** Runtime and provider; once the title is finished, the prompt to rate it. */
+export function FactsLine({
+  words: { facts, finished },
+  className,
+}: {
+  words: QueueWords;
+  className: string;
+}) {
+  return (
+    <Text
+      variant={finished ? "badge" : "meta"}
+      tone={finished ? "accent" : "quiet"}
+      numberOfLines={1}
+      className={className}
+    >
+      {facts || " "}
+    </Text>
+  );
+}

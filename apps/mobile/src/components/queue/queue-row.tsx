@@ -12,7 +12,7 @@ import { useTrackedTitle } from "@/state/library/hooks";
 import type { TrackedTitle } from "@tracker/library/title-view";
 
 import { MarkButton } from "./mark-button";
-import { EpisodeLine, HighlightBadges } from "./queue-lines";
+import { EpisodeLine, FactsLine, HighlightBadges } from "./queue-lines";
 import { SwipeRow } from "./swipe-row";
 import { useQueueItem } from "./use-queue-item";
 
@@ -40,14 +40,7 @@ function Row({ item, hold }: { item: TrackedTitle; hold: () => void }) {
             <EpisodeLine words={words} />
             <View className="flex-row items-center gap-1.5 overflow-hidden">
               <HighlightBadges highlights={words.highlights} />
-              <Text
-                variant={words.finished ? "badge" : "meta"}
-                tone={words.finished ? "accent" : "quiet"}
-                numberOfLines={1}
-                className="flex-1 py-0.5"
-              >
-                {words.facts || " "}
-              </Text>
+              <FactsLine words={words} className="flex-1 py-0.5" />
             </View>
             {words.left && (
               <View className="mt-0.5 flex-row items-center gap-2">

@@ -8,7 +8,7 @@ import { useTrackedTitle } from "@/state/library/hooks";
 import type { TrackedTitle } from "@tracker/library/title-view";
 
 import { MarkButton } from "./mark-button";
-import { EpisodeLine, HighlightBadges } from "./queue-lines";
+import { EpisodeLine, FactsLine, HighlightBadges } from "./queue-lines";
 import { useQueueItem } from "./use-queue-item";
 
 export const CARD_WIDTH = 240;
@@ -50,14 +50,7 @@ function Card({ item, hold }: { item: TrackedTitle; hold: () => void }) {
             {title.name}
           </Text>
           <EpisodeLine words={words} />
-          <Text
-            variant={words.finished ? "badge" : "meta"}
-            tone={words.finished ? "accent" : "quiet"}
-            numberOfLines={1}
-            className="mt-0.5"
-          >
-            {words.facts || " "}
-          </Text>
+          <FactsLine words={words} className="mt-0.5" />
         </View>
       </Tappable>
       <View
