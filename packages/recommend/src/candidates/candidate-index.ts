@@ -14,7 +14,8 @@ import {
   type Tone,
 } from "./tone";
 
-const AVERAGE_SCORE = 6.8;
+/** People score shows higher, since only those who stayed with one rate it. */
+const AVERAGE_SCORE = { movie: 6.8, show: 7.6 };
 /** Makes the first few ranks of popularity nearly equal. */
 const RANK_OFFSET = 20;
 
@@ -69,7 +70,7 @@ function count(index: CandidateIndex, title: Candidate, position: number, offere
     genreAxes: countGenres(index.genres, title.genres),
     tone: index.genreTotals,
     fame,
-    merit: (title.score ?? AVERAGE_SCORE) - AVERAGE_SCORE,
+    merit: title.score === undefined ? 0 : title.score - AVERAGE_SCORE[title.type],
   };
 }
 

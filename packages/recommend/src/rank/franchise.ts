@@ -1,9 +1,10 @@
 import type { Entry } from "../candidates/candidate-index";
-import { shared } from "../candidates/space";
-import { stemsOf } from "../candidates/stems";
+import { overlap } from "../candidates/space";
+import { stemsOf, storyOf } from "../candidates/stems";
 
 const SUBTITLE = /\s*(?::| - | – ).*$/;
 const INSTALMENT = /\s+(?:(?:part|vol\.?|volume|chapter)\s+\w+|[1-9]|[IVX]{1,4})$|[²³]$/i;
+const DERIVED = /\b(?:prequel|sequel|spinoff|spin)\b/i;
 /** This many of the same people, telling nearly the same story, are a series whatever its names. */
 const TROUPE = 3;
 const SAME_STORY = 0.12;
@@ -18,14 +19,22 @@ function namesAgree(a: string, b: string): "same" | "start" | undefined {
   return x.join() === y.join() ? "same" : "start";
 }
 
+/** Whether a plot calls itself a sequel, prequel or spin-off, and names the other title. */
+export function spinsOff({ title: { story } }: Entry, { title: origin }: Entry): boolean {
+  if (!DERIVED.test(story)) return false;
+  const name = storyOf(`of ${origin.name}`);
+  return name !== "" && ` ${story} `.includes(` ${name} `);
+}
+
 /** Whether two titles belong to one series. A catalog does not say, so it takes two signs. */
 export function sameFranchise(a: Entry, b: Entry): boolean {
+  if (spinsOff(a, b) || spinsOff(b, a)) return true;
   const names = namesAgree(a.title.name, b.title.name);
   const people = a.people.features.filter((person) => b.people.features.includes(person)).length;
   if (!names && people < TROUPE) return false;
   if (names && people > 0) return true;
 
-  const story = shared(a.terms, b.terms).reduce((sum, { part }) => sum + part, 0);
+  const story = overlap(a.terms, b.terms);
   if (!names) return story >= SAME_STORY;
   const numbered = [a, b].some(
     ({ title }) => isInstalment(title.name) || SUBTITLE.test(title.name),

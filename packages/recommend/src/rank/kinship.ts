@@ -1,8 +1,9 @@
 import { foldText } from "@tracker/contract/fold";
 
 import type { Entry } from "../candidates/candidate-index";
-import { keywordTerm } from "../candidates/mentions";
+import { keywordTerm, THEME_MARK } from "../candidates/mentions";
 import { shared } from "../candidates/space";
+import { LABEL_MENTIONS, sayTheSame, themesOf } from "../candidates/themes";
 import { sameFranchise } from "./franchise";
 import { type Ground, grounds } from "./signal";
 
@@ -26,15 +27,27 @@ function sharedPerson(entry: Entry, seed: Entry): Ground | undefined {
   return undefined;
 }
 
-/** Keywords of either title that both are about: the other has the keyword too, or its one word. */
+/** The keywords that both titles have, and the themes that both clearly touch, most telling first. */
 function sharedSubjects(entry: Entry, seed: Entry): string[] {
-  const keywords = new Map(
-    [...seed.title.keywords, ...entry.title.keywords].map((word) => [keywordTerm(word), word]),
-  );
-  const subjects = shared(entry.terms, seed.terms).flatMap(({ feature, part }) =>
-    part > 0 ? (keywords.get(feature.key) ?? keywords.get(`#${feature.key}`) ?? []) : [],
-  );
-  return [...new Set(subjects)].slice(0, MOST_NAMED);
+  const labels = new Map<string, string>();
+  const seedTerms = new Set(seed.title.keywords.map(keywordTerm));
+  for (const keyword of entry.title.keywords) {
+    if (seedTerms.has(keywordTerm(keyword))) labels.set(keywordTerm(keyword), keyword);
+  }
+  labels.delete(keywordTerm(seed.title.name));
+  const seedThemes = themesOf(seed.title);
+  themesOf(entry.title).forEach((mentions, theme) => {
+    // A single word in a plot, such as a "pilot", may mean something else.
+    const isClear = Math.min(mentions, seedThemes.get(theme) ?? 0) >= LABEL_MENTIONS;
+    if (isClear) labels.set(THEME_MARK + theme, theme);
+  });
+
+  const subjects: string[] = [];
+  for (const { feature, part } of shared(entry.terms, seed.terms)) {
+    const label = part > 0 && labels.get(feature.key);
+    if (label && !subjects.some((named) => sayTheSame(named, label))) subjects.push(label);
+  }
+  return subjects.slice(0, MOST_NAMED);
 }
 
 /** The genres of `among` that a title has, its most marked first. */

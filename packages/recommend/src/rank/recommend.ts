@@ -21,7 +21,6 @@ const MAX_REASONS = 2;
 const SHORTLIST = 3;
 /** How much taste counts when it is all there is to go by, beside wishes, and beside a seed. */
 const TASTE_SHARE = { alone: 1, withWishes: 0.6, withSeed: 0.15 };
-const STANDING_WITH_SEED = 0.7;
 
 export interface Question {
   request: AssistantRequest;
@@ -74,8 +73,8 @@ function signalsOf(question: Question, setting: Setting, isOpen: Filter): Weight
   return [
     ...asked.map((signal): Weighted => [signal, 1]),
     ...personal.map((signal): Weighted => [signal, tasteShare]),
-    // An audience's predictions hold popularity already.
-    [standingSignal, seeds[0] ? STANDING_WITH_SEED : crowd ? 1 - tasteShare / 2 : 1],
+    // A seed weighs standing in its own way, and an audience's predictions hold much of it already.
+    [standingSignal, seeds[0] ? TASTE_SHARE.withSeed : crowd ? 1 - tasteShare / 2 : 1],
   ];
 }
 

@@ -1,20 +1,41 @@
 import type { Audience } from "../audience/audience";
 import type { CandidateIndex, Entry } from "../candidates/candidate-index";
+import { spinsOff } from "./franchise";
 import { kinship } from "./kinship";
 import { grounds, type Signal } from "./signal";
-import { likenessTo } from "./similarity";
+import { likenessTo, REGISTERS } from "./similarity";
 
 const LIKE = 2;
 const UNLIKE = 1;
+const SPIN_OFF = 1.5;
+const OTHER_REGISTER = 1.5;
 /** Someone who names a show is after a show, unless they say otherwise. */
-const SAME_TYPE = 4;
+const SAME_TYPE = 5;
 /** With several seeds, the share of the score that comes from the one a title is least like. */
 const ALL_OF_THEM = 0.3;
+/** Among like titles it helps to be known and good, but not to be a blockbuster. */
+const STANDING = { fame: 0.8, wellKnown: -2.3, merit: 0.6 };
 const NOTABLE_CO_LIKING = 0.3;
+
+/** Likeness, as someone who asks for more of `seed` means it: a comedy for a comedy, and its spin-offs. */
+function appealTo(index: CandidateIndex, seed: Entry, audience?: Audience) {
+  const likeness = likenessTo(index, seed, audience);
+  const registers = seed.title.genres
+    .filter((genre) => REGISTERS.includes(genre))
+    .map((genre) => ({ genre, weight: seed.tone[index.genres.axes.get(genre) ?? -1] ?? 0 }));
+  return (entry: Entry) => {
+    let appeal = likeness(entry);
+    if (appeal > 0 && (spinsOff(entry, seed) || spinsOff(seed, entry))) appeal += SPIN_OFF;
+    for (const { genre, weight } of registers) {
+      if (!entry.title.genres.includes(genre)) appeal -= OTHER_REGISTER * weight;
+    }
+    return appeal;
+  };
+}
 
 /** Raises what is like the seeds, and most what is like all of them. */
 export function seedSignal(index: CandidateIndex, seeds: Entry[], audience?: Audience): Signal {
-  const likenesses = seeds.map((seed) => likenessTo(index, seed, audience));
+  const likenesses = seeds.map((seed) => appealTo(index, seed, audience));
   const types = new Set(seeds.map(({ title }) => title.type));
   const coLikings = seeds.map(({ title }) => audience?.coLikingWith(title.id));
 
@@ -28,7 +49,9 @@ export function seedSignal(index: CandidateIndex, seeds: Entry[], audience?: Aud
         least = Math.min(least, value);
       }
       const blended = (1 - ALL_OF_THEM) * (sum / seeds.length) + ALL_OF_THEM * least;
-      return LIKE * blended + (types.has(entry.title.type) ? SAME_TYPE : 0);
+      const standing =
+        STANDING.fame * Math.min(entry.fame, STANDING.wellKnown) + STANDING.merit * entry.merit;
+      return LIKE * blended + standing + (types.has(entry.title.type) ? SAME_TYPE : 0);
     },
     explain(entry) {
       const values = likenesses.map((likeness) => likeness(entry));

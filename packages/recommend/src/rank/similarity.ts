@@ -3,13 +3,16 @@ import type { CandidateIndex, Entry } from "../candidates/candidate-index";
 import { overlapWithAll } from "../candidates/space";
 import { toneCosine } from "../candidates/tone";
 
-/** Rounded from a logistic fit to pairs that people judged; a likeness is in log-odds. */
-const WEIGHT = { story: 3, tone: 3.2, people: 4, years: 0.4, register: 0.3, audience: 3 };
-const EVEN_ODDS = 2.2;
+/**
+ * A likeness is in log-odds. The weights are rounded from a logistic fit to pairs that people judged,
+ * with people and audience lowered, lest a list be one director's work or all blockbusters.
+ */
+const WEIGHT = { story: 12, tone: 2.8, people: 2.6, years: 0.35, register: 0.4, audience: 2 };
+const EVEN_ODDS = 1.1;
 const YEARS_SCALE = 5;
 
 /** Genres that set how a title speaks to its audience, whatever it is about. */
-const REGISTERS = ["Comedy", "Family", "Animation", "Horror", "Documentary", "Reality"];
+export const REGISTERS = ["Comedy", "Family", "Animation", "Horror", "Documentary", "Reality"];
 
 const registerOf = ({ title }: Entry) =>
   title.genres.reduce((bits, genre) => bits | ((1 << (REGISTERS.indexOf(genre) + 1)) >> 1), 0);
@@ -29,7 +32,7 @@ export function likenessTo(index: CandidateIndex, seed: Entry, audience?: Audien
   const axes = index.genres.axes.size;
 
   return (entry: Entry) =>
-    WEIGHT.story * Math.sqrt(story[entry.position]!) +
+    WEIGHT.story * story[entry.position]! +
     WEIGHT.people * Math.sqrt(people[entry.position]!) +
     WEIGHT.tone * toneCosine(seed.tone, entry.tone, axes) +
     WEIGHT.audience * (coLiking?.(entry.title.id) ?? 0) -

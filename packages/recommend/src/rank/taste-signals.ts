@@ -11,11 +11,11 @@ export interface Known extends Opinion {
   entry: Entry;
 }
 
-const WEIGHT = { fame: 0.8, merit: 0.4, genres: 2, likeness: 1, years: 1.2, type: 1.3 };
+const WEIGHT = { fame: 0.8, merit: 0.4, genres: 1.6, likeness: 1, years: 1.2, type: 1.3 };
 const ACCLAIMED_SCORE = 7.8;
 const POPULAR_RANK = 300;
 /** So many titles' worth of everybody's habits are mixed into a viewer's, lest one watch decide. */
-const DOUBT = { years: 4, type: 1 };
+const DOUBT = { years: 8, type: 1 };
 const YEAR_SPREAD = 3;
 const FAVORITE_GENRES = 3;
 const PEOPLE_SHARE = 0.3;

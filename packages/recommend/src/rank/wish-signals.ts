@@ -17,7 +17,7 @@ const CLEAR_MOOD = 2;
 const STANDING: Partial<Record<Mood, (entry: Entry) => number>> = {
   acclaimed: ({ merit }) => 2 * merit,
   popular: ({ fame }) => 3 + fame,
-  obscure: ({ fame, merit }) => merit + 1 - 2.5 * Math.max(0, fame - HIDDEN_FAME),
+  obscure: ({ fame, merit }) => 2 * merit - 2.5 * Math.max(0, fame - HIDDEN_FAME),
 };
 
 /** How far a title's tone leans toward the weighted genres, from -1 to 1. */

@@ -21,12 +21,16 @@ const GRIM = ["Horror", "Thriller", "War", "Film-Noir"];
 
 /** What each mood looks like in a catalog. The last three are about standing, not content. */
 export const MOODS: Record<Mood, MoodProfile> = {
-  funny: profile({ Comedy: 1, Drama: -0.3 }, "spoof, parody, satire, slapstick, hilarious", {
-    needs: ["Comedy"],
-  }),
+  funny: profile(
+    { Comedy: 1, Drama: -0.3 },
+    "spoof, parody, satire, slapstick, hilarious, witty, sitcom",
+    {
+      needs: ["Comedy"],
+    },
+  ),
   light: profile(
     { Comedy: 1, Family: 0.3, Romance: 0.3, Musical: 0.3, Drama: -0.5, Crime: -0.4 },
-    "romantic comedy, road trip, vacation, friendship",
+    "romantic comedy, road trip, vacation, friendship, feel good, sitcom",
     { needs: ["Comedy"], never: GRIM },
   ),
   uplifting: profile(
@@ -36,28 +40,36 @@ export const MOODS: Record<Mood, MoodProfile> = {
   ),
   cozy: profile(
     { Comedy: 0.7, Family: 0.7, Romance: 0.6, Action: -0.7, Crime: -0.4, "Sci-Fi": -0.4 },
-    "small town, friendship, christmas, village, cooking, bookshop",
+    "small town, friendship, christmas, village, cooking, bookshop, cozy, heartwarming",
     { never: GRIM },
   ),
-  romantic: profile({ Romance: 1, Action: -0.5, Horror: -1, War: -0.4 }, "love, wedding", {
-    needs: ["Romance"],
-  }),
+  romantic: profile(
+    { Romance: 1, Action: -0.5, Horror: -1, War: -0.4 },
+    "love, wedding, romantic",
+    {
+      needs: ["Romance"],
+    },
+  ),
   sad: profile(
     { Drama: 1, Romance: 0.3, War: 0.2, Comedy: -0.8, Action: -0.8, Thriller: -0.6, Crime: -0.4 },
-    "tragedy, grief, dying, terminal illness, cancer, loss, holocaust, farewell, widow",
+    "tragedy, grief, dying, terminal illness, cancer, loss, holocaust, farewell, widow, tearjerker, melancholy, bittersweet",
     { needs: ["Drama"], never: ["Horror"] },
   ),
   dark: profile(
     { Thriller: 0.7, Crime: 0.7, "Film-Noir": 1, Horror: 0.5, Drama: 0.3, Comedy: -0.7 },
-    "neo noir, serial killer, psychopath, dystopia, corruption, revenge, obsession, dark comedy",
+    "neo noir, serial killer, psychopath, dystopia, corruption, revenge, obsession, dark, gritty, disturbing",
     { never: ["Family"] },
   ),
-  scary: profile({ Horror: 1, Thriller: 0.3, Comedy: -0.8 }, "haunted, demon, slasher, ghost", {
-    needs: ["Horror"],
-  }),
+  scary: profile(
+    { Horror: 1, Thriller: 0.3, Comedy: -0.8 },
+    "haunted, demon, slasher, ghost, scary",
+    {
+      needs: ["Horror"],
+    },
+  ),
   tense: profile(
     { Thriller: 1, Mystery: 0.4, Crime: 0.3, Comedy: -0.8, Romance: -0.4 },
-    "suspense, hostage, kidnapping, survival, manhunt, conspiracy",
+    "suspense, hostage, kidnapping, survival, manhunt, conspiracy, tense, cat and mouse",
     { needs: ["Thriller"] },
   ),
   exciting: profile(
@@ -71,15 +83,15 @@ export const MOODS: Record<Mood, MoodProfile> = {
   ),
   thoughtful: profile(
     { Drama: 0.8, "Sci-Fi": 0.4, Mystery: 0.5, Action: -0.6, Comedy: -0.5, Family: -0.6 },
-    "philosophy, identity, memory, existential, artificial intelligence, dystopia, morality",
+    "philosophy, identity, memory, existential, artificial intelligence, dystopia, morality, thought provoking",
   ),
   twisty: profile(
     { Mystery: 1, Thriller: 0.6, "Sci-Fi": 0.4, Comedy: -0.6, Family: -0.8 },
-    "twist, amnesia, memory, subconscious, nonlinear, illusion, hallucination, simulated reality",
+    "twist, amnesia, memory, subconscious, nonlinear, illusion, hallucination, simulated reality, mind bending",
   ),
   quirky: profile(
     { Comedy: 0.7, Fantasy: 0.4, Action: -0.5, Family: -0.4 },
-    "eccentric, surreal, absurd, cult film, dark comedy, quirky, bizarre, independent film",
+    "eccentric, surreal, absurd, cult film, dark comedy, quirky, bizarre, whimsical, independent film",
   ),
   acclaimed: profile({}, ""),
   popular: profile({}, ""),
