@@ -2,12 +2,13 @@ import { stemmer } from "stemmer";
 
 import { foldText } from "@tracker/contract/fold";
 
+/** "I" and "same" are not among them, for the sake of "World War I" and "the same day". */
 const FUNCTION_WORDS = new Set(
   `a about after again against all along also although among an and another any are around as at be
   because been before being between both but by can cannot could did do does during each either even
-  ever every for from had has have having he her here hers herself hes him himself his how however i
+  ever every for from had has have having he her here hers herself hes him himself his how however
   if in into is it its itself just may me might more most much must my no nor not now of off on once
-  only onto or other our over own same she shes should since so some soon still such than that the
+  only onto or other our over own she shes should since so some soon still such than that the
   their them themselves then there these they theyre this those though through to too toward towards
   until upon us very via was we were what when where whether which while who whom whose why will with
   within without would yet you your`.split(/\s+/),

@@ -9,7 +9,7 @@ import { type Filter, filterOf, releaseFilter, type Setting } from "./filters";
 import { findObstacle } from "./obstacle";
 import { aboutness } from "./phrases";
 import { seedSignal, unlikeSignal } from "./seed-signal";
-import { topIndexes, withVariety } from "./selection";
+import { asksForFranchise, topIndexes, withVariety } from "./selection";
 import type { Signal } from "./signal";
 import type { Taste } from "./taste";
 import { standingSignal, tasteSignals } from "./taste-signals";
@@ -129,7 +129,10 @@ export const shortlist = (question: Question, count: number): Entry[] => rank(qu
 /** The one ranking behind every engine and shelf: cards with reasons, or what is in the way. */
 export function recommend(question: Question, count = MAX_CARDS): Picks {
   const { best, signals, obstacle } = rank(question, SHORTLIST * count);
-  const cards = withVariety(best, count).map((entry) => ({
+  const chosen = asksForFranchise(question.request.wishes, best)
+    ? best.slice(0, count)
+    : withVariety(best, count);
+  const cards = chosen.map((entry) => ({
     title: summaryOf(entry.title),
     reasons: reasonsFor(entry, signals),
   }));

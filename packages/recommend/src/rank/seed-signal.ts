@@ -8,7 +8,7 @@ import { likenessTo, REGISTERS } from "./similarity";
 const LIKE = 2;
 const UNLIKE = 1;
 const SPIN_OFF = 1.5;
-const OTHER_REGISTER = 1.5;
+const MISSING_GENRE = 2;
 /** Someone who names a show is after a show, unless they say otherwise. */
 const SAME_TYPE = 5;
 /** With several seeds, the share of the score that comes from the one a title is least like. */
@@ -20,14 +20,15 @@ const NOTABLE_CO_LIKING = 0.3;
 /** Likeness, as someone who asks for more of `seed` means it: a comedy for a comedy, and its spin-offs. */
 function appealTo(index: CandidateIndex, seed: Entry, audience?: Audience) {
   const likeness = likenessTo(index, seed, audience);
-  const registers = seed.title.genres
-    .filter((genre) => REGISTERS.includes(genre))
-    .map((genre) => ({ genre, weight: seed.tone[index.genres.axes.get(genre) ?? -1] ?? 0 }));
+  const telling = seed.title.genres.map((genre) => {
+    const markedness = seed.tone[index.genres.axes.get(genre) ?? -1] ?? 0;
+    return { genre, weight: markedness ** 2 + (REGISTERS.includes(genre) ? markedness : 0) };
+  });
   return (entry: Entry) => {
     let appeal = likeness(entry);
     if (appeal > 0 && (spinsOff(entry, seed) || spinsOff(seed, entry))) appeal += SPIN_OFF;
-    for (const { genre, weight } of registers) {
-      if (!entry.title.genres.includes(genre)) appeal -= OTHER_REGISTER * weight;
+    for (const { genre, weight } of telling) {
+      if (!entry.title.genres.includes(genre)) appeal -= MISSING_GENRE * weight;
     }
     return appeal;
   };

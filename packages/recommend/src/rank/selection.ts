@@ -1,7 +1,12 @@
+import type { Wish } from "@tracker/contract/assistant-request";
+
 import type { Entry } from "../candidates/candidate-index";
+import { stemsOf } from "../candidates/stems";
 import { sameFranchise } from "./franchise";
 
 const MOST_OF_A_FRANCHISE = 2;
+/** A subject that is in the names of this share of its titles is itself a franchise. */
+const NAMED_SHARE = 0.4;
 
 /** The indexes of the highest scores, highest first, without sorting them all. */
 export function topIndexes(scores: ArrayLike<number>, count: number): number[] {
@@ -15,6 +20,17 @@ export function topIndexes(scores: ArrayLike<number>, count: number): number[] {
   }
   return trim();
 }
+
+/** Whether the viewer asked for a franchise, as in "Batman movies", and so wants no variety. */
+export const asksForFranchise = (wishes: Wish[], ranked: Entry[]) =>
+  wishes.some((wish) => {
+    if (wish.kind !== "subject" || wish.not) return false;
+    const stems = stemsOf(wish.label);
+    const named = ranked.filter(({ title }) =>
+      stems.every((stem) => stemsOf(title.name).includes(stem)),
+    );
+    return named.length >= NAMED_SHARE * ranked.length;
+  });
 
 /** The first `count`, except that more of a franchise follow only when nothing else is left. */
 export function withVariety(ranked: Entry[], count: number): Entry[] {
