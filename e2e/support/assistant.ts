@@ -6,7 +6,7 @@ export const reply = (page: Page) => page.getByTestId("latest-reply");
 export const picks = (page: Page) => reply(page).getByTestId("pick");
 
 /** Does something that asks the assistant, and waits for the answer to it. */
-export async function answered(page: Page, asking: () => Promise<unknown>) {
+async function answered(page: Page, asking: () => Promise<unknown>) {
   const before = await reply(page).elementHandles();
   await asking();
   const isLatest = (old: Element) => old.isConnected && old.matches("[data-testid=latest-reply]");

@@ -56,6 +56,7 @@ describe("people", () =>
 describe("negation", () =>
   reads({
     "no horror, crime or war, just a drama": "!Horror, !Crime, !War, Drama",
+    "no horror, war, crime": "!Horror, !War, !Crime",
     "no horror, something funny": "!Horror, ~funny",
     "a non-animated family film": "!Animation, Family, movie",
     "comedies, but no war movies": "Comedy, !War",

@@ -5,7 +5,7 @@ import { SHOW_GENRES } from "../understand/lexicon/themes";
 import type { Vague } from "../understand/meaning";
 import type { Reading } from "../understand/reading";
 import { isContent, overlap } from "../understand/wish-logic";
-import { withWish } from "./revise";
+import { withWish } from "./with-wish";
 
 /** The cards that a viewer takes in, and so what "shorter" is shorter than. */
 const NOTICED = 10;

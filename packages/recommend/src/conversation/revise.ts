@@ -1,55 +1,12 @@
-import { MAX_WISHES, type Wish, type WishOf } from "@tracker/contract/assistant-request";
+import type { Wish } from "@tracker/contract/assistant-request";
+import type { TitleType } from "@tracker/contract/titles";
 
-import { MOODS } from "../understand/moods";
 import type { Reading } from "../understand/reading";
-import { asGenre, isAgainst, isContent, isTopic, overlap } from "../understand/wish-logic";
+import { isAgainst, isContent, isTopic, overlap } from "../understand/wish-logic";
+import { isRange, rulesOut } from "./with-wish";
 
-type Range = WishOf<"years" | "runtime">;
-
-const isRange = (wish: Wish): wish is Range =>
-  (wish.kind === "years" || wish.kind === "runtime") && !isAgainst(wish);
-
-/** "After 1990" and then "before 2000" make one range; bounds that cannot meet leave the later one. */
-function narrow(held: Range, wish: Range): Range {
-  const joined = { ...wish, min: wish.min ?? held.min, max: wish.max ?? held.max };
-  return (joined.min ?? 0) <= (joined.max ?? Infinity) ? joined : wish;
-}
-
-function rulesOut(wish: Wish, other: Wish): boolean {
-  const genre = asGenre(other);
-  if (wish.kind !== "mood" || wish.not || genre.kind !== "genre") return false;
-  const { needs, never } = MOODS[wish.mood];
-  return genre.not
-    ? needs?.every((name) => genre.anyOf.includes(name)) === true
-    : genre.anyOf.every((name) => never?.includes(name));
-}
-
-/** Adds a wish, in place of any that it repeats or contradicts. */
-export function withWish(wishes: Wish[], wish: Wish): Wish[] {
-  // A genre outranks a mood that would rule it out: "a horror film that is fun".
-  if (wishes.some((other) => !isAgainst(other) && other.kind === "genre" && rulesOut(wish, other)))
-    return wishes;
-  const held = wishes.find((other): other is Range => isRange(other) && other.kind === wish.kind);
-  const added = held && isRange(wish) ? narrow(held, wish) : wish;
-  const kept = wishes.flatMap((other): Wish[] => {
-    if (rulesOut(other, wish)) return [];
-    if (other.kind === "provider" && wish.kind === "provider" && !other.not && !wish.not) return [];
-    if (
-      !overlap(other, wish) ||
-      (other.kind === "years" &&
-        (isAgainst(wish) || isAgainst(other)) &&
-        !(other.min === (wish as Range).min && other.max === (wish as Range).max))
-    )
-      return [other];
-    // "Horror or comedy" and then "no horror" leaves comedy.
-    const anyOf =
-      other.kind === "genre" && wish.kind === "genre" && wish.not
-        ? other.anyOf.filter((name) => !wish.anyOf.includes(name))
-        : [];
-    return anyOf.length > 0 ? [{ ...(other as WishOf<"genre">), anyOf }] : [];
-  });
-  return [...kept, added].slice(-MAX_WISHES);
-}
+/** Minutes that few episodes exceed and few films stay under. */
+const EPISODE_OR_FILM = 65;
 
 const familyOf = (wish: Wish) => (wish.kind === "mood" ? "genre" : wish.kind);
 
@@ -73,33 +30,41 @@ function replaces(wish: Wish, held: Wish, reading: Reading, all: Wish[]): boolea
 /** Whether a whole request leaves the last one behind, as "a war movie" does after "80s comedies". */
 function movesOn(held: Wish[], reading: Reading): boolean {
   if (reading.manner || !reading.isWhole) return false;
+  const [before, now] = [held.filter(isContent), reading.wishes.filter(isContent)];
   const [seed] = reading.seeds;
-  if (seed)
-    return held.some(
-      (wish) =>
-        isContent(wish) &&
-        !(wish.kind === "genre" && wish.anyOf.some((name) => seed.genres?.includes(name))),
+  if (seed) {
+    return !before.every(
+      (wish) => wish.kind === "genre" && wish.anyOf.some((name) => seed.genres?.includes(name)),
     );
-  const isRestated = reading.wishes.some(
-    (wish) => isContent(wish) && held.some((other) => isContent(other) && overlap(other, wish)),
-  );
-  const namesKind = reading.wishes.some(({ kind }) => kind === "type");
-  const isDetailed =
-    reading.wishes.length > 1 && reading.wishes.some(({ kind }) => kind === "genre");
-  if (isDetailed && held.some((wish) => wish.kind === "like" && !wish.not)) return true;
-  return (
-    !isRestated &&
-    reading.wishes.some((wish) =>
-      held.some(
-        (other) =>
-          replaces(wish, other, reading, held) ||
-          (namesKind &&
-            isTopic(wish) &&
-            (isTopic(other) || other.kind === "like") &&
-            !isAgainst(other)),
-      ),
-    )
-  );
+  }
+  if (now.some((wish) => before.some((old) => overlap(old, wish)))) return false;
+  if (now.some((wish) => before.some((old) => replaces(wish, old, reading, held)))) return true;
+
+  const says = (kind: Wish["kind"]) => reading.wishes.some((wish) => wish.kind === kind);
+  if (says("type") && now.some(isTopic) && before.some(({ kind }) => kind !== "person"))
+    return true;
+  return says("genre") && reading.wishes.length > 1 && before.some(({ kind }) => kind === "like");
+}
+
+/** A film's length says nothing about an episode's, and films do not end or go on. */
+function suits(wish: Wish, type: TitleType): boolean {
+  if (wish.kind !== "runtime") return wish.kind !== "ended";
+  return type === "show"
+    ? (wish.min ?? 0) < EPISODE_OR_FILM
+    : (wish.max ?? Infinity) > EPISODE_OR_FILM;
+}
+
+function survives(wish: Wish, reading: Reading, held: Wish[]): boolean {
+  const { wishes, manner, drops, dropKinds } = reading;
+  if (dropKinds.includes(wish.kind) || drops.some((drop) => overlap(drop, wish))) return false;
+  if (manner === "add") return true;
+  if (isRange(wish)) {
+    // An open range can be closed by another ("before 2000"); a closed or corrected one gives way.
+    const givesWay = manner === "swap" || (wish.min !== undefined && wish.max !== undefined);
+    return !(givesWay && wishes.some((other) => isRange(other) && other.kind === wish.kind));
+  }
+  const isRestated = wishes.some((other) => overlap(other, wish));
+  return isRestated || !wishes.some((other) => replaces(other, wish, reading, held));
 }
 
 /** Dislikes outlast the request they came with, until the viewer starts over. */
@@ -110,34 +75,9 @@ export function carryOver(held: Wish[], reading: Reading): { kept: Wish[]; isNew
   if (reading.manner === "restart") return { kept: [], isNew: true };
   if (movesOn(held, reading)) return { kept: lasting(held), isNew: true };
 
-  const type = reading.wishes.find((wish) => wish.kind === "type")?.type;
-  const changesType = held.some(
-    (wish) => wish.kind === "type" && type !== undefined && wish.type !== type,
+  const [before, now] = [held, reading.wishes].map(
+    (wishes) => wishes.find((wish) => wish.kind === "type")?.type,
   );
-  const kept = held.filter((wish) => {
-    if (reading.dropKinds.includes(wish.kind) || reading.drops.some((drop) => overlap(drop, wish)))
-      return false;
-    // A film's length says nothing about an episode's, and films do not end or go on.
-    if (
-      changesType &&
-      (wish.kind === "ended" ||
-        (wish.kind === "runtime" &&
-          (type === "show" ? (wish.min ?? 0) > 60 : (wish.max ?? Infinity) <= 65)))
-    )
-      return false;
-    if (
-      isRange(wish) &&
-      (reading.manner === "swap" || (wish.min !== undefined && wish.max !== undefined)) &&
-      reading.wishes.some(({ kind }) => kind === wish.kind) &&
-      reading.manner !== "add"
-    )
-      return reading.wishes.some((other) => other.kind === wish.kind && isAgainst(other));
-    const isRestated = reading.wishes.some((other) => overlap(other, wish));
-    return (
-      reading.manner === "add" ||
-      isRestated ||
-      !reading.wishes.some((other) => replaces(other, wish, reading, held))
-    );
-  });
-  return { kept, isNew: false };
+  const fitting = before && now && before !== now ? held.filter((wish) => suits(wish, now)) : held;
+  return { kept: fitting.filter((wish) => survives(wish, reading, held)), isNew: false };
 }

@@ -175,7 +175,9 @@ function readManner(reading: Reading, marks: Mark[]): void {
     isCue(opening, "and", "but", "with", "about", "starring", "by") ||
     isCue(marks.at(-1), "too") ||
     marks.some(
-      (mark, at) => isCue(mark, "add") || (isCue(mark, "more") && !isCue(marks[at + 1], "like")),
+      (mark, at) =>
+        (isCue(mark, "add") && !isCue(marks[at + 1], "want")) ||
+        (isCue(mark, "more") && !isCue(marks[at + 1], "like")),
     )
   )
     reading.manner = "add";

@@ -12,6 +12,53 @@ import { rawOf, startsClause, textOf } from "./words";
 const isStrange = (mark: Mark) => mark.is === "unknown" || mark.is === "keyword";
 const ENDS_A_NAME = /^(?:but|or|with|without|for|from|that|thats|which|please|only|under|and)$/;
 
+const NO_NAME = /^(?:an?|some|something|anything|to|it|this|that|these|those|them|when|how)$/;
+const PAST_TENSE = /(?:loved|liked|enjoyed|finished|watched|binged)$/;
+
+/** The marks, from the first, that could together be one name. */
+function nameRun(marks: Mark[]): Mark[] {
+  const first = marks[0]!.words[0]!;
+  const end = marks.findIndex(({ words }, at) => {
+    const word = words[0]!;
+    if (at === 0 || first.quoted) return at > 0 && !word.quoted;
+    const leavesCapitals =
+      first.proper && !word.proper && !/^(?:of|the|in|a|to|on)$/.test(word.text);
+    return startsClause(word) || ENDS_A_NAME.test(word.spelt) || leavesCapitals;
+  });
+  return end < 0 ? marks : marks.slice(0, end);
+}
+
+function unknownKind(run: Mark[], before: Mark[], names: Names) {
+  const [opening, last] = [run[0]!, before.at(-1)];
+  const first = opening.words[0]!;
+  const isKnown =
+    ["title", "person", "cue", "ordinal"].includes(opening.is) || isKind(opening, "type");
+  if (isKnown || (NO_NAME.test(first.text) && !first.proper)) return undefined;
+
+  /** Neither we nor the catalog have ever seen the word. */
+  const isForeign = (mark: Mark) =>
+    mark.is === "unknown" && !names.words.includes(mark.words[0]!.text);
+  const hasStrange = run.some(isStrange);
+  const cue = first.quoted ? "firm" : titleCue(before, first);
+  if (cue) {
+    const isExpected = cue === "firm" || PAST_TENSE.test(textOf(last?.words ?? []));
+    const isNumber = /^\d+$/.test(textOf(run.flatMap(({ words }) => words)));
+    const looksNamed = first.proper && (hasStrange || run.length > 1);
+    return looksNamed || isForeign(opening) || (isExpected && (hasStrange || isNumber))
+      ? "unknown-title"
+      : undefined;
+  }
+
+  if (!isCue(last, "starring", "by", "with")) return undefined;
+  if (first.proper)
+    return run.some(isForeign) || (hasStrange && run.length > 1) ? "unknown-person" : undefined;
+  // "With" introduces much besides people.
+  const looksNamed = isCue(last, "with")
+    ? run.length === 2 && run.every(isForeign)
+    : isForeign(opening);
+  return looksNamed ? "unknown-person" : undefined;
+}
+
 /**
  * Finds what stands where a title or a person was announced and is neither. It is taken out of the
  * marks, so that the words of "like Purple Zombie Wedding" are not read as wishes.
@@ -19,60 +66,12 @@ const ENDS_A_NAME = /^(?:but|or|with|without|for|from|that|thats|which|please|on
 export function takeUnknownNames(scanned: Mark[], names: Names, reading: Reading): Mark[] {
   const marks: Mark[] = [];
   for (let at = 0; at < scanned.length;) {
-    const first = scanned[at]!.words[0]!;
-    const last = marks.at(-1);
-    const cue = first.quoted ? "firm" : titleCue(marks, first);
-    const wantsPerson = isCue(last, "starring", "by", "with");
-    let end = at + 1;
-    const endsName = ({ words: [word] }: Mark) =>
-      first.quoted
-        ? !word!.quoted
-        : startsClause(word!) ||
-          ENDS_A_NAME.test(word!.spelt) ||
-          (first.proper && !word!.proper && !/^(?:of|the|in|a|to|on)$/.test(word!.text));
-    while (end < scanned.length && !endsName(scanned[end]!)) end++;
-    const run = scanned.slice(at, end);
+    const run = nameRun(scanned.slice(at));
     const words = run.flatMap((mark) => mark.words);
-
-    const isForeign = (mark: Mark) =>
-      mark.is === "unknown" && !names.words.includes(mark.words[0]!.text);
-    const isProper = first.proper && (run.some(isStrange) || run.length > 1);
-    const isPhrase =
-      /^(?:an?|some|something|anything|to|it|this|that|these|those|them|when|how)$/.test(
-        first.text,
-      ) && !first.proper;
-    const isName =
-      !isPhrase &&
-      !["title", "person", "cue", "ordinal"].includes(run[0]!.is) &&
-      !isKind(run[0], "type");
-    const isPast = /(?:loved|liked|enjoyed|finished|watched|binged)$/.test(
-      textOf(last?.words ?? []),
-    );
-    let kind: "unknown-title" | "unknown-person" | undefined;
-    if (
-      isName &&
-      cue &&
-      (isProper ||
-        (cue === "firm" && /^\d+$/.test(textOf(words))) ||
-        (first.quoted && run.some(isStrange)) ||
-        isForeign(run[0]!) ||
-        ((cue === "firm" || isPast) && run.some(isStrange)))
-    )
-      kind = "unknown-title";
-    else if (
-      isName &&
-      wantsPerson &&
-      ((run.some(isForeign) &&
-        (isProper ||
-          (isForeign(run[0]!) &&
-            (!isCue(last, "with") || (run.length === 2 && run.every(isForeign)))))) ||
-        (isProper && run.length > 1 && run.some(isStrange)))
-    )
-      kind = "unknown-person";
-
+    const kind = unknownKind(run, marks, names);
     if (kind) reading.notes.push({ kind, said: rawOf(words) });
-    marks.push(kind ? { is: "filler", words } : scanned[at]!);
-    at = kind ? end : at + 1;
+    marks.push(kind ? { is: "filler", words } : run[0]!);
+    at += kind ? run.length : 1;
   }
   return marks;
 }

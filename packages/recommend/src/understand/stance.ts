@@ -1,3 +1,4 @@
+import { linkTo, listAhead, offersChoice, passesThrough } from "./links";
 import { isCue, isKind, type Mark } from "./mark";
 import type { Cue } from "./meaning";
 import { startsClause, startsSentence } from "./words";
@@ -26,35 +27,13 @@ const STANCES: Partial<Record<Cue, Said["stance"]>> = {
 };
 const FRAMES: Cue[] = ["about", "with", "starring", "by", "like", "liked"];
 
-const isContent = (mark: Mark | undefined) =>
-  mark !== undefined && mark.is !== "cue" && mark.is !== "filler";
-const isPlural = (mark: Mark | undefined) => mark?.words.at(-1)!.spelt.endsWith("s") === true;
-const isArticle = (mark: Mark) =>
-  /^(?:an?|the|any|anything)$/.test(mark.words[0]!.spelt) && mark.is === "filler";
-
-/** Whether a comma here goes on with a list, and on which word the list closes: "war, horror or crime". */
-function listAhead(marks: Mark[], from: number): "or" | "and" | undefined {
-  let isInItem = false;
-  for (const mark of marks.slice(from)) {
-    if (startsSentence(mark.words[0]!)) return undefined;
-    if (mark.is === "cue") return mark.cue === "or" || mark.cue === "and" ? mark.cue : undefined;
-    if (isArticle(mark) || (isInItem && isKind(mark, "type"))) continue;
-    if (!isContent(mark) || isKind(mark, "years", "runtime")) return undefined;
-    isInItem = true;
-  }
-  return undefined;
-}
-
-/** How a mark is tied to the content before it. */
-function linkTo(marks: Mark[], last: number, at: number): "or" | "and" | "adjacent" | undefined {
-  const between = marks.slice(last + 1, at).filter((mark) => !isKind(mark, "type"));
-  const first = marks[at]!.words[0]!;
-  if (between.some((mark) => isCue(mark, "or")) || first.gap.includes("/")) return "or";
-  const words = between.filter((mark) => !isArticle(mark));
-  if (words.length === 1 && isCue(words[0], "and")) return "and";
-  if (words.length > 0) return undefined;
-  const hasComma = marks.slice(last + 1, at + 1).some((mark) => startsClause(mark.words[0]!));
-  return hasComma ? listAhead(marks, at) : "adjacent";
+/** What is in force at a point of the prompt. */
+interface Scope {
+  /** The cue that opened a stance other than "for". */
+  opener?: { cue: Cue; word: string; at: number };
+  /** The last mark that it reached. */
+  reached?: number;
+  frame?: Cue;
 }
 
 /** In "no movies about war" it is war that is unwanted, not movies. */
@@ -68,99 +47,83 @@ function onlyCarries(marks: Mark[], at: number): boolean {
   );
 }
 
-/** In "not aimed at children" the strange word only leads on to what is unwanted. */
-function passesThrough(marks: Mark[], last: number, at: number): boolean {
-  const between = marks.slice(last + 1, at + 1);
-  const isStrange = (mark: Mark) => mark.is === "unknown" || mark.is === "keyword";
-  const leadsOn =
-    marks[last]!.is === "unknown" ||
-    (isStrange(marks[last]!) && /^(?:at|to|towards?|on)$/.test(between[0]!.words[0]!.spelt));
-  return (
-    leadsOn &&
-    between.every((mark) => !startsClause(mark.words[0]!)) &&
-    between.slice(0, -1).every((mark) => mark.is === "filler")
-  );
+function afterCue(scope: Scope, cue: Cue, marks: Mark[], at: number): Scope {
+  const { opener, reached, frame } = scope;
+  const words = marks[at]!.words.map(({ spelt }) => spelt);
+  const endsClause = !marks[at + 1] || startsClause(marks[at + 1]!.words[0]!);
+  if (STANCES[cue] && !(cue === "too" && endsClause)) {
+    // "Not too long" keeps its "not", so that it is no complaint about the last answer.
+    const keepsOpener = opener && reached === undefined && cue === "too";
+    return {
+      opener: keepsOpener ? opener : { cue, word: words[0]!, at },
+      frame: cue === "not" ? frame : undefined,
+    };
+  }
+  // "Want" ends the "no" of "no horror, I want a laugh", but not that of "I don't want horror".
+  const isSpent = reached !== undefined || (opener !== undefined && at - opener.at > 3);
+  const turns = isSpent && isCue(marks[at], "want", "swap", "more", "add");
+  if (turns || cue === "but" || cue === "restart" || /^i (?:mean|said)/.test(words.join(" ")))
+    return {};
+  return FRAMES.includes(cue) && !(frame === "about" && cue === "with")
+    ? { ...scope, frame: cue }
+    : scope;
+}
+
+/** The noun of "no war movies" asks for nothing; that of "a non-violent thriller" does. */
+function isMereNoun(marks: Mark[], last: number, at: number, opening: string): boolean {
+  if (linkTo(marks, last, at) !== "adjacent" || !isKind(marks[at], "type", "genre")) return false;
+  const isQualified =
+    opening === "not" && isKind(marks[last], "mood") && isKind(marks[at], "genre");
+  return opening !== "non" && marks[last]!.is !== "vague" && !isQualified;
+}
+
+function reachesOn(marks: Mark[], last: number, at: number): boolean {
+  const link = linkTo(marks, last, at);
+  const mark = marks[at]!;
+  const isSameSort =
+    mark.is === marks[last]!.is && !isKind(mark, "years", "runtime", "provider", "type");
+  if (link === "or" || (link === "and" && isSameSort)) return true;
+  return (link === "adjacent" && mark.is === "unknown") || passesThrough(marks, last, at);
 }
 
 /** Works out how far each "no", "about" and "or" reaches. */
 export function readStances(marks: Mark[]): Said[] {
   const said: Said[] = [];
-  let opener: { cue: Cue; word: string; at: number } | undefined;
-  let held: Said | undefined;
-  let frame: Cue | undefined;
-
+  let scope: Scope = {};
   for (const [at, mark] of marks.entries()) {
     const first = mark.words[0]!;
     if (startsClause(first)) {
-      if (!held || startsSentence(first)) opener = held = undefined;
-      if (!listAhead(marks, at)) frame = undefined;
+      const frame = listAhead(marks, at) && scope.frame;
+      scope =
+        scope.reached === undefined || startsSentence(first) ? { frame } : { ...scope, frame };
     }
     if (mark.is === "cue") {
-      const isTrailingToo =
-        mark.cue === "too" && (!marks[at + 1] || startsClause(marks[at + 1]!.words[0]!));
-      const isFarOff = opener !== undefined && at - opener.at > 3;
-      if (STANCES[mark.cue] && !isTrailingToo) {
-        // "Not too long" keeps its "not", so that it is no complaint about the last answer.
-        if (!opener || held || mark.cue !== "too")
-          opener = { cue: mark.cue, word: first.spelt, at };
-        held = undefined;
-        if (mark.cue !== "not") frame = undefined;
-      } else if (
-        isCue(mark, "but", "restart") ||
-        (isCue(mark, "want", "swap", "more", "add") && (held || isFarOff)) ||
-        /^i (?:mean|said)/.test(mark.words.map(({ spelt }) => spelt).join(" "))
-      ) {
-        opener = held = frame = undefined;
-      } else if (FRAMES.includes(mark.cue) && !(frame === "about" && mark.cue === "with")) {
-        frame = mark.cue;
-      }
+      scope = afterCue(scope, mark.cue, marks, at);
       continue;
     }
-    if (
-      /^(?:thats|which)$/.test(first.spelt) ||
-      (first.spelt === "that" && /^(?:is|are)$/.test(marks[at + 1]?.words[0]!.spelt ?? ""))
-    )
-      frame = undefined;
-    if (mark.is === "filler" || (opener && !held && onlyCarries(marks, at))) continue;
-    if (first.spelt === "about") frame = "about";
+    const opening = `${first.spelt} ${marks[at + 1]?.words[0]!.spelt}`;
+    if (/^(?:thats |which |that (?:is|are)$)/.test(opening)) scope.frame = undefined;
+    if (first.spelt === "about") scope.frame = "about";
+    if (mark.is === "filler") continue;
 
-    if (opener && held) {
-      const link = linkTo(marks, held.at, at);
-      const isSameSort =
-        mark.is === held.mark.is && !isKind(mark, "years", "runtime", "provider", "type");
-      // The noun of "no war movies" asks for nothing; that of "a non-violent thriller" does.
-      const isNoun =
-        link === "adjacent" &&
-        isKind(mark, "type", "genre") &&
-        opener.word !== "non" &&
-        held.mark.is !== "vague" &&
-        !(opener.word === "not" && isKind(held.mark, "mood") && isKind(mark, "genre"));
-      if (isNoun) continue;
-      if (
-        link !== "or" &&
-        !(link === "and" && isSameSort) &&
-        !(link === "adjacent" && mark.is === "unknown") &&
-        !passesThrough(marks, held.at, at)
-      )
-        opener = held = undefined;
+    if (scope.opener && scope.reached === undefined && onlyCarries(marks, at)) continue;
+    if (scope.opener && scope.reached !== undefined) {
+      if (isMereNoun(marks, scope.reached, at, scope.opener.word)) continue;
+      if (!reachesOn(marks, scope.reached, at)) scope = { frame: scope.frame };
     }
 
+    const cue = scope.opener?.cue;
     const last = said.findLast((earlier) => isKind(earlier.mark, "type") === isKind(mark, "type"));
-    const link = last && linkTo(marks, last.at, at);
-    const isAlternative =
-      link === "or" ||
-      (link === "and" &&
-        (isKind(mark, "type") ||
-          (isKind(mark, "genre") && isPlural(mark) && isPlural(marks[at - 2]))));
+    const isAlternative = last !== undefined && offersChoice(marks, last.at, at);
     said.push({
       mark,
       at,
-      frame,
-      cue: opener?.cue,
-      stance: (opener && STANCES[opener.cue]) ?? "for",
+      cue,
+      frame: scope.frame,
+      stance: (cue && STANCES[cue]) ?? "for",
       isAlternative,
     });
-    if (opener) held = said.at(-1);
+    if (cue) scope.reached = at;
   }
   return said;
 }

@@ -3,6 +3,7 @@ import IconDots from "@tabler/icons-react-native/IconDots";
 import IconEdit from "@tabler/icons-react-native/IconEdit";
 import IconHistory from "@tabler/icons-react-native/IconHistory";
 import IconThumbDown from "@tabler/icons-react-native/IconThumbDown";
+import { clsx } from "clsx";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { lazy, Suspense, useEffect, useState } from "react";
@@ -64,7 +65,7 @@ export function Assistant() {
       }
     >
       <AboveKeyboard>
-        <View className="flex-1">
+        <View className={clsx("flex-1", hasBegun && "mb-1 border-b border-edge")}>
           {hasBegun ? (
             <Suspense>
               <Thread exchanges={exchanges} question={question} />

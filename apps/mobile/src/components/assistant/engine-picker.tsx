@@ -8,8 +8,10 @@ import IconRefresh from "@tabler/icons-react-native/IconRefresh";
 import IconSettings from "@tabler/icons-react-native/IconSettings";
 import { router } from "expo-router";
 import { getDefaultStore, useAtomValue } from "jotai";
+import { useWindowDimensions } from "react-native";
 
 import { Chip } from "@/components/ui/chip";
+import { IconButton } from "@/components/ui/icon-button";
 import {
   checkDeviceModel,
   chosenEngineAtom,
@@ -26,6 +28,7 @@ import type { Engine } from "@tracker/recommend/conversation/sessions";
 import { engineName } from "./reply-words";
 
 const atoms = getDefaultStore();
+const ROOM_FOR_NAME = 350;
 const ICONS = { device: IconCpu, cloud: IconCloud, local: IconDeviceMobile };
 
 const option = (engine: Engine, hint: string, disabled = false): MenuItem => ({
@@ -83,13 +86,24 @@ function showEngines() {
 export function EnginePicker() {
   const engine = useAtomValue(engineAtom);
   const name = engineName(engine);
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < ROOM_FOR_NAME) {
+    return (
+      <IconButton
+        label={t`Engine: ${name}`}
+        icon={ICONS[engine]}
+        variant="plain"
+        onPress={showEngines}
+      />
+    );
+  }
   return (
     <Chip
       label={name}
       aria-label={t`Engine: ${name}`}
       endIcon={IconChevronDown}
       onPress={showEngines}
-      className="max-w-[45%]"
+      className="max-w-[36%]"
     />
   );
 }

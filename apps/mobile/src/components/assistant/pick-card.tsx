@@ -50,7 +50,7 @@ export function PickCard({ title, reason, width }: Pick & { width: number }) {
         caption={facts.filter(Boolean).join(" · ")}
         menuExtras={[more, dismiss]}
       />
-      <Text variant="meta" numberOfLines={3} className="mt-1 mb-2 grow">
+      <Text variant="meta" numberOfLines={4} className="mt-1 mb-2 grow">
         {reason}
       </Text>
       <View className="flex-row border-t border-divider pt-1">

@@ -33,7 +33,7 @@ function wordsFor(reason: Reason, isAbout: (title: string) => boolean): string {
     case "genres": {
       const { of } = reason;
       const genres = allOf(reason.genres).toLowerCase();
-      if (reason.yours) return t`you watch a lot of ${genres}`;
+      if (reason.yours) return t`suits your taste for ${genres}`;
       if (!of) return genres;
       return isAbout(of) ? t`also ${genres}` : t`${genres}, like ${of}`;
     }
