@@ -1,40 +1,13 @@
-import { momentAt } from "../../src/aired";
-import { createLibrary } from "../../src/store/library";
-import { memoryStorage } from "../../src/store/storage";
+import { movie, openDevice } from "./device";
 
 /** A real library in memory, on a clock that the test moves. */
 export async function openViewer(start: string) {
-  let now = Date.parse(start);
-  const library = createLibrary({
-    storage: memoryStorage(),
-    moment: () => momentAt(now),
-    newId: () => crypto.randomUUID(),
-  });
-  await library.open();
-  return {
-    ...library,
-    now: () => now,
-    travelTo(time: string) {
-      now = Date.parse(time);
-      library.tick();
-    },
-  };
+  const device = await openDevice({ clock: { now: Date.parse(start) } });
+  return { ...device, now: () => device.clock.now, travelTo: device.travel };
 }
 
-export const film = (name: string, facts = {}) => ({
-  id: name.toLowerCase(),
-  type: "movie" as const,
-  name,
-  year: 2000,
-  genres: [],
-  revision: 1,
-  altNames: [],
-  keywords: [],
-  credits: [],
-  attributions: [],
-  episodes: [],
-  ...facts,
-});
+export const film = (name: string, facts = {}) =>
+  movie(name.toLowerCase(), { name, runtimeMin: undefined, ...facts });
 
 /** `seasons` maps a season's number to its episodes' facts. */
 export const series = (name: string, seasons: Record<number, object[]>, facts = {}) => ({

@@ -68,7 +68,7 @@ export function ArrivalRow({ arrival, previous }: { arrival: Arrival; previous?:
       >
         <Cover title={title} width={44} />
         <View className="flex-1">
-          <Text variant="row" numberOfLines={1}>
+          <Text variant="row" numberOfLines={2}>
             {title.name}
           </Text>
           <Text tone="quiet" numberOfLines={1}>

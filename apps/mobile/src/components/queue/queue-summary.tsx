@@ -11,22 +11,17 @@ import { Text } from "@/components/ui/text";
 import { queueSortAtom } from "@/state/library/library";
 import { buildProgressAtom, filteredQueueAtom } from "@/state/library/queue-view";
 import { showMenu } from "@/state/menu";
-import { formatDuration, formatNumber } from "@tracker/i18n/format";
 import { QUEUE_SORT_KEYS } from "@tracker/library/queue";
 import { minutesLeft } from "@tracker/library/queue-filters";
 
 import { BuildProgress } from "./build-progress";
-import { dotted } from "./queue-words";
-
-/** Past this many hours, minutes are noise. */
-const MANY_HOURS = 100;
+import { dotted, timeLeft } from "./queue-words";
 
 function Totals() {
   const { t } = useLingui();
   const queue = useAtomValue(filteredQueueAtom);
   const minutes = minutesLeft(queue);
-  const hours = formatNumber(Math.round(minutes / 60));
-  const time = minutes >= MANY_HOURS * 60 ? t`${hours} h` : formatDuration(minutes);
+  const time = timeLeft(minutes);
   return (
     <Text variant="meta" tone="quiet" numberOfLines={1}>
       {dotted(
@@ -84,7 +79,8 @@ export function QueueSummary() {
   const building = useAtomValue(buildProgressAtom);
   return (
     <View className="min-h-11 flex-row flex-wrap items-center pr-2 pl-4">
-      <View className={building ? "flex-1 pr-2" : "max-w-full"}>
+      {/* A fixed basis, so that a total which changes length never wraps the line and moves the rows. */}
+      <View className="shrink grow basis-[9rem] pr-2">
         {building ? <BuildProgress /> : <Totals />}
       </View>
       {!building && <SortButtons />}

@@ -1,6 +1,6 @@
 import { plural, t } from "@lingui/core/macro";
 
-import { formatDay, formatDuration, formatEpisodeCode } from "@tracker/i18n/format";
+import { formatDay, formatDuration, formatEpisodeCode, formatNumber } from "@tracker/i18n/format";
 import { type Highlight, highlightsOf } from "@tracker/library/highlights";
 import { isQueued } from "@tracker/library/queue";
 import { nextRuntime, providersOf } from "@tracker/library/queue-filters";
@@ -12,10 +12,17 @@ export const dotted = (...parts: (string | number | false | undefined)[]) =>
 export const highlightLabel = (highlight: Highlight) =>
   ({ new: t`New`, premiere: t`Premiere`, finale: t`Finale` })[highlight];
 
+/** Past this many hours, minutes are noise. */
+const MANY_HOURS = 100;
+
+export function timeLeft(minutes: number) {
+  const hours = formatNumber(Math.round(minutes / 60));
+  return minutes >= MANY_HOURS * 60 ? t`${hours} h` : formatDuration(minutes);
+}
+
 function leftLine({ progress: { total, watched, minutesLeft } }: TrackedTitle) {
-  const count = total - watched;
-  if (count === 0) return plural(total, { one: "# episode", other: "All # episodes" });
-  const time = formatDuration(minutesLeft);
+  if (watched === total) return plural(total, { one: "# episode", other: "All # episodes" });
+  const [count, time] = [formatNumber(total - watched), timeLeft(minutesLeft)];
   return minutesLeft > 0 ? t`${count} left, ${time}` : t`${count} left`;
 }
 
