@@ -26,7 +26,7 @@ function usePrompt(): Prompt {
   const titles = useAtomValue(trackedTitlesAtom);
   const { state } = useAtomValue(openingAtom);
   const unstarted = titles.filter(
-    ({ status, progress }) => status === "planned" && progress.total > 0,
+    ({ status, next, title }) => status === "planned" && (next || title.episodes.length === 0),
   );
   if (state === "newer-format" || state === "failed") {
     const hint =

@@ -21,7 +21,7 @@ export function useQueueItem(item: TrackedTitle, hold: () => void) {
   }
 
   // Browsers have no custom actions for screen readers; there, a button opens the same list.
-  const commands = Platform.OS === "web" ? [] : titleCommands(item.title);
+  const commands = Platform.OS === "web" ? [] : titleCommands(title, item);
 
   return {
     words,

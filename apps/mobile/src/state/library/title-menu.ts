@@ -64,8 +64,7 @@ function showCommands(view: TitleView, can: Actions) {
 }
 
 /** What suits a title as it stands, the likeliest first and removal last. */
-export function titleCommands(title: KnownTitle): Command[] {
-  const view = library.view(title);
+export function titleCommands(title: KnownTitle, view: TitleView = library.view(title)): Command[] {
   const can = titleActions(title);
   const tracked = !!view.status;
   return offered([
