@@ -23,6 +23,7 @@ describe("genres, moods and subjects", () =>
     "a horror film that is fun": "Horror, movie",
     "bank job movies": "#heists, movie",
     "sharks!": "#sharks",
+    "a comedy to watch with my ogre": "Comedy",
     "set in the 80s": "#1980s",
     "on netflix or amazon prime": "Netflix|Prime Video",
     "a series that has ended, rated above 8": "show, ended, score 8",

@@ -94,7 +94,10 @@ export function createNameIndex(initial: Iterable<Named> = []) {
     for (const keyword of title.keywords ?? []) {
       if (keywordsSeen.has(keyword)) continue;
       keywordsSeen.add(keyword);
-      keywords.addWhole(keyOf(learn(keyword)), keyword);
+      const label = learn(keyword);
+      keywords.addWhole(keyOf(label), keyword);
+      // "Ice hockey" shows that "hockey" is a subject.
+      if (label.length > 1) keywords.addPart(keyOf(label.slice(-1)), label.at(-1)!);
     }
   }
 

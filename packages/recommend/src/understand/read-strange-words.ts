@@ -80,6 +80,8 @@ const QUESTION = /^(?:whats?|who|how|why|is|are)$/;
 
 /** Whether a keyword stands where a subject would: "chess films", "with sharks", "dragons". */
 function isTopical({ mark, at, frame, stance }: Said, marks: Mark[]): boolean {
+  // "With my cousin" is the company, not the story.
+  if (/^(?:my|our)$/.test(textOf(marks[at - 1]?.words ?? []))) return false;
   const next = marks[at + 1];
   const isAttribute =
     next !== undefined &&

@@ -115,7 +115,7 @@ export function spotTitle({ words, before, names }: Place): Found | undefined {
     const isSubject =
       !evidence.isWhole &&
       !evidence.isLong &&
-      names.keywords.some(({ said }) => said === matches[0]!.said);
+      names.keywords.some(({ said, fit }) => said === matches[0]!.said && fit === "whole");
     const isMeant = cue
       ? isTitleAfterCue(cue, evidence)
       : !isCue(before.at(-1), "about", "starring", "by") && !isSubject && isTitleByItself(evidence);

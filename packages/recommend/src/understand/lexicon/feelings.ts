@@ -58,7 +58,7 @@ export const FEELINGS: Entry[] = [
   ],
   [
     `scary, scarier, scariest, scare, scared, scare me, terrifying, terrify, terrified, frightening,
-     frighten, frightened, fright, creepy, creepier, creep me out, spooky, spookier, eerie, chills, goosebumps, chilling,
+     frighten, frightened, fright, creepy, creepier, creep me out, spooky, spookier, eerie, the creeps, chills, goosebumps, chilling,
      horrifying, nightmare, nightmare fuel, halloween, keep me up at night, freak me out, freaky,
      unsettling, spine chilling, hair raising`,
     wishes(mood("scary")),

@@ -37,7 +37,7 @@ const PHRASES = `dont know, do not know, dunno, no idea, not sure, cant decide, 
   after work, after dinner, after school, this time, of course, right now, at least, or so, or something,
   each other, no one, come over, coming over, look like, sounds like, long time, old friend, real good,
   make sure, not only, at all, good time, by myself, by the way, that like, i think, you think, dont think,
-  my best friend, year old, years old, year olds, long running, cant go wrong, who doesnt love, who doesnt like,  later tonight, for later,
+  my best friend, watch on a plane, watch on the plane, watch on the train, year old, years old, year olds, long running, cant go wrong, who doesnt love, who doesnt like,  later tonight, for later,
   earlier today, last night, last week, next week, no one else`;
 
 /** Wording that asks for nothing. */

@@ -39,6 +39,7 @@ export const GENRES: Entry[] = [
   ["silent, silent era", wishes({ kind: "years", max: 1929 })],
   ["black and white, b and w", wishes({ kind: "years", max: 1952 })],
   ["turn of the millennium, y2k", wishes({ kind: "years", min: 1998, max: 2002 })],
+  ["pre war, prewar", wishes({ kind: "years", max: 1939 })],
   ["two thousands", wishes({ kind: "years", min: 2000, max: 2009 })],
   ["twenty tens", wishes({ kind: "years", min: 2010, max: 2019 })],
 
