@@ -61,6 +61,7 @@ test("a yes drops the wish that was in the way, as its chip does", async () => {
 
 test.each([
   ["like Purple Shark Wedding", { kind: "unknown-title", said: "Purple Shark Wedding" }],
+  ["like The Toy", { kind: "unknown-title", said: "The Toy" }],
   ["starring Tom Vortigax", { kind: "unknown-person", said: "Tom Vortigax" }],
   ["flurble wibble", { kind: "not-understood" }],
   ["?!", { kind: "not-understood" }],

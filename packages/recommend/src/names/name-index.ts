@@ -15,6 +15,7 @@ import { createNameTable, type Fit } from "./name-table";
 const LONGEST_NAME = 14;
 const LONGEST_PERSON_OR_KEYWORD = 4;
 const LONGEST_MISSPELT = 6;
+const SHORTEST_MISSPELT_KEYWORD = 8;
 const MATCHES_KEPT = 5;
 const KNOWN_BY_INITIALS = 70;
 const MAIN_ROLE_SHARE = 0.7;
@@ -147,7 +148,12 @@ export function createNameIndex(initial: Iterable<Named> = []) {
     const key = keyOf(span);
     const forms = [key, key.replace(/s$/, ""), key.replace(/ies$/, "y"), `${key}s`];
     const found = forms.flatMap(keywords.find);
-    if (found.length === 0 && span.length === 1 && !words.has(key)) {
+    if (
+      found.length === 0 &&
+      span.length === 1 &&
+      key.length >= SHORTEST_MISSPELT_KEYWORD &&
+      !words.has(key)
+    ) {
       found.push(...keywords.findMisspelt(key).filter(({ item }) => item[0] === key[0]));
     }
     return found.slice(0, 1).map(({ item, fit }) => ({ said: span.join(" "), fit, keyword: item }));

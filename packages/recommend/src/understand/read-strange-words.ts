@@ -94,7 +94,10 @@ function isTopical({ mark, at, frame, stance }: Said, marks: Mark[]): boolean {
       other.is === "cue" ||
       (other.is === "filler" && !QUESTION.test(other.words[0]!.text)),
   );
-  const isPlace = /^(?:in|on)$/.test(textOf(marks[at - 1]?.words ?? []));
+  const leadIn = marks
+    .slice(0, at)
+    .findLast(({ words }) => !mark.words[0]!.proper || textOf(words) !== "the");
+  const isPlace = /^(?:in|on)$/.test(textOf(leadIn?.words ?? []));
   return (
     ["about", "with", "liked"].includes(frame ?? "") ||
     stance !== "for" ||

@@ -96,7 +96,8 @@ function isTitleByItself(it: Evidence): boolean {
   }
   if (!it.isLong) return it.isFamous && standsOut;
   return (
-    (it.isWhole && (it.isProper || it.isAlone)) || (it.isFamous && (!it.isMisspelt || standsOut))
+    (it.isWhole && (it.isProper || it.isAlone)) ||
+    (it.isFamous && (it.isWhole || standsOut || (it.describesNoun && !it.isMisspelt)))
   );
 }
 
@@ -105,6 +106,8 @@ export function spotTitle({ words, before, names }: Place): Found | undefined {
   const cue = titleCue(before, first);
   // "Like a scary movie" is not "like Scary Movie", and no title starts with a stray "and".
   const mustAgree = /^(?:an?|and|n|part|episode)$/.test(first.text);
+  const leadIn = before.findLast((mark) => textOf(mark.words) !== "the");
+  const isTopic = isCue(leadIn, "about", "starring", "by") || textOf(leadIn?.words ?? []) === "on";
   for (const { span, after, found } of spans(words, names.titles)) {
     const matches = found.filter(
       ({ name }) => !mustAgree || name.toLowerCase().startsWith(`${first.text} `),
@@ -112,13 +115,14 @@ export function spotTitle({ words, before, names }: Place): Found | undefined {
     if (!matches[0]) continue;
     const evidence = weigh(matches[0], span, before, after);
     const isQuoted = span.every(({ quoted }) => quoted) && !after[0]?.quoted;
-    const isSubject =
-      !evidence.isWhole &&
-      !evidence.isLong &&
-      names.keywords.some(({ said, fit }) => said === matches[0]!.said && fit === "whole");
-    const isMeant = cue
-      ? isTitleAfterCue(cue, evidence)
-      : !isCue(before.at(-1), "about", "starring", "by") && !isSubject && isTitleByItself(evidence);
+    // One everyday word does not stand for a longer title: "The Office" is not "Office Space".
+    const word = span.at(-1)!.text;
+    const isEveryday =
+      evidence.sense !== undefined ||
+      names.keywords.some(({ said, fit }) => said === word && fit === "whole");
+    const isOneWord = span.filter(({ text }) => text !== "the").length === 1;
+    if (!evidence.isWhole && isOneWord && isEveryday) continue;
+    const isMeant = cue ? isTitleAfterCue(cue, evidence) : !isTopic && isTitleByItself(evidence);
     if (isQuoted || (isMeant && endsCleanly(after, evidence))) {
       return { length: span.length, meaning: { is: "title", matches } };
     }
