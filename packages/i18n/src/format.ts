@@ -22,9 +22,9 @@ export function formatDuration(totalMinutes: number): string {
   return minutes === 0 ? t`${hours} h` : t`${hours} h ${minutes} min`;
 }
 
-/** "S2E5". */
+/** "S2E5"; "S2" for an imported watch whose episode has no known number. */
 export function formatEpisodeCode({ season, number }: { season: number; number: number }): string {
-  return t`S${season}E${number}`;
+  return number < 0 ? t`S${season}` : t`S${season}E${number}`;
 }
 
 /** A `YYYY-MM-DD` date, which reads the same in every time zone, or a bare `YYYY`. */

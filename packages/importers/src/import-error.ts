@@ -33,3 +33,7 @@ export class ImportError extends Error {
     super(`${file} ${SENTENCES[problem]}${detail ? ` (${detail})` : ""}`);
   }
 }
+
+export function refuseOversized(file: string, bytes: number): void {
+  if (bytes > MAX_UNPACKED_MB * 1024 * 1024) throw new ImportError("too-large", file);
+}

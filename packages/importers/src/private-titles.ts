@@ -1,5 +1,7 @@
-import type { SeasonCount, TitleRecord } from "@tracker/contract/records";
-import type { TitleType } from "@tracker/contract/titles";
+import { z } from "zod";
+
+import { MAX_SEASON_EPISODES, MAX_SEASONS, type TitleRecord } from "@tracker/contract/records";
+import { titleTypeSchema } from "@tracker/contract/titles";
 import type { Edit } from "@tracker/library/edit";
 import { listOf } from "@tracker/library/lists";
 import type { Library } from "@tracker/library/store/library";
@@ -11,25 +13,40 @@ export const KEPT_PRIVATE = "*";
 
 export type HeldTitle = TitleView & { record: TitleRecord };
 
-export interface OwnTitle {
-  name: string;
-  type: TitleType;
-  year?: number;
-  episodeCounts?: SeasonCount[];
-}
+export const MAX_OWN_NAME_LENGTH = 200;
+
+const seasonCounts = z
+  .array(z.coerce.number<string>().int().min(1).max(MAX_SEASON_EPISODES))
+  .max(MAX_SEASONS)
+  .transform((counts) => counts.map((count, index) => ({ season: index + 1, count })));
+
+/** A title added by hand, as it is typed. */
+export const ownTitleFields = z.object({
+  type: titleTypeSchema,
+  name: z.string().trim().min(1).max(MAX_OWN_NAME_LENGTH),
+  year: z
+    .string()
+    .trim()
+    .regex(/^((18|19|20)\d\d)?$/)
+    .transform(Number),
+  episodeCounts: z
+    .string()
+    .transform((text) => text.split(/[\s,;]+/).filter(Boolean))
+    .pipe(seasonCounts),
+});
 
 export function addOwnTitle(
-  { episodeCounts, year = 0, ...title }: OwnTitle,
+  fields: z.output<typeof ownTitleFields>,
   key: string,
   now: number,
-) {
-  const fields = {
-    title: { ...title, year },
-    addedAt: now,
-    origin: "manual",
-    episodeCounts,
-  } as const;
-  return { kind: "title", id: privateId(key), fields } satisfies Edit;
+): Edit<"title"> {
+  const { episodeCounts: counts, ...title } = fields;
+  const episodeCounts = counts.length > 0 ? counts : undefined;
+  return {
+    kind: "title",
+    id: privateId(key),
+    fields: { title, addedAt: now, origin: "manual", episodeCounts },
+  };
 }
 
 export const declineMatch = (id: string, match: string): Edit => ({

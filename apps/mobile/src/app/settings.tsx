@@ -5,6 +5,7 @@ import { OptInSection } from "@/components/account/opt-in-section";
 import { ReminderSettings } from "@/components/reminders/reminder-settings";
 import { DeviceSection } from "@/components/settings/device-section";
 import { Screen, ScreenScroll } from "@/components/shell/screen";
+import { TransferSection } from "@/components/transfer/transfer-section";
 
 export default function SettingsRoute() {
   const { t } = useLingui();
@@ -25,7 +26,7 @@ export default function SettingsRoute() {
 
         {/* widgets */}
 
-        {/* import and export */}
+        <TransferSection />
 
         {/* your data */}
       </ScreenScroll>

@@ -5,6 +5,8 @@ import { keepCatalogFresh } from "./library/catalog-refresh";
 import { keepLibraryCurrent } from "./library/upkeep";
 import { offerNewVersion } from "./offer-new-version";
 import { keepPoolCached } from "./picks/keep-pool";
+import { keepTrackerInStep } from "./transfer/outside-tracker";
+import { keepTitlesMatched } from "./transfer/private-titles";
 import { watchConnection } from "./watch-connection";
 
 /** What runs for as long as the app is open. Each starts its work and returns how to stop it. */
@@ -13,6 +15,8 @@ const WORKERS: (() => () => void)[] = [
   keepLibraryCurrent,
   keepCatalogFresh,
   watchConnection,
+  keepTitlesMatched,
+  keepTrackerInStep,
   keepPoolCached,
   keepRemindersCurrent,
   keepProfileFresh,

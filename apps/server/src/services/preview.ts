@@ -2,9 +2,8 @@ import { basename } from "node:path";
 
 import type { Db } from "@tracker/db/open";
 import type { DateOrder } from "@tracker/importers/files/dates";
-import { refuseOversized } from "@tracker/importers/files/select";
 import type { Omission } from "@tracker/importers/history";
-import { ImportError } from "@tracker/importers/import-error";
+import { ImportError, refuseOversized } from "@tracker/importers/import-error";
 import { planImport } from "@tracker/importers/plan/plan-import";
 import { readHistory } from "@tracker/importers/read-history";
 import { momentAt } from "@tracker/library/aired";

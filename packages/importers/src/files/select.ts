@@ -1,4 +1,4 @@
-import { ImportError, MAX_UNPACKED_MB } from "../import-error";
+import { ImportError, refuseOversized } from "../import-error";
 import { type ArchiveEntry, isArchive, listArchive, type SourceFile } from "./archive";
 
 /** The files of each tracker's archive that hold viewing history. */
@@ -33,10 +33,6 @@ function selectFromArchive(archive: string, entries: ArchiveEntry[]): ArchiveEnt
   if (known.length > 0) return known;
   if (data.length > HANDFUL) return [];
   return data.filter(({ name }) => !PERSONAL.test(baseName(name).toLowerCase()));
-}
-
-export function refuseOversized(file: string, bytes: number): void {
-  if (bytes > MAX_UNPACKED_MB * 1024 * 1024) throw new ImportError("too-large", file);
 }
 
 /** The files worth reading among those picked. Sizes are checked before anything is unpacked. */

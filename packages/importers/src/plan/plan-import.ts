@@ -76,6 +76,7 @@ export async function planImport(history: History, context: PlanContext): Promis
     edits: [],
     titles: [],
     summary: {
+      matched: 0,
       movies: 0,
       shows: 0,
       watches: 0,
@@ -102,6 +103,7 @@ export async function planImport(history: History, context: PlanContext): Promis
     const { id } = target;
     const view = library.view(target);
     if (isPrivateId(id)) summary.unmatched.push(target.name);
+    else summary.matched++;
     if (!title.tracked) {
       // A private title that is only on a list still needs a record, for its page and for matching later.
       const isNew = isPrivateId(id) && !view.record?.fields.origin?.[1];

@@ -111,6 +111,7 @@ export async function planRestore(
     const { edit, fresh } = restoreTitle(record, from, to, context);
     plan.edits.push(edit);
     if (match) plan.titles.push(match);
+    if (match) summary.matched++;
     else if (record.fields?.origin !== "manual") summary.unmatched.push(from.title.name);
     if (!from.status) return;
     summary[from.title.type === "movie" ? "movies" : "shows"]++;

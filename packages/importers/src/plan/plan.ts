@@ -21,6 +21,7 @@ export interface ImportSummary {
   lists: number;
   newTitles: number;
   newWatches: number;
+  matched: number;
   /** Names of the titles that the catalog lacks. */
   unmatched: string[];
   /** Watched episodes that a matched show's list does not have. They are kept. */

@@ -1,0 +1,84 @@
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
+import { View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { Row, RowGroup } from "@/components/ui/row-group";
+import { Text } from "@/components/ui/text";
+import { omissionNotes } from "@/state/transfer/import-wording";
+import { formatNumber } from "@tracker/i18n/format";
+import type { ImportSummary } from "@tracker/importers/plan/plan";
+
+const NAMES_SHOWN = 20;
+
+export function ImportCounts({ summary }: { summary: ImportSummary }) {
+  const { t } = useLingui();
+  const counts = [
+    [t`Movies`, summary.movies],
+    [t`Shows`, summary.shows],
+    [t`Watches`, summary.watches],
+    [t`Ratings`, summary.ratings],
+    [t`Lists`, summary.lists],
+  ] as const;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {counts
+        .filter(([, count]) => count > 0)
+        .map(([label, count]) => (
+          <Card
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label}: ${count}`}
+            className="grow basis-[28%] p-3"
+          >
+            <Text variant="hero">{formatNumber(count)}</Text>
+            <Text variant="meta" tone="quiet">
+              {label}
+            </Text>
+          </Card>
+        ))}
+    </View>
+  );
+}
+
+/** What did not match, and what does not carry over. */
+export function ImportLeftovers({ summary }: { summary: ImportSummary }) {
+  const { t } = useLingui();
+  const { unmatched, unlistedEpisodes } = summary;
+  const notes = omissionNotes(summary.omissions);
+  if (unlistedEpisodes > 0) {
+    notes.unshift(
+      plural(unlistedEpisodes, {
+        one: "# watched episode isn't in the catalog's lists. It is kept, and counts in your totals.",
+        other:
+          "# watched episodes aren't in the catalog's lists. They are kept, and count in your totals.",
+      }),
+    );
+  }
+  const more = unmatched.length - NAMES_SHOWN;
+  return (
+    <>
+      {notes.length > 0 && (
+        <RowGroup title={t`Worth knowing`}>
+          {notes.map((note) => (
+            <Text key={note} className="border-t border-edge px-4 py-3">
+              {note}
+            </Text>
+          ))}
+        </RowGroup>
+      )}
+      {unmatched.length > 0 && (
+        <RowGroup
+          title={t`Not in the catalog`}
+          footer={t`These are kept as private titles with their watches, and match by themselves when the catalog gains them.`}
+        >
+          {[...new Set(unmatched.slice(0, NAMES_SHOWN))].map((name) => (
+            <Row key={name} label={name} />
+          ))}
+          {more > 0 && <Row label={plural(more, { one: "and # more", other: "and # more" })} />}
+        </RowGroup>
+      )}
+    </>
+  );
+}

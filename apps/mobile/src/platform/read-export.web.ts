@@ -1,0 +1,37 @@
+import type { SourceFile } from "@tracker/importers/files/archive";
+import type { History } from "@tracker/importers/history";
+import { ImportError } from "@tracker/importers/import-error";
+
+import type { ExportReading } from "./read-export";
+import type { WorkerMessage } from "./read-export-worker";
+
+/** Reads in a worker, where decoding and parsing one large file hold up nothing. */
+export function readExport(files: SourceFile[], { signal, dateOrder, onProgress }: ExportReading) {
+  const worker = new Worker(new URL("./read-export-worker", window.location.href));
+  const parts: Omit<History, "formats" | "lists"> = {
+    titles: [],
+    captions: [],
+    records: [],
+    omissions: [],
+  };
+
+  return new Promise<History>((resolve, reject) => {
+    signal.addEventListener("abort", reject);
+    worker.addEventListener("error", reject);
+    worker.addEventListener("message", ({ data }: MessageEvent<WorkerMessage>) => {
+      if (data.kind === "progress") onProgress?.(data.done, data.total);
+      else if (data.kind === "part") (parts[data.key] as unknown[]).push(...data.items);
+      else if (data.kind === "refused")
+        reject(new ImportError(data.problem, data.file, data.detail));
+      else {
+        const lists = data.lists.map((list) => ({
+          ...list,
+          items: list.items.flatMap((at) => parts.titles[at] ?? []),
+        }));
+        resolve({ ...parts, formats: data.formats, lists });
+      }
+    });
+    // oxlint-disable-next-line unicorn/require-post-message-target-origin -- a worker has no origin to name
+    worker.postMessage({ files, dateOrder });
+  }).finally(() => worker.terminate());
+}

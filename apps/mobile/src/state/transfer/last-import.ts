@@ -1,0 +1,68 @@
+import { t } from "@lingui/core/macro";
+import { getDefaultStore } from "jotai";
+import { z } from "zod";
+
+import { pause } from "@/platform/pause";
+import { openStorage } from "@/platform/storage";
+import type { Edit } from "@tracker/library/edit";
+import { batches, countEntries } from "@tracker/library/store/batches";
+
+import { editLibrary } from "../library/perform";
+import { preferenceAtom } from "../preferences";
+import { showToast } from "../toast";
+
+const atoms = getDefaultStore();
+const undoStorage = () => openStorage("import-undo");
+const partKey = (index: number) => `v1:${index}`;
+
+/** The import that can still be undone, and in how many parts its undo is stored. */
+export const lastImportAtom = preferenceAtom(
+  "last-import",
+  z.object({ source: z.string(), at: z.number(), parts: z.int() }).nullable(),
+  null,
+);
+
+/** Also kept in memory, so that a device too full to store it can still undo. */
+let latestUndo: Edit[] | undefined;
+
+export async function forgetLastImport() {
+  latestUndo = undefined;
+  atoms.set(lastImportAtom, null);
+  const storage = undoStorage();
+  const keys = await storage.keys("");
+  await storage.update([], () => keys.map((key) => [key, null]));
+}
+
+export async function rememberImport(source: string, undo: Edit[]) {
+  const parts = batches(undo, countEntries);
+  const storage = undoStorage();
+  try {
+    await forgetLastImport();
+    latestUndo = undo;
+    for (const [index, part] of parts.entries()) {
+      await storage.update([], () => [[partKey(index), JSON.stringify(part)]]);
+      await pause();
+    }
+    atoms.set(lastImportAtom, { source, at: Date.now(), parts: parts.length });
+  } catch {
+    latestUndo = undo;
+  }
+}
+
+async function storedUndo(): Promise<Edit[]> {
+  const storage = undoStorage();
+  const edits: Edit[] = [];
+  for (let index = 0; index < (atoms.get(lastImportAtom)?.parts ?? 0); index++) {
+    const [text = "[]"] = await storage.read([partKey(index)]);
+    edits.push(...(JSON.parse(text) as Edit[]));
+    await pause();
+  }
+  return edits;
+}
+
+export async function undoLastImport(): Promise<boolean> {
+  if (!(await editLibrary(latestUndo ?? (await storedUndo())))) return false;
+  await forgetLastImport();
+  showToast({ message: t`The import was undone` });
+  return true;
+}
