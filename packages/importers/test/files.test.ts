@@ -10,23 +10,45 @@ import { files, lines, openDevice, zip } from "./support/importing";
 
 const HEADER = "Date,Name,Year,Letterboxd URI,Rating,Rewatch,Tags,Watched Date";
 const CLEAN = lines(HEADER, "2020-01-20,Das weiße Band,2009,u,3.5,,,2019-03-04");
-const problemOf = (contents, options?) => readHistory(files(contents), options).then(() => "read", (error) => error.problem);
+const problemOf = (contents, options?) =>
+  readHistory(files(contents), options).then(
+    () => "read",
+    (error) => error.problem,
+  );
 
 describe("a file that a spreadsheet saved again", () => {
   it.each([
-    ["semicolons and decimal commas", lines(HEADER.replaceAll(",", ";"), "20.01.2020;Das weiße Band;2009;u;3,5;;;04.03.2019")],
+    [
+      "semicolons and decimal commas",
+      lines(HEADER.replaceAll(",", ";"), "20.01.2020;Das weiße Band;2009;u;3,5;;;04.03.2019"),
+    ],
     ["tabs in UTF-16", encode(CLEAN.replaceAll(",", "\t"), "utf-16")],
     ["a byte order mark", `\ufeff${CLEAN}`],
-    ["a title, empty rows and capitals", lines("My films,,", "", HEADER.toUpperCase(), ",,,,,,,", "1/20/20, Das weiße Band ,2009.0,u,3.50,,,3/4/19 0:00", "")],
+    [
+      "a title, empty rows and capitals",
+      lines(
+        "My films,,",
+        "",
+        HEADER.toUpperCase(),
+        ",,,,,,,",
+        "1/20/20, Das weiße Band ,2009.0,u,3.50,,,3/4/19 0:00",
+        "",
+      ),
+    ],
     ["named months", lines(HEADER, '"January 20, 2020",Das weiße Band,2009,u,3.5,,,04-Mar-19')],
     ["serial dates", lines(HEADER, "43850,Das weiße Band,2009,u,3.5,,,43528")],
   ])("reads the same with %s", async (_, content) => {
-    expect(await readHistory(files({ "diary.csv": content }))).toEqual(await readHistory(files({ "diary.csv": CLEAN })));
+    expect(await readHistory(files({ "diary.csv": content }))).toEqual(
+      await readHistory(files({ "diary.csv": CLEAN })),
+    );
   });
 
   it("asks where day and month cannot be told apart", async () => {
     const netflix = { "n.csv": lines("Title,Date", "Salt Road,03/04/2019") };
-    await expect(readHistory(files(netflix))).rejects.toMatchObject({ problem: "date-order", detail: "03/04/2019" });
+    await expect(readHistory(files(netflix))).rejects.toMatchObject({
+      problem: "date-order",
+      detail: "03/04/2019",
+    });
     const device = await openDevice();
     await device.bring(netflix, { dateOrder: "day-first" });
     expect(device.dates("Salt Road")).toEqual(["2019-04-03"]);
@@ -34,14 +56,23 @@ describe("a file that a spreadsheet saved again", () => {
 
   it("keeps a row whose date is unreadable, and names the value", async () => {
     const device = await openDevice();
-    const { summary } = await device.bring({ "diary.csv": CLEAN.replace("2019-03-04", "2019-02-31") });
+    const { summary } = await device.bring({
+      "diary.csv": CLEAN.replace("2019-03-04", "2019-02-31"),
+    });
     expect(device.dates("Das weiße Band")).toEqual([null]);
-    expect(summary.omissions).toEqual([{ kind: "value", file: "diary.csv", row: 2, value: "2019-02-31" }]);
+    expect(summary.omissions).toEqual([
+      { kind: "value", file: "diary.csv", row: 2, value: "2019-02-31" },
+    ]);
   });
 
   it("reads a file longer than one chunk, with line breaks in its cells", async () => {
-    const rows = Array.from({ length: 4000 }, (_, index) => `2020-01-20,Film ${index},2009,u,3,,"a\r\n""b""",2019-03-04`);
-    expect((await readHistory(files({ "diary.csv": lines(HEADER, ...rows) }))).titles).toHaveLength(4000);
+    const rows = Array.from(
+      { length: 4000 },
+      (_, index) => `2020-01-20,Film ${index},2009,u,3,,"a\r\n""b""",2019-03-04`,
+    );
+    expect((await readHistory(files({ "diary.csv": lines(HEADER, ...rows) }))).titles).toHaveLength(
+      4000,
+    );
   });
 });
 
@@ -51,15 +82,33 @@ describe("text", () => {
     expect(titles[0].name).toBe("Das weiße Band");
   });
 
-  const names = ["Amélie", "Léon", "WALL·E", "8½", "Élite", "Rashômon", "Y tu mamá también", "It’s Here – Now", "Ødegård", "Coño"];
-  it.each(["utf-8", "windows-1252"])("finds %s from one accent, however late it comes", (encoding) => {
-    for (const name of names) {
-      for (const rows of [0, 20, 8000]) {
-        const text = lines("Title,Date", ...Array(rows).fill("The Plain English Name,2020-01-01"), `${name},2020-01-01`);
-        expect(decodeText(encode(text, encoding))?.slice(-40)).toBe(text.slice(-40));
+  const names = [
+    "Amélie",
+    "Léon",
+    "WALL·E",
+    "8½",
+    "Élite",
+    "Rashômon",
+    "Y tu mamá también",
+    "It’s Here – Now",
+    "Ødegård",
+    "Coño",
+  ];
+  it.each(["utf-8", "windows-1252"])(
+    "finds %s from one accent, however late it comes",
+    (encoding) => {
+      for (const name of names) {
+        for (const rows of [0, 20, 8000]) {
+          const text = lines(
+            "Title,Date",
+            ...Array(rows).fill("The Plain English Name,2020-01-01"),
+            `${name},2020-01-01`,
+          );
+          expect(decodeText(encode(text, encoding))?.slice(-40)).toBe(text.slice(-40));
+        }
       }
-    }
-  });
+    },
+  );
 });
 
 describe("dates", () => {
@@ -85,7 +134,10 @@ describe("a refusal names its cause", () => {
 
   it.each([
     ["unknown-format", { "a.csv": lines("Player,Score", "Sam,3") }],
-    ["unknown-format", { "a.png": Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 13, 10, 26, 10, 0, 0, 0, 0) }],
+    [
+      "unknown-format",
+      { "a.png": Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 13, 10, 26, 10, 0, 0, 0, 0) },
+    ],
     ["empty", { "a.csv": "" }],
     ["empty", { "diary.csv": lines(HEADER) }],
     ["damaged", { "a.json": '[{"movie": {"title": "Cut' }],
@@ -93,7 +145,12 @@ describe("a refusal names its cause", () => {
     ["damaged", { "a.zip": archive().slice(0, 90) }],
     ["damaged", { "a.zip": patched((view) => view.setUint8(120, 33)) }],
     ["password", { "a.zip": patched((view, directory) => view.setUint8(directory + 8, 1)) }],
-    ["too-large", { "a.zip": patched((view, directory) => view.setUint32(directory + 24, 201 * 2 ** 20, true)) }],
+    [
+      "too-large",
+      {
+        "a.zip": patched((view, directory) => view.setUint32(directory + 24, 201 * 2 ** 20, true)),
+      },
+    ],
     ["workbook", { "a.xlsx": zip({ "xl/workbook.xml": "<x/>" }) }],
     ["renamed", { "a.csv": lines("Date,Name,Year,Letterboxd URI", "2020-01-20,Salt Road,2011,u") }],
     ["newer-version", { "a.json": { format: "tv-movie-tracker", version: 2, records: [] } }],

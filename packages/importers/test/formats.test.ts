@@ -8,20 +8,41 @@ const DIARY = `${FILM},Rating,Rewatch,Tags,Watched Date`;
 describe("without a catalog, nothing is lost from", () => {
   it("Trakt", async () => {
     const device = await openDevice();
-    const movie = { title: "Salt Road", year: 2011, ids: { trakt: 1, tmdb: 11, plex: { guid: "x" } } };
-    const show = { title: "Tidewater", year: null, ids: { trakt: 2, tmdb: 11, tvdb: 0, imdb: null } };
+    const movie = {
+      title: "Salt Road",
+      year: 2011,
+      ids: { trakt: 1, tmdb: 11, plex: { guid: "x" } },
+    };
+    const show = {
+      title: "Tidewater",
+      year: null,
+      ids: { trakt: 2, tmdb: 11, tvdb: 0, imdb: null },
+    };
     const planned = { title: "Next Winter", year: 2020, ids: { tmdb: 12 } };
-    const play = (id: number, at: string) => ({ id, ...traktMovie(movie.title, 2011, movie.ids, at) });
+    const play = (id: number, at: string) => ({
+      id,
+      ...traktMovie(movie.title, 2011, movie.ids, at),
+    });
     const { summary } = await device.bring({
       "trakt-export-me.zip": zip({
-        "watched-history-1.json": [play(1, "2021-05-02T20:00:00.000Z"), traktEpisode(show, 0, 1, "2021-01-01T00:00:00Z")],
-        "watched-history-2.json": [play(2, "2019-05-02T20:00:00.000Z"), traktEpisode(show, 1, 1, "1970-01-01T00:00:00Z")],
+        "watched-history-1.json": [
+          play(1, "2021-05-02T20:00:00.000Z"),
+          traktEpisode(show, 0, 1, "2021-01-01T00:00:00Z"),
+        ],
+        "watched-history-2.json": [
+          play(2, "2019-05-02T20:00:00.000Z"),
+          traktEpisode(show, 1, 1, "1970-01-01T00:00:00Z"),
+        ],
         "watched-movies.json": [{ plays: 2, last_watched_at: "2021-05-02T20:00:00.000Z", movie }],
         "watched-shows.json": [{ plays: 2, show }],
         "ratings-movies.json": [{ rating: 9, type: "movie", movie }],
-        "ratings-episodes.json": [{ rating: 3, type: "episode", show, episode: { season: 1, number: 1 } }],
+        "ratings-episodes.json": [
+          { rating: 3, type: "episode", show, episode: { season: 1, number: 1 } },
+        ],
         "ratings-seasons.json": [],
-        "lists-watchlist.json": [{ listed_at: "2020-01-01T00:00:00Z", notes: "With Sam", movie: planned }],
+        "lists-watchlist.json": [
+          { listed_at: "2020-01-01T00:00:00Z", notes: "With Sam", movie: planned },
+        ],
         "lists-favorites.json": [{ listed_at: "2020-01-01T00:00:00Z", movie }],
         "lists-list-7-rainy-days.json": [{ listed_at: "2020-01-01T00:00:00Z", movie }],
         "lists-lists.json": [{ name: "Rainy Days!", ids: { trakt: 7 } }],
@@ -30,7 +51,11 @@ describe("without a catalog, nothing is lost from", () => {
         "user-settings.json": "{ damaged, and so never opened",
       }),
     });
-    expect(device.shelf()).toEqual(["Next Winter: planned x0", "Salt Road: completed x2 9/10", "Tidewater: dropped x2"]);
+    expect(device.shelf()).toEqual([
+      "Next Winter: planned x0",
+      "Salt Road: completed x2 9/10",
+      "Tidewater: dropped x2",
+    ]);
     expect(device.dates("Salt Road")).toEqual(["2019-05-02", "2021-05-02"]);
     expect(device.dates("Tidewater")).toEqual(["2021-01-01", null]);
     expect(device.named("Salt Road").favorite).toBe(true);
@@ -44,16 +69,34 @@ describe("without a catalog, nothing is lost from", () => {
     await device.bring({
       "me.zip": zip({
         "me/ratings.csv": lines(`${FILM},Rating`, "2020-01-01,Salt Road,2011,a,4.5"),
-        "me/diary.csv": lines(DIARY, "2020-01-01,Salt Road,2011,b,1,,,2018-03-04", "2020-01-01,Salt Road,2011,c,2,Yes,,2019-03-04"),
-        "me/reviews.csv": lines(`${FILM},Rating,Rewatch,Review,Tags,Watched Date`, "2020-01-01,Salt Road,2011,b,1,,Slow.,,2018-03-04"),
+        "me/diary.csv": lines(
+          DIARY,
+          "2020-01-01,Salt Road,2011,b,1,,,2018-03-04",
+          "2020-01-01,Salt Road,2011,c,2,Yes,,2019-03-04",
+        ),
+        "me/reviews.csv": lines(
+          `${FILM},Rating,Rewatch,Review,Tags,Watched Date`,
+          "2020-01-01,Salt Road,2011,b,1,,Slow.,,2018-03-04",
+        ),
         "me/watched.csv": lines(FILM, "2020-01-01,Salt Road,2011,a", "2020-01-01,Undated,,d"),
         "me/watchlist.csv": lines(FILM, "2020-01-01,Next Winter,2020,e"),
         "me/likes/films.csv": lines(FILM, "2020-01-01,Undated,,d"),
         "me/deleted/diary.csv": lines(DIARY, "2020-01-01,Regret,2001,f,,,,2018-03-04"),
-        "me/lists/x.csv": lines("Letterboxd list export v7", "Date,Name,Tags,URL,Description", "2020-01-01,Coasts,,u,Wet", "", "Position,Name,Year,URL,Description", "1,Only Listed,1999,u,"),
+        "me/lists/x.csv": lines(
+          "Letterboxd list export v7",
+          "Date,Name,Tags,URL,Description",
+          "2020-01-01,Coasts,,u,Wet",
+          "",
+          "Position,Name,Year,URL,Description",
+          "1,Only Listed,1999,u,",
+        ),
       }),
     });
-    expect(device.shelf()).toEqual(["Next Winter: planned x0", "Salt Road: completed x2 9/10", "Undated: completed x1"]);
+    expect(device.shelf()).toEqual([
+      "Next Winter: planned x0",
+      "Salt Road: completed x2 9/10",
+      "Undated: completed x1",
+    ]);
     expect(device.dates("Salt Road")).toEqual(["2018-03-04", "2019-03-04"]);
     expect(device.named("Undated")).toMatchObject({ favorite: true, watches: [{ at: null }] });
     expect(device.lists()).toEqual([["Coasts", ["Only Listed"]]]);
@@ -62,7 +105,10 @@ describe("without a catalog, nothing is lost from", () => {
   it("IMDb, old and new", async () => {
     const device = await openDevice();
     const { summary } = await device.bring({
-      "old.csv": lines('"position","const","created","Title","Title type","You rated","Year"', '"1","tt0000001","Sat Mar  4 00:00:00 2017","Salt Road","Feature Film","8","2011"'),
+      "old.csv": lines(
+        '"position","const","created","Title","Title type","You rated","Year"',
+        '"1","tt0000001","Sat Mar  4 00:00:00 2017","Salt Road","Feature Film","8","2011"',
+      ),
       "new.csv": lines(
         "Const,Your Rating,Date Rated,Title,Title Type,Year",
         "tt0000002,7,4/18/2026,Tide: Water,TV Mini Series,2012",
@@ -71,7 +117,11 @@ describe("without a catalog, nothing is lost from", () => {
         "tt00000005,,,Next Winter,Film,2020",
       ),
     });
-    expect(device.shelf()).toEqual(["Next Winter: planned x0", "Salt Road: completed x1 8/10", "Tide: Water: watching x1 7/10"]);
+    expect(device.shelf()).toEqual([
+      "Next Winter: planned x0",
+      "Salt Road: completed x1 8/10",
+      "Tide: Water: watching x1 7/10",
+    ]);
     expect(summary.omissions.map(({ kind }) => kind)).toEqual(["episode-rating", "not-a-title"]);
   });
 
@@ -81,7 +131,10 @@ describe("without a catalog, nothing is lost from", () => {
     await device.bring({
       "gdpr.zip": zip({
         "ratings-live-votes.csv": lines("vote_key,uuid", `${uuid}-5-29,${uuid}`),
-        "lists-prod-lists.csv": lines("s_key,name,objects", `k,Mine,[map[created_at:1.7e+09 id:70 type:series] map[type:movie uuid:${uuid}]]`),
+        "lists-prod-lists.csv": lines(
+          "s_key,name,objects",
+          `k,Mine,[map[created_at:1.7e+09 id:70 type:series] map[type:movie uuid:${uuid}]]`,
+        ),
         "tracking-prod-records.csv": lines(
           "uuid,type,entity_type,created_at,movie_name,release_date,alpha_range_key,watch_date_range_key,series_id,season_number,episode_number",
           `${uuid},watch,movie,2022-01-01 10:00:00,Salzweg,0001-01-01,watch-alpha-salt-road,watch-date-1500000000,,,`,
@@ -100,26 +153,76 @@ describe("without a catalog, nothing is lost from", () => {
         "ip_address.csv": lines("Title,Date", "Private,2020-01-01"),
       }),
     });
-    expect(device.shelf()).toEqual(["Followed: planned x0", "Salzweg: completed x2 8/10", "Shelved: dropped x0", "Tidewater: watching x2"]);
+    expect(device.shelf()).toEqual([
+      "Followed: planned x0",
+      "Salzweg: completed x2 8/10",
+      "Shelved: dropped x0",
+      "Tidewater: watching x2",
+    ]);
     expect(device.dates("Salzweg")).toEqual(["2017-07-14", "2023-01-01"]);
-    expect(device.named("Tidewater")).toMatchObject({ title: { year: 2018 }, watches: [{ at: Date.UTC(2020, 1, 1, 23, 30) }, {}] });
+    expect(device.named("Tidewater")).toMatchObject({
+      title: { year: 2018 },
+      watches: [{ at: Date.UTC(2020, 1, 1, 23, 30) }, {}],
+    });
     expect(device.lists()).toEqual([["Mine", ["Tidewater", "Salzweg"]]]);
   });
 
   it("TV Time's CSV and JSON together, and the liberator's", async () => {
     const device = await openDevice();
-    const episode = (number: number, watched_at) => ({ id: { tvdb: number, imdb: "-1" }, number, is_watched: !!watched_at, watched_at });
+    const episode = (number: number, watched_at) => ({
+      id: { tvdb: number, imdb: "-1" },
+      number,
+      is_watched: !!watched_at,
+      watched_at,
+    });
     const show = { id: { tvdb: 70, imdb: null }, title: "Tidewater", status: "stopped" };
     await device.bring({
-      "tvtime-series-episodes.csv": lines("series_tvdb_id,title,season,episode,tvdb_id,is_watched,watched_at,rewatch_count", "70,Tidewater,1386,1,1,true,2020-01-01 10:00:00,1", "70,Tidewater,1386,2,2,false,,0"),
-      "tvtime-series.csv": lines("uuid,tvdb_id,imdb_id,title,status,created_at", "u,71,,Someday,not_started_yet,2020-01-01T10:00:00.067614Z"),
-      "tvtime-movies.csv": lines("uuid,tvdb_id,imdb_id,title,year,watched_at,is_watched,rewatch_count", "u,70,tt0000001,Salt Road,2011,,false,0"),
+      "tvtime-series-episodes.csv": lines(
+        "series_tvdb_id,title,season,episode,tvdb_id,is_watched,watched_at,rewatch_count",
+        "70,Tidewater,1386,1,1,true,2020-01-01 10:00:00,1",
+        "70,Tidewater,1386,2,2,false,,0",
+      ),
+      "tvtime-series.csv": lines(
+        "uuid,tvdb_id,imdb_id,title,status,created_at",
+        "u,71,,Someday,not_started_yet,2020-01-01T10:00:00.067614Z",
+      ),
+      "tvtime-movies.csv": lines(
+        "uuid,tvdb_id,imdb_id,title,year,watched_at,is_watched,rewatch_count",
+        "u,70,tt0000001,Salt Road,2011,,false,0",
+      ),
       "tvtime-lists.csv": lines("list_id,list_name,item_type,tvdb_id,name", "l,Mine,series,99,"),
-      "shows.json": [{ ...show, seasons: [{ number: 1386, episodes: [episode(1, "2020-01-01T10:00:00Z"), episode(2, null), episode(3, "2020-01-03T10:00:00Z")] }] }],
-      "movies.json": [{ id: { tvdb: 5, imdb: "-1" }, title: "Thrice", is_watched: true, rewatch_count: 2, rating: 10 }],
+      "shows.json": [
+        {
+          ...show,
+          seasons: [
+            {
+              number: 1386,
+              episodes: [
+                episode(1, "2020-01-01T10:00:00Z"),
+                episode(2, null),
+                episode(3, "2020-01-03T10:00:00Z"),
+              ],
+            },
+          ],
+        },
+      ],
+      "movies.json": [
+        {
+          id: { tvdb: 5, imdb: "-1" },
+          title: "Thrice",
+          is_watched: true,
+          rewatch_count: 2,
+          rating: 10,
+        },
+      ],
       "favorites.json": { name: "Favorites", shows: [show], movies: [] },
     });
-    expect(device.shelf()).toEqual(["Salt Road: planned x0", "Someday: planned x0", "Thrice: completed x3 10/10", "Tidewater: dropped x3"]);
+    expect(device.shelf()).toEqual([
+      "Salt Road: planned x0",
+      "Someday: planned x0",
+      "Thrice: completed x3 10/10",
+      "Tidewater: dropped x3",
+    ]);
     expect(device.named("Tidewater").favorite).toBe(true);
     expect(device.lists()).toEqual([["Mine", ["TVDB 99"]]]);
   });
@@ -131,15 +234,39 @@ describe("without a catalog, nothing is lost from", () => {
       "SimklBackup.zip": zip({
         "SimklBackup.json": {
           shows: [
-            { status: "completed", last_watched: "S03E04", last_watched_at: "2018-05-30T00:00:00Z", watched_episodes_count: 20, show: show("Finished", "1") },
-            { status: "watching", user_rating: 8, show: show("Listed", "2"), seasons: [{ number: 1, episodes: [{ number: 1, watched_at: "1970-01-01T00:00:01Z" }, { number: 2 }] }] },
+            {
+              status: "completed",
+              last_watched: "S03E04",
+              last_watched_at: "2018-05-30T00:00:00Z",
+              watched_episodes_count: 20,
+              show: show("Finished", "1"),
+            },
+            {
+              status: "watching",
+              user_rating: 8,
+              show: show("Listed", "2"),
+              seasons: [
+                {
+                  number: 1,
+                  episodes: [{ number: 1, watched_at: "1970-01-01T00:00:01Z" }, { number: 2 }],
+                },
+              ],
+            },
           ],
           anime: [{ status: "dropped", show: show("Romaji") }],
         },
       }),
-      "backup.csv": lines("SIMKL_ID,Title,Type,Year,Watchlist,LastEpWatched,WatchedDate,Rating,Memo,TVDB,TMDB,IMDB", "5,Salt Road,movie,2011,completed,,28-02-2017 15:58:41,7,,,1,"),
+      "backup.csv": lines(
+        "SIMKL_ID,Title,Type,Year,Watchlist,LastEpWatched,WatchedDate,Rating,Memo,TVDB,TMDB,IMDB",
+        "5,Salt Road,movie,2011,completed,,28-02-2017 15:58:41,7,,,1,",
+      ),
     });
-    expect(device.shelf()).toEqual(["Finished: watching x20", "Listed: watching x2 8/10", "Romaji: dropped x0", "Salt Road: completed x1 7/10"]);
+    expect(device.shelf()).toEqual([
+      "Finished: watching x20",
+      "Listed: watching x2 8/10",
+      "Romaji: dropped x0",
+      "Salt Road: completed x1 7/10",
+    ]);
     expect(device.dates("Finished").filter(Boolean)).toEqual(["2018-05-30"]);
     expect(device.dates("Listed")).toEqual([null, null]);
     expect(device.dates("Salt Road")).toEqual(["2017-02-28"]);
@@ -158,24 +285,60 @@ describe("without a catalog, nothing is lost from", () => {
       "Salt Road: The Movie",
       " ",
     ];
-    await device.bring({ "n.csv": lines("Title,Date", ...rows.map((title) => `"${title}","25-06-23"`)) });
-    expect(device.shelf()).toEqual(["Eb: watching x1", "Marea: watching x1", "Salt Road: The Movie: completed x1", "Star Path: The Return: watching x1", "Unlabelled: watching x3", "潮: watching x1"]);
+    await device.bring({
+      "n.csv": lines("Title,Date", ...rows.map((title) => `"${title}","25-06-23"`)),
+    });
+    expect(device.shelf()).toEqual([
+      "Eb: watching x1",
+      "Marea: watching x1",
+      "Salt Road: The Movie: completed x1",
+      "Star Path: The Return: watching x1",
+      "Unlabelled: watching x3",
+      "潮: watching x1",
+    ]);
     expect(device.places("Marea")).toEqual(["2x10"]);
     expect(device.dates("Eb")).toEqual(["2023-06-25"]);
   });
 
   it("SeriesGuide", async () => {
     const device = await openDevice();
-    const episodes = [{ episode: 1, watched: true, plays: 2 }, { episode: 2, watched: false, skipped: true }, { tmdb_id: 9, watched: true }];
+    const episodes = [
+      { episode: 1, watched: true, plays: 2 },
+      { episode: 2, watched: false, skipped: true },
+      { tmdb_id: 9, watched: true },
+    ];
     const { summary } = await device.bring({
       "a.json": [
-        { tmdb_id: 1, title: "Tidewater", rating: 9.9, rating_user: 4, favorite: true, status: "canceled", seasons: [{ season: 1, episodes }] },
+        {
+          tmdb_id: 1,
+          title: "Tidewater",
+          rating: 9.9,
+          rating_user: 4,
+          favorite: true,
+          status: "canceled",
+          seasons: [{ season: 1, episodes }],
+        },
         { imdb_id: "", title: "", hidden: true, seasons: [{ season: 1, episodes }] },
       ],
-      "b.json": '[{"tmdb_id":1,"title":"Salt Road","released_utc_ms":9223372036854775807,"watched":true,"plays":2}]',
-      "c.json": [{ list_id: "l", name: "Mine", items: [{ externalId: "1", type: "tmdb-show" }, { externalId: "1", type: "movie" }, { externalId: "4", type: "season" }] }],
+      "b.json":
+        '[{"tmdb_id":1,"title":"Salt Road","released_utc_ms":9223372036854775807,"watched":true,"plays":2}]',
+      "c.json": [
+        {
+          list_id: "l",
+          name: "Mine",
+          items: [
+            { externalId: "1", type: "tmdb-show" },
+            { externalId: "1", type: "movie" },
+            { externalId: "4", type: "season" },
+          ],
+        },
+      ],
     });
-    expect(device.shelf()).toEqual(["Salt Road: completed x2", "SeriesGuide #2: dropped x3", "Tidewater: watching x3 4/10"]);
+    expect(device.shelf()).toEqual([
+      "Salt Road: completed x2",
+      "SeriesGuide #2: dropped x3",
+      "Tidewater: watching x3 4/10",
+    ]);
     expect(device.lists()).toEqual([["Mine", ["Tidewater", "Salt Road"]]]);
     expect(summary.omissions).toEqual([{ kind: "list-item" }]);
   });
@@ -186,12 +349,30 @@ describe("without a catalog, nothing is lost from", () => {
     await device.bring({
       "export.json": {
         version: 1,
-        library: [{ ...movie, type: "movie", status: "completed" }, { tmdbId: 2, title: "Next Winter", type: "movie", status: "watchlist" }],
-        movieWatches: [{ ...movie, watchedAt: "2025-01-15T10:30:00.000Z" }, { ...movie, watchedAt: "2025-01-16T10:30:00.000Z" }],
-        episodeWatches: [{ showTmdbId: 1, showTitle: "Tidewater", seasonNumber: 1, episodeNumber: 2, watchedAt: "2025-02-01T20:00:00.000Z" }],
+        library: [
+          { ...movie, type: "movie", status: "completed" },
+          { tmdbId: 2, title: "Next Winter", type: "movie", status: "watchlist" },
+        ],
+        movieWatches: [
+          { ...movie, watchedAt: "2025-01-15T10:30:00.000Z" },
+          { ...movie, watchedAt: "2025-01-16T10:30:00.000Z" },
+        ],
+        episodeWatches: [
+          {
+            showTmdbId: 1,
+            showTitle: "Tidewater",
+            seasonNumber: 1,
+            episodeNumber: 2,
+            watchedAt: "2025-02-01T20:00:00.000Z",
+          },
+        ],
         ratings: [{ tmdbId: 1, title: "Tidewater", type: "tv", rating: 4 }],
       },
     });
-    expect(device.shelf()).toEqual(["Next Winter: planned x0", "Salt Road: completed x2", "Tidewater: watching x1 8/10"]);
+    expect(device.shelf()).toEqual([
+      "Next Winter: planned x0",
+      "Salt Road: completed x2",
+      "Tidewater: watching x1 8/10",
+    ]);
   });
 });

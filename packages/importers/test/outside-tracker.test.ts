@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
 
-import { remove } from "@tracker/library/actions/choices";
+import { removeTitle } from "@tracker/library/actions/choices";
 import { addWatch, unmarkEpisode } from "@tracker/library/actions/marks";
 
 import { startStandIn, type StandIn } from "../../../apps/server/test/stand-in";
@@ -40,16 +40,21 @@ async function connected(shared?) {
       ...device.context,
       tracker: mediaTracker({ address: there.address, token: TOKEN, fetch }),
       links,
-      saveLink: async (id, link) => void (link ? links.set(id, JSON.parse(JSON.stringify(link))) : links.delete(id)),
+      saveLink: async (id, link) =>
+        void (link ? links.set(id, JSON.parse(JSON.stringify(link))) : links.delete(id)),
       thorough,
     });
-  const change = (name: string, action) => device.library.change(device.named(name).title, action(device.named(name).title.episodes));
+  const change = (name: string, action) =>
+    device.library.change(device.named(name).title, action(device.named(name).title.episodes));
   return { ...device, there, links, sync, change };
 }
 
 it("names what is wrong with an address or a token", async () => {
   const { there } = await connected();
-  const identify = (address: string, token = TOKEN) => mediaTracker({ address, token, fetch }).identify().catch(({ problem }) => problem);
+  const identify = (address: string, token = TOKEN) =>
+    mediaTracker({ address, token, fetch })
+      .identify()
+      .catch(({ problem }) => problem);
   expect(await identify(there.address)).toBe("viewer");
   expect(await identify(there.address, "wrong")).toBe("token");
   expect(await identify(server.url)).toBe("not-a-tracker");
@@ -62,7 +67,11 @@ it("imports every page on connecting, with dates, ratings and the watchlist", as
   for (let n = 0; n < 45; n++) there.watch(`Filler ${n}`, null);
   for (const day of ["2019-01-01", "2019-01-01", null]) there.watch("Salt Road", day);
   await sync();
-  expect(shelf().slice(44)).toEqual(["Filler 9: completed x1", "Next Winter: planned x0", "Salt Road: completed x3 9/10"]);
+  expect(shelf().slice(44)).toEqual([
+    "Filler 9: completed x1",
+    "Next Winter: planned x0",
+    "Salt Road: completed x3 9/10",
+  ]);
   expect(dates("Salt Road")).toEqual([null, "2019-01-01", "2019-01-01"]);
   expect(await sync(true)).toEqual({ received: 0, sent: 0, removed: 0, unsent: [] });
 });
@@ -78,7 +87,9 @@ it("sends what the tracker lacks with its dates, and names what it cannot take",
   });
   expect(await sync()).toMatchObject({ sent: 2, unsent: ["Home Video"] });
   expect(there.history("Salt Road")).toMatchObject([{ date: Date.UTC(2018, 1, 3, 12) }]);
-  expect(there.history("Tidewater")).toMatchObject([{ episodeId: there.titled("Tidewater").seasons[0].episodes[1].id }]);
+  expect(there.history("Tidewater")).toMatchObject([
+    { episodeId: there.titled("Tidewater").seasons[0].episodes[1].id },
+  ]);
 });
 
 it("case 9: a rewatch joins three imported plays on both sides", async () => {
@@ -98,8 +109,8 @@ it("case 10: a removal reaches the tracker and another device, and stays", async
   a.there.watch("Filler 0", "2019-01-01");
   await a.sync();
   await b.sync();
-  await a.change("Filler 0", () => remove);
-  await a.change("Next Winter", () => remove);
+  await a.change("Filler 0", () => removeTitle);
+  await a.change("Next Winter", () => removeTitle);
   a.there.watch("Salt Road", null);
   for (const device of [a, b, a, b]) await device.sync(true);
   expect(a.there.history("Filler 0")).toEqual([]);
@@ -129,7 +140,9 @@ it("case 13: matches episodes by id, and reports a season of another length", as
   await sync();
   expect(places("Long Pilot")).toEqual(["1x2", "1x3"]);
   expect(there.history("Long Pilot")).toHaveLength(2);
-  expect([...links.values()].flatMap(({ mismatches }) => mismatches)).toEqual([{ season: 1, ours: 3, theirs: 5 }]);
+  expect([...links.values()].flatMap(({ mismatches }) => mismatches)).toEqual([
+    { season: 1, ours: 3, theirs: 5 },
+  ]);
 });
 
 it("never doubles a watch whose reply was lost", async () => {
@@ -150,7 +163,11 @@ it.each([
   ["a failure", "GET /api/details", [500, "Error"]],
   ["a missing title", "GET /api/details", [404]],
   ["details without a history", "GET /api/details", [200, { id: 1, mediaType: "movie" }]],
-  ["an empty history of a watched title", "GET /api/details/1", [200, { id: 1, tmdbId: 1, mediaType: "movie", seenHistory: [] }]],
+  [
+    "an empty history of a watched title",
+    "GET /api/details/1",
+    [200, { id: 1, tmdbId: 1, mediaType: "movie", seenHistory: [] }],
+  ],
   ["a revoked token", "GET", [401, "Unauthorized"]],
 ])("deletes nothing after %s", async (_, prefix, reply) => {
   const { there, sync, shelf } = await connected();

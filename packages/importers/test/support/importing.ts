@@ -9,10 +9,13 @@ import { planImport } from "../../src/plan/plan-import";
 import { readHistory } from "../../src/read-history";
 
 const bytesOf = (content) =>
-  content instanceof Uint8Array ? content : strToU8(typeof content === "string" ? content : JSON.stringify(content));
+  content instanceof Uint8Array
+    ? content
+    : strToU8(typeof content === "string" ? content : JSON.stringify(content));
 
 /** Files by name. Content is bytes, text, or anything else as JSON. */
-export const files = (contents) => Object.entries(contents).map(([name, content]) => ({ name, bytes: bytesOf(content) }));
+export const files = (contents) =>
+  Object.entries(contents).map(([name, content]) => ({ name, bytes: bytesOf(content) }));
 
 export const zip = (contents, options = {}) =>
   zipSync(Object.fromEntries(files(contents).map(({ name, bytes }) => [name, bytes])), options);
@@ -33,7 +36,8 @@ export async function openDevice(server?: StandIn) {
     matcher: async (queries) =>
       server ? (await server.client.matching.match({ queries })).items : queries.map(() => null),
   };
-  const plan = async (contents, options?) => planImport(await readHistory(files(contents), options), context);
+  const plan = async (contents, options?) =>
+    planImport(await readHistory(files(contents), options), context);
   const named = (name: string) => library.titles().find(({ title }) => title.name === name)!;
   return {
     library,
@@ -44,15 +48,28 @@ export async function openDevice(server?: StandIn) {
       const { edits, titles, summary } = await plan(contents, options);
       return { summary, edits, undo: (await library.apply(edits, { titles }))! };
     },
-    dates: (name: string) => named(name).watches.map(({ at }) => at && new Date(at).toISOString().slice(0, 10)),
-    places: (name: string) => named(name).watches.map(({ season, number }) => `${season}x${number}`).sort(),
+    dates: (name: string) =>
+      named(name).watches.map(({ at }) => at && new Date(at).toISOString().slice(0, 10)),
+    places: (name: string) =>
+      named(name)
+        .watches.map(({ season, number }) => `${season}x${number}`)
+        .sort(),
     /** Each title as "name: status, watches, rating", by name. */
     shelf: () =>
       library
         .titles()
-        .map(({ title, status, watches, rating }) => `${title.name}: ${status} x${watches.length}${rating ? ` ${rating}/10` : ""}`)
+        .map(
+          ({ title, status, watches, rating }) =>
+            `${title.name}: ${status} x${watches.length}${rating ? ` ${rating}/10` : ""}`,
+        )
         .sort(),
-    lists: () => library.records("list").map(({ fields, entries = {} }) => [fields.name?.[1], Object.values(entries).flatMap(([, item]) => item?.title.name ?? [])]),
+    lists: () =>
+      library
+        .records("list")
+        .map(({ fields, entries = {} }) => [
+          fields.name?.[1],
+          Object.values(entries).flatMap(([, item]) => item?.title.name ?? []),
+        ]),
   };
 }
 
@@ -63,7 +80,13 @@ export const traktMovie = (title: string, year: number, ids: object, watched_at:
   movie: { title, year, ids },
 });
 
-export const traktEpisode = (show: object, season: number, number: number, watched_at: string, more = {}) => ({
+export const traktEpisode = (
+  show: object,
+  season: number,
+  number: number,
+  watched_at: string,
+  more = {},
+) => ({
   action: "watch",
   type: "episode",
   watched_at,

@@ -33,7 +33,12 @@ export async function startMediaTracker(known, { cors = false } = {}) {
     })),
   }));
   const state = {
-    seen: [] as { id: number; date: number | null; mediaItemId: number; episodeId: number | null }[],
+    seen: [] as {
+      id: number;
+      date: number | null;
+      mediaItemId: number;
+      episodeId: number | null;
+    }[],
     /** Replaces a call's reply; "drop" carries the call out and then cuts the connection. */
     fault: (_call: string): Reply | "drop" | undefined => undefined,
   };
@@ -51,7 +56,8 @@ export async function startMediaTracker(known, { cors = false } = {}) {
       ...item,
       lastSeenAt: Math.max(0, ...history.map(({ date }) => date ?? 0)) || null,
       seen: item.mediaType === "movie" && history.length > 0,
-      seenEpisodesCount: item.mediaType === "tv" ? new Set(history.map((play) => play.episodeId)).size : null,
+      seenEpisodesCount:
+        item.mediaType === "tv" ? new Set(history.map((play) => play.episodeId)).size : null,
     };
   }
 
@@ -60,20 +66,45 @@ export async function startMediaTracker(known, { cors = false } = {}) {
     if (call === "GET /api/user") return [200, token === TOKEN ? { id: 1, name: "viewer" } : ""];
     if (token !== TOKEN) return [401, "Unauthorized. Redirecting to /#login"];
 
-    const item = items.find(({ id }) => String(id) === (query.get("mediaItemId") ?? call.split("/").pop()));
-    const listed = items.filter((each) => each.mediaType === query.get("mediaType") && (each.onWatchlist || historyOf(each).length > 0));
+    const item = items.find(
+      ({ id }) => String(id) === (query.get("mediaItemId") ?? call.split("/").pop()),
+    );
+    const listed = items.filter(
+      (each) =>
+        each.mediaType === query.get("mediaType") &&
+        (each.onWatchlist || historyOf(each).length > 0),
+    );
     switch (call.replace(/\d+$/, "ID")) {
       case "GET /api/items":
-        return [200, listed.filter((each) => each.onWatchlist || !query.has("onlyOnWatchlist")).map(rowOf)];
+        return [
+          200,
+          listed.filter((each) => each.onWatchlist || !query.has("onlyOnWatchlist")).map(rowOf),
+        ];
       case "GET /api/items/paginated": {
-        const [page, totalPages] = [Number(query.get("page")), Math.ceil(listed.length / PAGE_LENGTH)];
+        const [page, totalPages] = [
+          Number(query.get("page")),
+          Math.ceil(listed.length / PAGE_LENGTH),
+        ];
         if (page > Math.max(1, totalPages)) return [500, "Error: Invalid page number"];
-        return [200, { page, totalPages, data: listed.slice((page - 1) * PAGE_LENGTH, page * PAGE_LENGTH).map(rowOf) }];
+        return [
+          200,
+          {
+            page,
+            totalPages,
+            data: listed.slice((page - 1) * PAGE_LENGTH, page * PAGE_LENGTH).map(rowOf),
+          },
+        ];
       }
       case "GET /api/details/ID":
-        return item ? [200, { ...rowOf(item), seasons: item.seasons, seenHistory: historyOf(item) }] : [404];
+        return item
+          ? [200, { ...rowOf(item), seasons: item.seasons, seenHistory: historyOf(item) }]
+          : [404];
       case "PUT /api/progress/by-external-id": {
-        const found = items.find((each) => each.mediaType === body.mediaType && Object.entries(body.id).some(([source, id]) => each[source] === id));
+        const found = items.find(
+          (each) =>
+            each.mediaType === body.mediaType &&
+            Object.entries(body.id).some(([source, id]) => each[source] === id),
+        );
         const episode = found && episodeOf(found, body.seasonNumber, body.episodeNumber);
         if (!found || (found.mediaType === "tv" && !episode)) return [400, "Unable to find it"];
         if (body.progress === 1) watch(found, Date.now(), episode?.id ?? null);
@@ -82,10 +113,12 @@ export async function startMediaTracker(known, { cors = false } = {}) {
       }
       case "PUT /api/seen": {
         if (!item) return [400, "Bad Request"];
-        const date = query.get("lastSeenAt") === "unknown" ? null : Number(query.get("date") ?? Date.now());
+        const date =
+          query.get("lastSeenAt") === "unknown" ? null : Number(query.get("date") ?? Date.now());
         const everyEpisode = item.seasons.flatMap(({ episodes }) => episodes.map(({ id }) => id));
         const marked = query.has("episodeId") ? [Number(query.get("episodeId"))] : everyEpisode;
-        for (const episodeId of item.mediaType === "tv" ? marked : [null]) watch(item, date, episodeId);
+        for (const episodeId of item.mediaType === "tv" ? marked : [null])
+          watch(item, date, episodeId);
         return [200];
       }
       case "DELETE /api/seen/ID":
@@ -100,15 +133,21 @@ export async function startMediaTracker(known, { cors = false } = {}) {
   }
 
   const server = createServer(async (request, response) => {
-    if (cors) for (const part of ["Origin", "Headers", "Methods"]) response.setHeader(`Access-Control-Allow-${part}`, "*");
+    if (cors)
+      for (const part of ["Origin", "Headers", "Methods"])
+        response.setHeader(`Access-Control-Allow-${part}`, "*");
     if (request.method === "OPTIONS") return response.end();
     const { pathname, searchParams } = new URL(request.url!, "http://127.0.0.1");
     const call = `${request.method} ${pathname}`;
     const sent = JSON.parse((await text(request)) || "null");
     const fault = state.fault(call);
-    const [status, body = ""] = Array.isArray(fault) ? fault : answer(call, searchParams, request.headers["access-token"], sent);
+    const [status, body = ""] = Array.isArray(fault)
+      ? fault
+      : answer(call, searchParams, request.headers["access-token"], sent);
     if (fault === "drop") return request.socket.destroy();
-    return response.writeHead(status, { Connection: "close" }).end(typeof body === "string" ? body : JSON.stringify(body));
+    return response
+      .writeHead(status, { Connection: "close" })
+      .end(typeof body === "string" ? body : JSON.stringify(body));
   }).listen(0, "127.0.0.1");
   await once(server, "listening");
 
@@ -118,7 +157,11 @@ export async function startMediaTracker(known, { cors = false } = {}) {
     titled,
     address: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     watch: (title: string, day: string | null, season?: number, number?: number) =>
-      watch(titled(title), day ? Date.parse(`${day}T12:00:00Z`) : null, episodeOf(titled(title), season, number)?.id ?? null),
+      watch(
+        titled(title),
+        day ? Date.parse(`${day}T12:00:00Z`) : null,
+        episodeOf(titled(title), season, number)?.id ?? null,
+      ),
     history: (title: string) => historyOf(titled(title)),
     stop: () => void server.close(),
   };

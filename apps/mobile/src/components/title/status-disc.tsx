@@ -1,8 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
 import IconBookmarkFilled from "@tabler/icons-react-native/IconBookmarkFilled";
 import IconCircleCheckFilled from "@tabler/icons-react-native/IconCircleCheckFilled";
-import IconPlayerPauseFilled from "@tabler/icons-react-native/IconPlayerPauseFilled";
 import IconEyeFilled from "@tabler/icons-react-native/IconEyeFilled";
+import IconPlayerPauseFilled from "@tabler/icons-react-native/IconPlayerPauseFilled";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 
 import { IconButton } from "@/components/ui/icon-button";

@@ -6,6 +6,7 @@ import { useDeferredValue, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { MatchOffer } from "@/components/private-titles/match-offer";
 import { OfflineBanner } from "@/components/shell/offline-banner";
 import { goBack, ScreenScroll } from "@/components/shell/screen";
 import { IconButton } from "@/components/ui/icon-button";
@@ -13,6 +14,7 @@ import { Text } from "@/components/ui/text";
 import { useTitleView } from "@/state/library/hooks";
 import { showTitleMenu } from "@/state/library/title-menu";
 import type { TitleDetail, TitleSummary } from "@tracker/contract/titles";
+import { isPrivateId } from "@tracker/library/title-facts";
 
 import { Plot } from "./plot";
 import { TitleHero } from "./title-hero";
@@ -68,6 +70,7 @@ export function TitlePage({ title, detail, placeholder }: Props) {
       >
         <TitleHero title={title} detail={detail} />
         <TrackingControls title={title} view={view} />
+        {isPrivateId(title.id) && <MatchOffer id={title.id} />}
         {detail?.plot && <Plot text={detail.plot} />}
         {detail ? settled && <TitleSections detail={detail} view={view} /> : placeholder}
       </ScreenScroll>

@@ -112,7 +112,11 @@ export function TrackingControls({ title, view }: Props) {
         />
         <AddToList title={title} />
         {title.type === "movie" && watches.length > 0 && (
-          <Chip {...changeDateAction(title, watches)} label={t`Date`} aria-label={t`Change watch date`} />
+          <Chip
+            {...changeDateAction(title, watches)}
+            label={t`Date`}
+            aria-label={t`Change watch date`}
+          />
         )}
         {canFollow && <Chip {...can.followRewatch} />}
       </View>

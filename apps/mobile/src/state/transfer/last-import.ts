@@ -6,13 +6,15 @@ import { pause } from "@/platform/pause";
 import { openStorage } from "@/platform/storage";
 import type { Edit } from "@tracker/library/edit";
 import { batches, countEntries } from "@tracker/library/store/batches";
+import type { KeyValueStorage } from "@tracker/library/store/storage";
 
 import { editLibrary } from "../library/perform";
 import { preferenceAtom } from "../preferences";
 import { showToast } from "../toast";
 
 const atoms = getDefaultStore();
-const undoStorage = () => openStorage("import-undo");
+let opened: KeyValueStorage | undefined;
+const undoStorage = () => (opened ??= openStorage("import-undo"));
 const partKey = (index: number) => `v1:${index}`;
 
 /** The import that can still be undone, and in how many parts its undo is stored. */

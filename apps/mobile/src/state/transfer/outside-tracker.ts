@@ -10,6 +10,7 @@ import type { Link } from "@tracker/importers/outside/sync-title";
 import { TrackerError } from "@tracker/importers/outside/tracker";
 import { nextStamp } from "@tracker/library/stamp";
 import { LibraryError } from "@tracker/library/store/library-error";
+import type { KeyValueStorage } from "@tracker/library/store/storage";
 
 import { fetchInTime } from "../api";
 import { library, publishLibrary } from "../library/library";
@@ -22,7 +23,8 @@ const LINKS = "v1:";
 const AFTER_CHANGE_MS = 5000;
 const THOROUGH_EVERY_MS = 24 * 3_600_000;
 const atoms = getDefaultStore();
-const linkStorage = () => openStorage("outside-tracker");
+let opened: KeyValueStorage | undefined;
+const linkStorage = () => (opened ??= openStorage("outside-tracker"));
 
 const connectionSchema = z.object({
   address: z.string(),

@@ -1,0 +1,13 @@
+import type { Page } from "@playwright/test";
+
+/** Picks files on the Import screen. */
+export async function chooseFiles(page: Page, contents: Record<string, string | Uint8Array>) {
+  const chooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: "Choose files" }).click();
+  const files = Object.entries(contents).map(([name, content]) => ({
+    name,
+    mimeType: "",
+    buffer: Buffer.from(content),
+  }));
+  await (await chooser).setFiles(files);
+}
