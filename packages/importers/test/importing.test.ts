@@ -88,7 +88,7 @@ describe("matching", () => {
   });
 
   it("refuses a batch past its limit", async () => {
-    const queries = Array(501).fill({ type: "movie", names: ["x"] });
+    const queries = Array.from({ length: 501 }, () => ({ type: "movie", names: ["x"] }));
     await expect(server.client.matching.match({ queries })).rejects.toMatchObject({ status: 400 });
   });
 

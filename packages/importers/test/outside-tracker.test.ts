@@ -114,7 +114,7 @@ it("case 10: a removal reaches the tracker and another device, and stays", async
   a.there.watch("Salt Road", null);
   for (const device of [a, b, a, b]) await device.sync(true);
   expect(a.there.history("Filler 0")).toEqual([]);
-  expect([a.shelf(), b.shelf()]).toEqual(Array(2).fill(["Salt Road: completed x1 9/10"]));
+  for (const { shelf } of [a, b]) expect(shelf()).toEqual(["Salt Road: completed x1 9/10"]);
 });
 
 it("carries single marks and unmarks both ways, and takes one viewing marked twice for one", async () => {

@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
-import { useSettled } from "@/hooks/use-settled";
+import { useDebounced } from "@/hooks/use-debounced";
 import { queries } from "@/state/api";
 import { editLibrary } from "@/state/library/perform";
 import { mergeInto } from "@/state/transfer/private-titles";
@@ -29,7 +29,7 @@ export function ResolveSheet({ held, onClose }: { held: HeldTitle; onClose: () =
   const { t } = useLingui();
   const { name, type } = held.title;
   const [typed, setTyped] = useState(name.slice(0, MAX_SEARCH_LENGTH));
-  const q = useSettled(typed.trim());
+  const q = useDebounced(typed.trim());
   const enabled = q.length >= MIN_SEARCH_LENGTH;
   const search = useQuery(
     queries.catalog.search.queryOptions({
