@@ -11,6 +11,8 @@ import { CLEAR_LEAD, titleEvidence } from "./title-evidence";
 const MOST_LINKS = 4;
 /** The popularity from which a full name alone identifies a person. */
 const KNOWN_PERSON = 30;
+/** A longer quotation is speech, which may well name a title. */
+const LONGEST_QUOTED_NAME = 7;
 const RELINK_BATCH = 20;
 
 /** The candidate with the most evidence, unless another comes close: a wrong link is worse than none. */
@@ -52,9 +54,7 @@ export function linkStory(
     (mention) =>
       isPerson(mention) ||
       titles.has(foldName(mention.folded)) ||
-      (mention.marked &&
-        mention.text.split(" ").length <= 7 &&
-        !/[‘’“”"]/.test(mention.text.replace(/\p{L}’\p{L}/gu, ""))),
+      (mention.marked && mention.text.split(" ").length <= LONGEST_QUOTED_NAME),
   );
   const namesakes = named.filter(isPerson).map(({ folded }) => people.get(folded) ?? []);
   const credits = creditsOfPeople(
@@ -64,6 +64,7 @@ export function linkStory(
   const facts = {
     wording: story.wording,
     year: new Date(story.publishedAt).getUTCFullYear(),
+    sequels: new Set(named.filter(({ numbered }) => numbered).map(({ folded }) => folded)),
     creditedKeys: new Set(credits.map(({ titleKey }) => titleKey)),
   };
 

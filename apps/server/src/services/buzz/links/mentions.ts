@@ -6,10 +6,12 @@ const WORD = /[\p{L}\p{N}]+(?:['’](?!s\b)\p{L}+)*(?:['’]s\b)?|&/gu;
 const POSSESSIVE = /['’]s$/;
 const OPENING_MARK = new RegExp(`[‘“"'«${ITALICS.open}][\\s(]?$`);
 const CLOSING_MARK = new RegExp(`^[!?.,:;)…]* ?[’”"'»${ITALICS.close}](?![\\p{L}\\p{N}]{2})`, "u");
+/** A mark that opens another quotation, so that the outer two are not a pair. */
+const INNER_MARK = new RegExp(` [‘“"'«${ITALICS.open}]`);
 const SENTENCE_BREAK = /[.!?:|–—]\W*$|\s-\s$/;
 /** What may stand between two words of one name. */
 const JOINT = /^(?:[:.,!]? |[-./·]| [-–] )$/;
-const SEQUEL = /^:? (?:\d{1,2}(?![\d,.]\d|\d)|[IVX]{1,4}\b|Part\b|Chapter\b|Vol\b)/;
+const SEQUEL = /^:? (?:\d{1,4}(?![\d,.]?\d)|[IVX]{1,4}\b|Part\b|Chapter\b|Vol\b)/;
 const LONGEST_NAME = 12;
 
 /** A run of words that could be a name, with what the writing around it says. */
@@ -68,7 +70,7 @@ function* mentionsInLine(line: string, offset: number): Generator<Mention> {
       reached = tail.end;
       for (const end of POSSESSIVE.test(tail.text) ? [tail.end, tail.end - 2] : [tail.end]) {
         const [text, after] = [line.slice(head.start, end), line.slice(end)];
-        const marked = opened && CLOSING_MARK.test(after);
+        const marked = opened && CLOSING_MARK.test(after) && !INNER_MARK.test(text);
         if (!marked && !isCapitalised(tail.text)) continue;
         yield {
           text,

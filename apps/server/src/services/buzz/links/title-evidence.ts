@@ -4,7 +4,7 @@ import type { NamedTitle } from "@tracker/db/catalog/namesakes";
 import type { Mention } from "./mentions";
 
 /** On the catalog's 0-100 scale: a title that a reader would take a bare name to mean. */
-export const WELL_KNOWN = 60;
+const WELL_KNOWN = 60;
 /** A lead that tells a title from its namesakes. */
 export const CLEAR_LEAD = 8;
 
@@ -33,6 +33,8 @@ const EVERYDAY_WORD =
 export interface StoryFacts {
   wording: string;
   year: number;
+  /** Names that the story somewhere follows with a number: it is about a later part. */
+  sequels: ReadonlySet<string>;
   /** The titles that a person named in the story is credited on. */
   creditedKeys: ReadonlySet<number>;
 }
@@ -48,7 +50,7 @@ function readsAsTitle(mention: Mention, title: NamedTitle, story: StoryFacts): b
     return !oneWord || credited || ABOUT_THE_SCREEN.test(story.wording);
   }
 
-  if (everyday || mention.numbered || !/\p{L}/u.test(mention.text)) return false;
+  if (everyday || story.sequels.has(mention.folded) || !/\p{L}/u.test(mention.text)) return false;
   const inLongerName = (mention.joinedLeft && oneWord) || mention.joinedRight;
   if (inLongerName && !mention.inTitleCase && !cued) return false;
   const numberedSeason = title.type === "show" && SEASON_NUMBER_NEXT.test(mention.after);
@@ -59,6 +61,8 @@ function readsAsTitle(mention: Mention, title: NamedTitle, story: StoryFacts): b
   if (oneWord) {
     if (foldText(title.name) !== mention.folded) return false;
     if (numberedSeason) return !mention.joinedLeft || mention.text.includes(" ");
+    const famousWithArticle = mention.text.includes(" ") && title.popularity >= WELL_KNOWN;
+    if (famousWithArticle && capitalsTell && ABOUT_THE_SCREEN.test(story.wording)) return true;
     return ((capitalsTell && !mention.joinedLeft) || leads) && (credited || cued);
   }
   if (credited || cued || leads) return true;
@@ -89,6 +93,7 @@ export function titleEvidence(mention: Mention, title: NamedTitle, story: StoryF
   const oneWord = !title.folded.includes(" ");
   if (!ownName && oneWord) return 0;
   if (title.type === "movie" && ABOUT_A_NEW_FILM.test(story.wording)) return 0;
-  // A marked name of several words is seldom anything else, however little known the title is.
-  return wellKnown || (cued && !oneWord && ownName) ? 1 + title.popularity : 0;
+  // Several words are seldom a title's name by chance, so less fame will do.
+  const setApart = cued || (mention.marked && title.popularity >= WELL_KNOWN / 2);
+  return wellKnown || (setApart && !oneWord && ownName) ? 1 + title.popularity : 0;
 }
