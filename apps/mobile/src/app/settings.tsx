@@ -2,6 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 
 import { AccountSection } from "@/components/account/account-section";
 import { OptInSection } from "@/components/account/opt-in-section";
+import { HomeSettings } from "@/components/home/home-settings";
 import { ReminderSettings } from "@/components/reminders/reminder-settings";
 import { DeviceSection } from "@/components/settings/device-section";
 import { Screen, ScreenScroll } from "@/components/shell/screen";
@@ -20,7 +21,7 @@ export default function SettingsRoute() {
 
         <ReminderSettings />
 
-        {/* home */}
+        <HomeSettings />
 
         <DeviceSection />
 

@@ -1,0 +1,46 @@
+import { useAtomValue } from "jotai";
+
+import { Pending, Section } from "@/components/home/section";
+import { Shelf } from "@/components/ui/shelf";
+import { Skeleton } from "@/components/ui/skeleton";
+import { useLatestStories, useUnmuted } from "@/state/buzz/stories";
+import { visitAtom } from "@/state/home/visit";
+import { useContentWidth } from "@/theme/layout";
+import { rankStories } from "@tracker/recommend/home/rank-stories";
+
+import { StoryCard, StoryCardBones } from "./story-card";
+
+const STORIES_ON_HOME = 12;
+const WIDEST_CARD = 300;
+/** What stays visible beside a card, to show that there are more. */
+const PEEK = 60;
+
+export function BuzzShelf() {
+  const width = Math.min(WIDEST_CARD, useContentWidth() - PEEK);
+  const { data, error, refetch } = useLatestStories();
+  const stories = useUnmuted(data?.items);
+  // Until the library is read, nobody knows which stories are spoilers.
+  const visit = useAtomValue(visitAtom);
+  if (stories?.length === 0) return null;
+
+  return (
+    <Section id="buzz" seeAll="/buzz">
+      {stories && visit ? (
+        <Shelf
+          items={rankStories(stories, visit.interests, visit.readStories).slice(0, STORIES_ON_HOME)}
+          itemWidth={width}
+          keyOf={({ id }) => id}
+          renderItem={(story) => <StoryCard story={story} width={width} />}
+        />
+      ) : (
+        <Pending failure={!data && error ? { error, refetch } : undefined}>
+          <Skeleton className="flex-row gap-3 overflow-hidden px-4">
+            {[0, 1, 2].map((place) => (
+              <StoryCardBones key={place} width={width} />
+            ))}
+          </Skeleton>
+        </Pending>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,38 @@
+import { useLingui } from "@lingui/react/macro";
+import IconDots from "@tabler/icons-react-native/IconDots";
+import IconEyeOff from "@tabler/icons-react-native/IconEyeOff";
+import { View } from "react-native";
+
+import { Chip } from "@/components/ui/chip";
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+
+import type { StoryView } from "./use-story-view";
+
+/** Lies over a story's picture: a shade once it is read, and a mark while it is covered. */
+export function Veil({ view, className }: { view: StoryView; className: string }) {
+  if (!view.read && !view.covered) return null;
+  return (
+    <View className={`absolute inset-0 items-center bg-black/55 ${className}`}>
+      {view.covered && <Icon icon={IconEyeOff} size={28} />}
+    </View>
+  );
+}
+
+/** Chips for what the story is about, and the button of its menu, which lists them all. */
+export function StoryFoot({ view, chips }: { view: StoryView; chips: number }) {
+  const { t } = useLingui();
+  const { headline, links, openMenu } = view;
+  return (
+    <View className="min-h-11 flex-row items-center">
+      <View className="flex-1 flex-row gap-2">
+        {links.slice(0, chips).map(({ id, ...link }) => (
+          <Chip key={id} {...link} className="shrink" />
+        ))}
+      </View>
+      {openMenu && (
+        <IconButton label={t`More: ${headline}`} icon={IconDots} tone="quiet" onPress={openMenu} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+
+import { queries } from "@/state/api";
+import { useCatalogShelves } from "@/state/home/catalog-shelves";
+import type { Ranking } from "@tracker/contract/shelves";
+
+import { type Filter, FilterChips } from "./filter-chips";
+import { HeldShelf } from "./held-shelf";
+import { TitleGrid } from "./title-grid";
+
+/** Without the server, what Home has cached of the shelf. */
+function useHomePart(ranking: Ranking) {
+  const { data } = useCatalogShelves();
+  if (ranking !== "popular") return data?.[ranking];
+  return data && [...data.popularShows, ...data.popularMovies, ...(data.spotlight?.titles ?? [])];
+}
+
+/** The ranking can shift between two pages, and repeat a title. */
+const distinct = <Title extends { id: string }>(titles: Title[]) => [
+  ...new Map(titles.map((title) => [title.id, title])).values(),
+];
+
+/** All of a shelf that the server ranks, page by page. */
+export function RankedShelf({ ranking, filter }: { ranking: Ranking; filter: Filter }) {
+  const homePart = useHomePart(ranking);
+  const query = useInfiniteQuery(
+    queries.shelves.page.infiniteOptions({
+      input: (offset: number) => ({ ranking, ...filter, offset }),
+      initialPageParam: 0,
+      getNextPageParam: ({ nextOffset }) => nextOffset,
+      placeholderData: keepPreviousData,
+      meta: { persist: false },
+    }),
+  );
+  const pages = query.data?.pages;
+  if (!pages && query.isError)
+    return <HeldShelf titles={homePart && distinct(homePart)} filter={filter} failure={query} />;
+
+  const titles = query.isPlaceholderData ? undefined : pages?.flatMap(({ items }) => items);
+  return (
+    <>
+      <FilterChips filter={filter} genres={pages?.[0]?.genres ?? []} />
+      <TitleGrid titles={titles && distinct(titles)} filter={filter} pages={query} />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
+import { useSyncExternalStore } from "react";
+
+import type { Story } from "@tracker/contract/news";
+import { spoiledShow } from "@tracker/recommend/home/spoilers";
+
+import { queries } from "../api";
+import { library } from "../library/library";
+import { queryClient } from "../query-client";
+import { mutedSourcesAtom, readStoriesAtom, uncoveredStoriesAtom } from "./reading";
+
+const PAGE_SIZE = 60;
+const TITLE_STORIES = 20;
+
+const latest = () => queries.news.queryOptions({ input: { limit: PAGE_SIZE } });
+
+export const useLatestStories = () => useQuery(latest());
+
+export const useTitleStories = (titleId: string) =>
+  useQuery(queries.news.queryOptions({ input: { titleId, limit: TITLE_STORIES } }));
+
+/** Every story, page by page. The first page is Home's, so it is there at once and offline. */
+export function useStoryPages() {
+  const home = useQuery({ ...latest(), enabled: false });
+  const pages = useInfiniteQuery(
+    queries.news.infiniteOptions({
+      input: (cursor: string | undefined) => ({ limit: PAGE_SIZE, cursor }),
+      initialPageParam: undefined,
+      getNextPageParam: ({ nextCursor }) => nextCursor,
+      gcTime: 0,
+      meta: { persist: false },
+    }),
+  );
+  return { pages, stories: pages.data?.pages.flatMap(({ items }) => items) ?? home.data?.items };
+}
+
+export const refreshStories = () => queryClient.invalidateQueries({ queryKey: queries.news.key() });
+
+export function useUnmuted(stories: Story[] | undefined) {
+  const muted = useAtomValue(mutedSourcesAtom);
+  return stories?.filter(({ source }) => !muted.includes(source));
+}
+
+/** Whether a story was read, and the show on whose account it is covered. */
+export function useStoryState(story: Story) {
+  const read = useAtomValue(readStoriesAtom).includes(story.id);
+  const uncovered = useAtomValue(uncoveredStoriesAtom).includes(story.id);
+  const spoils = useSyncExternalStore(library.subscribe, () => spoiledShow(story, library.title));
+  return { read, coveredFor: read || uncovered ? undefined : spoils };
+}

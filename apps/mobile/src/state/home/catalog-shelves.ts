@@ -1,0 +1,29 @@
+import { useQuery } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
+import { useEffect } from "react";
+
+import { api, queries } from "../api";
+import { libraryReadAtom } from "../library/atoms";
+import { followedPeopleAtom } from "./visit";
+
+/** Every shelf that the server ranks, in one request. */
+export function useCatalogShelves() {
+  const people = useAtomValue(followedPeopleAtom);
+  const enabled = useAtomValue(libraryReadAtom);
+  const askedFor = people.join();
+  const query = useQuery({
+    // The people are not in the key: following one while offline must not lose the cached shelves.
+    queryKey: queries.shelves.home.key(),
+    queryFn: async ({ signal }) => ({
+      ...(await api.shelves.home({ people }, { signal })),
+      askedFor,
+    }),
+    enabled,
+  });
+  const { refetch } = query;
+  const outdated = enabled && query.data !== undefined && query.data.askedFor !== askedFor;
+  useEffect(() => {
+    if (outdated) void refetch();
+  }, [outdated, askedFor, refetch]);
+  return query;
+}
