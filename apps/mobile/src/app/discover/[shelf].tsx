@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { Redirect, useLocalSearchParams } from "expo-router";
 
-import { PeopleShelf } from "@/components/discover/people-shelf";
+import { PeopleShelf, PersonalShelf } from "@/components/discover/own-shelves";
 import { RankedShelf } from "@/components/discover/ranked-shelf";
 import { SECTIONS } from "@/components/home/section-names";
 import { Screen } from "@/components/shell/screen";
@@ -9,7 +9,7 @@ import { titleTypeSchema } from "@tracker/contract/titles";
 
 export default function DiscoverRoute() {
   const { t } = useLingui();
-  const { shelf, type, genre } = useLocalSearchParams();
+  const { shelf, type, genre, seed } = useLocalSearchParams();
   const filter = {
     type: titleTypeSchema.safeParse(type).data,
     genre: (typeof genre === "string" && genre) || undefined,
@@ -24,11 +24,11 @@ export default function DiscoverRoute() {
         </Screen>
       );
     case "people":
-      return (
-        <Screen title={t(SECTIONS[shelf].name)}>
-          <PeopleShelf filter={filter} />
-        </Screen>
-      );
+      return <PeopleShelf filter={filter} />;
+    case "picks":
+    case "services":
+    case "because":
+      return <PersonalShelf shelf={shelf} seedId={String(seed)} filter={filter} />;
     default:
       return <Redirect href="/" />;
   }

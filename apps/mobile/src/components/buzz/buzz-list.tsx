@@ -50,9 +50,10 @@ export function BuzzList({ forYou, refresh }: { forYou: boolean; refresh: Refres
   const { fetchNextPage } = pages;
   const canLoadMore = pages.hasNextPage && !pages.isFetching && !pages.isError;
   const needsMore = canLoadMore && stories !== undefined && stories.length < SCREENFUL;
+  const wantedPage = needsMore ? pages.data?.pages.at(-1)?.nextCursor : undefined;
   useEffect(() => {
-    if (needsMore) void fetchNextPage();
-  }, [needsMore, pages.data, fetchNextPage]);
+    if (wantedPage) void fetchNextPage();
+  }, [wantedPage, fetchNextPage]);
 
   if (!all && pages.isError) return <LoadFailure query={pages} />;
   if (!stories)

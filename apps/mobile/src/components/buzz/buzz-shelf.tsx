@@ -4,6 +4,7 @@ import { Pending, Section } from "@/components/home/section";
 import { Shelf } from "@/components/ui/shelf";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useLatestStories, useUnmuted } from "@/state/buzz/stories";
+import { failureOf } from "@/state/home/discovery";
 import { visitAtom } from "@/state/home/visit";
 import { useContentWidth } from "@/theme/layout";
 import { rankStories } from "@tracker/recommend/home/rank-stories";
@@ -17,8 +18,8 @@ const PEEK = 60;
 
 export function BuzzShelf() {
   const width = Math.min(WIDEST_CARD, useContentWidth() - PEEK);
-  const { data, error, refetch } = useLatestStories();
-  const stories = useUnmuted(data?.items);
+  const query = useLatestStories();
+  const stories = useUnmuted(query.data?.items);
   // Until the library is read, nobody knows which stories are spoilers.
   const visit = useAtomValue(visitAtom);
   if (stories?.length === 0) return null;
@@ -33,7 +34,7 @@ export function BuzzShelf() {
           renderItem={(story) => <StoryCard story={story} width={width} />}
         />
       ) : (
-        <Pending failure={!data && error ? { error, refetch } : undefined}>
+        <Pending failure={failureOf(query)}>
           <Skeleton className="flex-row gap-3 overflow-hidden px-4">
             {[0, 1, 2].map((place) => (
               <StoryCardBones key={place} width={width} />

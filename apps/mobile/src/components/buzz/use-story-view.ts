@@ -2,6 +2,7 @@ import { msg } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { useAtomValue } from "jotai";
 
+import type { CoverSubject } from "@/components/art/cover-design";
 import { useStoryState } from "@/state/buzz/stories";
 import { momentAtom } from "@/state/clock";
 import type { Story } from "@tracker/contract/news";
@@ -17,8 +18,24 @@ const KINDS = {
   anniversary: msg`Anniversary`,
 };
 
+export interface StoryView {
+  read: boolean;
+  covered: boolean;
+  byline: string;
+  badge?: string | undefined;
+  headline: string;
+  summary: string;
+  subject: CoverSubject;
+  imageUrl?: string | undefined;
+  /** What a screen reader says. */
+  label: string;
+  links: ReturnType<typeof storyLinks>;
+  onPress: () => void;
+  openMenu?: () => void;
+}
+
 /** All that a card or a row shows of a story. A covered story's own words and picture are not in it. */
-export function useStoryView(story: Story) {
+export function useStoryView(story: Story): StoryView {
   const { t } = useLingui();
   const { now } = useAtomValue(momentAtom);
   const { read, coveredFor } = useStoryState(story);
@@ -56,5 +73,3 @@ export function useStoryView(story: Story) {
     openMenu: () => showStoryMenu(story, read),
   };
 }
-
-export type StoryView = ReturnType<typeof useStoryView>;

@@ -1,5 +1,5 @@
-import type { Failure } from "@/components/home/section";
 import { LoadFailure } from "@/components/shell/load-failure";
+import type { Failure } from "@/state/home/discovery";
 import type { ShelfTitle } from "@tracker/contract/shelves";
 
 import { type Filter, FilterChips } from "./filter-chips";

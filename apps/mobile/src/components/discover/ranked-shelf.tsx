@@ -2,6 +2,7 @@ import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 
 import { queries } from "@/state/api";
 import { useCatalogShelves } from "@/state/home/catalog-shelves";
+import { failureOf } from "@/state/home/discovery";
 import type { Ranking } from "@tracker/contract/shelves";
 
 import { type Filter, FilterChips } from "./filter-chips";
@@ -34,7 +35,13 @@ export function RankedShelf({ ranking, filter }: { ranking: Ranking; filter: Fil
   );
   const pages = query.data?.pages;
   if (!pages && query.isError)
-    return <HeldShelf titles={homePart && distinct(homePart)} filter={filter} failure={query} />;
+    return (
+      <HeldShelf
+        titles={homePart && distinct(homePart)}
+        filter={filter}
+        failure={failureOf(query)}
+      />
+    );
 
   const titles = query.isPlaceholderData ? undefined : pages?.flatMap(({ items }) => items);
   return (

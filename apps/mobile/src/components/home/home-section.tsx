@@ -12,18 +12,29 @@ import { Featured, FeaturedSkeleton } from "./featured";
 import { ShelfSection } from "./shelf-section";
 import { Starters } from "./starters";
 
+const GRIDS = {
+  trending: "/discover/trending",
+  upcoming: "/discover/upcoming",
+  popularShows: "/discover/popular?type=show",
+  popularMovies: "/discover/popular?type=movie",
+  people: "/discover/people",
+  picks: "/discover/picks",
+  services: "/discover/services",
+};
+
+/** A section that nearly always has titles holds its place while it loads. The others come when they have some. */
 export function HomeSection({ id, discovery }: { id: SectionId; discovery: Discovery }) {
   const { t } = useLingui();
-  const visit = useAtomValue(visitAtom);
-  const { shelves, failure, spotlightGenre: genre } = discovery;
-  const isNewcomer = visit !== undefined && visit.tracked.size < PERSONAL_FROM;
+  const trackedCount = useAtomValue(visitAtom)?.tracked.size;
+  const { shelves, catalogFailure, personalFailure, spotlightGenre: genre } = discovery;
+  const isNewcomer = trackedCount !== undefined && trackedCount < PERSONAL_FROM;
 
   switch (id) {
     case "upNext":
       return (
         <>
           <UpNextShelf />
-          {isNewcomer && !failure && <Starters titles={shelves?.starters} />}
+          {isNewcomer && !catalogFailure && <Starters titles={shelves?.starters} />}
         </>
       );
     case "comingUp":
@@ -31,43 +42,40 @@ export function HomeSection({ id, discovery }: { id: SectionId; discovery: Disco
     case "buzz":
       return <BuzzShelf />;
     case "featured":
-      if (!shelves) return !failure && <FeaturedSkeleton />;
-      return shelves.featured && <Featured title={shelves.featured} />;
+      if (!shelves?.featured) return !catalogFailure && <FeaturedSkeleton />;
+      return shelves.featured[0] && <Featured title={shelves.featured[0]} />;
     case "trending":
     case "upcoming":
-      return (
-        <ShelfSection id={id} titles={shelves?.[id]} failure={failure} seeAll={`/discover/${id}`} />
-      );
     case "popularShows":
+      return (
+        <ShelfSection id={id} titles={shelves?.[id]} failure={catalogFailure} seeAll={GRIDS[id]} />
+      );
+    case "picks": {
+      const titles = shelves?.picks ?? (isNewcomer ? [] : undefined);
+      return <ShelfSection id={id} titles={titles} failure={personalFailure} seeAll={GRIDS[id]} />;
+    }
+    case "popularMovies":
+    case "people":
+    case "services":
+      return <ShelfSection id={id} titles={shelves?.[id] ?? []} seeAll={GRIDS[id]} />;
+    case "because":
+      return shelves?.because?.map(({ seed: { id: seed, name }, titles }) => (
+        <ShelfSection
+          key={seed}
+          id={id}
+          title={t`Because you watched ${name}`}
+          titles={titles}
+          seeAll={{ pathname: "/discover/because", params: { seed } }}
+        />
+      ));
+    case "spotlight":
       return (
         <ShelfSection
           id={id}
-          titles={shelves?.[id]}
-          failure={failure}
-          seeAll="/discover/popular?type=show"
+          title={t`Spotlight on ${genre ?? ""}`}
+          titles={shelves?.[id] ?? []}
+          seeAll={{ pathname: "/discover/popular", params: { genre } }}
         />
       );
-    case "popularMovies":
-      return (
-        shelves && (
-          <ShelfSection id={id} titles={shelves[id]} seeAll="/discover/popular?type=movie" />
-        )
-      );
-    case "people":
-      return shelves && <ShelfSection id={id} titles={shelves[id]} seeAll="/discover/people" />;
-    case "spotlight":
-      return (
-        shelves &&
-        genre && (
-          <ShelfSection
-            id={id}
-            title={t`Spotlight on ${genre}`}
-            titles={shelves[id]}
-            seeAll={`/discover/popular?genre=${encodeURIComponent(genre)}`}
-          />
-        )
-      );
-    default:
-      return null;
   }
 }

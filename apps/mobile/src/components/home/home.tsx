@@ -13,6 +13,7 @@ import { refreshStories } from "@/state/buzz/stories";
 import { useDiscovery } from "@/state/home/discovery";
 import { shownSectionsAtom } from "@/state/home/layout";
 import { libraryReadAtom } from "@/state/library/atoms";
+import { refreshShelves } from "@/state/picks/shelves";
 import { queryClient } from "@/state/query-client";
 
 import { HomeSection } from "./home-section";
@@ -34,6 +35,7 @@ function useDrawnCount(total: number, ready: boolean) {
 const reload = () =>
   Promise.all([
     refreshStories(),
+    refreshShelves(),
     queryClient.invalidateQueries({ queryKey: queries.shelves.key() }),
   ]);
 

@@ -10,6 +10,7 @@ import { Icon } from "@/components/ui/icon";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 import { errorMessage } from "@/state/error-message";
+import type { Failure } from "@/state/home/discovery";
 import type { SectionId } from "@/state/home/layout";
 
 import { SECTIONS } from "./section-names";
@@ -34,11 +35,6 @@ export function Section({ id, title, seeAll, children }: Props) {
       {children}
     </View>
   );
-}
-
-export interface Failure {
-  error: unknown;
-  refetch: () => unknown;
 }
 
 /** Shows a section's skeleton or, in exactly its space, why the section could not load. */

@@ -4,9 +4,10 @@ import type { ComponentProps } from "react";
 import { shelfCaption } from "@/components/discover/caption";
 import { TitleShelf, TitleShelfSkeleton } from "@/components/title/title-card";
 import { todayAtom } from "@/state/clock";
+import type { Failure } from "@/state/home/discovery";
 import type { ShelfTitle } from "@tracker/contract/shelves";
 
-import { type Failure, Pending, Section } from "./section";
+import { Pending, Section } from "./section";
 
 interface Props extends ComponentProps<typeof Section> {
   /** Undefined while they load. With none, the section is left out. */

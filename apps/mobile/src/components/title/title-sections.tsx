@@ -1,3 +1,4 @@
+import { TitleNews } from "@/components/buzz/title-news";
 import { OwnRecords } from "@/components/notes/own-records";
 import { Text } from "@/components/ui/text";
 import type { TitleDetail } from "@tracker/contract/titles";
@@ -24,7 +25,7 @@ export function TitleSections({ detail, view }: { detail: TitleDetail; view: Tit
 
       <MoreLikeThis detail={detail} />
 
-      {/* news */}
+      {inCatalog && <TitleNews titleId={detail.id} />}
 
       {/* discussion */}
 

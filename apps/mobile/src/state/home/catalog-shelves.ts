@@ -21,9 +21,9 @@ export function useCatalogShelves() {
     enabled,
   });
   const { refetch } = query;
-  const outdated = enabled && query.data !== undefined && query.data.askedFor !== askedFor;
+  const answeredFor = query.data?.askedFor ?? askedFor;
   useEffect(() => {
-    if (outdated) void refetch();
-  }, [outdated, askedFor, refetch]);
+    if (enabled && answeredFor !== askedFor) void refetch();
+  }, [enabled, answeredFor, askedFor, refetch]);
   return query;
 }

@@ -14,7 +14,7 @@ import { poolEditionAtom } from "./pool-edition";
 const recommender = () => import("./local-shelves");
 
 const SHELVES_KEY = ["personal-shelves"];
-const refreshShelves = () => void queryClient.invalidateQueries({ queryKey: SHELVES_KEY });
+export const refreshShelves = () => void queryClient.invalidateQueries({ queryKey: SHELVES_KEY });
 
 /** The first titles change the shelves at once. Later ones wait for the next visit, so cards hold still. */
 const FIRST_TITLES = 3;
