@@ -20,6 +20,15 @@ export function openStorage(name: string): KeyValueStorage {
       return Promise.all(keys.map((key) => store.get(key)));
     },
 
+    async readRun(keys) {
+      if (keys.length === 0) return [];
+      const { store } = (await opened).transaction(VALUES);
+      const range = IDBKeyRange.bound(keys[0], keys.at(-1));
+      const [found, values] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
+      const byKey = new Map(found.map((key, index) => [key, values[index]]));
+      return keys.map((key) => byKey.get(key));
+    },
+
     async update(keys, decide) {
       const transaction = (await opened).transaction(VALUES, "readwrite");
       const { store } = transaction;

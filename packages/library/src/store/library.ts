@@ -145,7 +145,7 @@ export function createLibrary({
     for (let start = 0; start < unread.length; start += TITLES_PER_READ) {
       report("reading", total);
       await pause();
-      await vault.load(unread.slice(start, start + TITLES_PER_READ));
+      await vault.loadRun(unread.slice(start, start + TITLES_PER_READ));
     }
 
     // Full storage must not keep the library shut, and this tidying is tried again at each launch.

@@ -4,6 +4,8 @@ export type Write = readonly [key: string, value: string | null];
 export interface KeyValueStorage {
   keys(prefix: string): Promise<string[]>;
   read(keys: readonly string[]): Promise<(string | undefined)[]>;
+  /** Like `read`, for sorted keys with few others between them, which some stores fetch faster. */
+  readRun(keys: readonly string[]): Promise<(string | undefined)[]>;
   /**
    * Reads `keys` and makes the writes that `decide` returns, with no other writer in between.
    * It resolves once they are stored, and a failure leaves none of them. A crash may leave only
@@ -27,9 +29,11 @@ export interface PlainStore {
 
 export function storageOver(store: PlainStore): KeyValueStorage {
   const put = ([key, value]: Write) => (value === null ? store.remove(key) : store.set(key, value));
+  const read = async (keys: readonly string[]) => keys.map((key) => store.getString(key));
   return {
     keys: async (prefix) => store.getAllKeys().filter((key) => key.startsWith(prefix)),
-    read: async (keys) => keys.map((key) => store.getString(key)),
+    read,
+    readRun: read,
     async update(keys, decide) {
       const rollback: Write[] = [];
       try {

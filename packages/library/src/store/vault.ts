@@ -88,10 +88,13 @@ export function createVault(storage: KeyValueStorage, onChange: (keys: readonly 
     if (writes.length > 0) onChange(writes.map(([key]) => key));
   }
 
-  async function loadNow(keys: readonly string[]) {
+  async function loadNow(keys: readonly string[], read: KeyValueStorage["read"]) {
     const titleIds = keys.flatMap((key) => titleIdOf(key) ?? []);
-    const texts = await storage.read([...keys, ...titleIds.map((id) => FACTS + id)]);
-    titleIds.forEach((id, index) => holdFacts(id, texts[keys.length + index]));
+    const [texts, factsTexts] = await Promise.all([
+      read(keys),
+      read(titleIds.map((id) => FACTS + id)),
+    ]);
+    titleIds.forEach((id, index) => holdFacts(id, factsTexts[index]));
     const damaged: string[] = [];
     keys.forEach((key, index) => {
       const stored = parseStored(texts[index]);
@@ -110,7 +113,8 @@ export function createVault(storage: KeyValueStorage, onChange: (keys: readonly 
     facts: facts as ReadonlyMap<string, TitleFacts>,
 
     /** Reads records, and their titles' facts, into memory. */
-    load: (keys: readonly string[]) => inTurn(() => loadNow(keys)),
+    load: (keys: readonly string[]) => inTurn(() => loadNow(keys, storage.read)),
+    loadRun: (keys: readonly string[]) => inTurn(() => loadNow(keys, storage.readRun)),
 
     transact: (keys: readonly string[], decide: (draft: Draft) => void) =>
       inTurn(() => transactNow(keys, decide)),
