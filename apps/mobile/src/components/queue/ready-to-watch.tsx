@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import IconFilterOff from "@tabler/icons-react-native/IconFilterOff";
 import { atom, useAtomValue, useSetAtom, useStore } from "jotai";
-import { useEffect, useRef } from "react";
+import { useDeferredValue, useEffect, useRef } from "react";
 import { View } from "react-native";
 
 import { EmptyState } from "@/components/ui/empty-state";
@@ -65,6 +65,8 @@ export function ReadyToWatch() {
   const queueIsEmpty = useAtomValue(queueIsEmptyAtom);
   const { ids, hold } = useSteadyOrder(useAtomValue(filteredQueueAtom), arrangement);
   const list = useRef<FlashListRef<string>>(null);
+  // The list is drawn just after the screen, so that opening it is not one long task.
+  const settled = useDeferredValue(true, false);
   const atoms = useStore();
   useEffect(
     () =>
@@ -81,15 +83,17 @@ export function ReadyToWatch() {
           <QueueSummary />
         </>
       )}
-      <FlashList
-        ref={list}
-        data={ids}
-        keyExtractor={String}
-        renderItem={({ item }) => <QueueRow titleId={item} hold={hold} />}
-        maintainVisibleContentPosition={STAY_AT_OFFSET}
-        ListEmptyComponent={NoRows}
-        ListFooterComponent={Footer}
-      />
+      {settled && (
+        <FlashList
+          ref={list}
+          data={ids}
+          keyExtractor={String}
+          renderItem={({ item }) => <QueueRow titleId={item} hold={hold} />}
+          maintainVisibleContentPosition={STAY_AT_OFFSET}
+          ListEmptyComponent={NoRows}
+          ListFooterComponent={Footer}
+        />
+      )}
     </>
   );
 }

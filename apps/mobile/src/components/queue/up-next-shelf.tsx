@@ -2,6 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import IconPlayerPlay from "@tabler/icons-react-native/IconPlayerPlay";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { SectionHeader } from "@/components/ui/section-header";
@@ -44,6 +45,8 @@ function CardsSkeleton() {
 export function UpNextShelf() {
   const { t } = useLingui();
   const read = useAtomValue(libraryReadAtom);
+  // The cards are drawn in slices just after the screen, so that the launch is not one long task.
+  const settled = useDeferredValue(true, false);
   const { ids, hold } = useSteadyOrder(
     useAtomValue(upNextAtom),
     JSON.stringify(useAtomValue(queueSortAtom)),
@@ -55,7 +58,8 @@ export function UpNextShelf() {
         icon={IconPlayerPlay}
         onSeeAll={ids.length > 0 ? () => router.navigate("/ready") : undefined}
       />
-      {ids.length > 0 && (
+      {ids.length > 0 && !settled && <CardsSkeleton />}
+      {ids.length > 0 && settled && (
         <Shelf
           items={ids.slice(0, UP_NEXT_LENGTH)}
           itemWidth={CARD_WIDTH}
