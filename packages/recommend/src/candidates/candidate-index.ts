@@ -26,6 +26,8 @@ export interface Entry {
   offered: boolean;
   terms: Vector;
   people: Vector;
+  /** Titles with the same genres share this list, so what follows from it is worked out once. */
+  genres: string[];
   genreAxes: number[];
   tone: Tone;
   /** The log of its share of attention, from 0 for the most popular of its type downward. */
@@ -40,6 +42,7 @@ export interface CandidateIndex {
   terms: Space;
   people: Space;
   genres: GenreTable;
+  genreLists: Map<string, string[]>;
   genreTotals: Tone;
   /** How much attention the titles of each year get. */
   attentionByYear: Map<number, number>;
@@ -51,9 +54,20 @@ export const createIndex = (): CandidateIndex => ({
   terms: new Map(),
   people: new Map(),
   genres: { axes: new Map(), counts: emptyTone() },
+  genreLists: new Map(),
   genreTotals: emptyTone(),
   attentionByYear: new Map(),
 });
+
+/** A function of titles that depends on their genres alone, and so runs once for each set of them. */
+export function byGenres<Result>(compute: (genres: string[]) => Result) {
+  const results = new Map<string[], Result>();
+  return ({ genres }: Entry): Result => {
+    let result = results.get(genres);
+    if (result === undefined) results.set(genres, (result = compute(genres)));
+    return result;
+  };
+}
 
 const fameOf = (title: Candidate) => -Math.log(1 + title.rank / RANK_OFFSET);
 
@@ -61,12 +75,15 @@ function count(index: CandidateIndex, title: Candidate, position: number, offere
   const fame = fameOf(title);
   const attention = index.attentionByYear.get(title.year) ?? 0;
   index.attentionByYear.set(title.year, attention + Math.exp(fame));
+  const genreKey = title.genres.join();
+  if (!index.genreLists.has(genreKey)) index.genreLists.set(genreKey, title.genres);
   return {
     title,
     position,
     offered,
     terms: countIn(index.terms, termsOf(title)),
     people: countIn(index.people, peopleOf(title, foldText)),
+    genres: index.genreLists.get(genreKey)!,
     genreAxes: countGenres(index.genres, title.genres),
     tone: index.genreTotals,
     fame,

@@ -32,7 +32,8 @@ export function countIn(space: Space, mentions: Map<string, number>): Vector {
     vector.features.push(feature);
     vector.weights.push(weight);
   });
-  return vector;
+  // Copied, since a list that grew by pushing holds on to up to twice the room it needs.
+  return { features: vector.features.slice(), weights: vector.weights.slice() };
 }
 
 export const rarity = (feature: Feature, titleCount: number) =>

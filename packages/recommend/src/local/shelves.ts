@@ -1,11 +1,11 @@
 import type { Wish } from "@tracker/contract/assistant-request";
 import type { TitleSummary } from "@tracker/contract/titles";
 
+import { CLEARLY_LIKED } from "../rank/taste";
 import type { LocalEngine, Viewer } from "./local-engine";
 
 const SHELF_LENGTH = 40;
 const SEEDS = 2;
-const CLEARLY_LIKED = 0.7;
 
 export interface PersonalShelves {
   picks: TitleSummary[];

@@ -1,7 +1,7 @@
 import type { Audience } from "../audience/audience";
 import type { CandidateIndex } from "../candidates/candidate-index";
-import { grounds, type Signal } from "./signal";
-import { type Known, logShare } from "./taste-signals";
+import { FAVOURED, grounds, logShare, type Signal } from "./signal";
+import { CLEARLY_LIKED, type Known } from "./taste";
 
 const WEIGHT = 2;
 /** A title that nobody in the audience knows stands in by its fame, beside 1 for the best known. */
@@ -14,7 +14,7 @@ export function audienceSignal(
   index: CandidateIndex,
   audience: Audience,
   known: Known[],
-  isOpen: (position: number) => boolean,
+  closed: Uint8Array,
 ): Signal | undefined {
   const liked = known.filter(({ liking }) => liking > 0);
   const covered = liked.filter(({ titleId }) => audience.knows(titleId));
@@ -31,11 +31,11 @@ export function audienceSignal(
       isPredicted[position] = 1;
     },
   );
-  const scaled = logShare(predicted, isOpen);
+  const scaled = logShare(predicted, closed);
   const weight = (WEIGHT * covered.length) / liked.length;
 
   const cited = covered
-    .filter(({ liking }) => liking >= 0.7)
+    .filter(({ liking }) => liking >= CLEARLY_LIKED)
     .slice(0, MOST_CITED)
     .map(({ entry: { title } }) => ({ of: title.name, coLiking: audience.coLikingWith(title.id) }));
   return {
@@ -44,6 +44,7 @@ export function audienceSignal(
       (isPredicted[position]
         ? scaled(predicted[position]!)
         : Math.log(1 + 10 * UNKNOWN_SHARE * Math.exp(0.6 * fame))),
+    favours: (position) => predicted[position]! > 0 && scaled(predicted[position]!) > FAVOURED,
     explain({ title }) {
       const values = cited.map(({ coLiking }) => coLiking?.(title.id) ?? 0);
       const most = Math.max(...values);

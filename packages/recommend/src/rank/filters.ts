@@ -2,7 +2,7 @@ import type { Wish, WishOf } from "@tracker/contract/assistant-request";
 import type { Candidate } from "@tracker/contract/candidates";
 import { foldText } from "@tracker/contract/fold";
 
-import type { CandidateIndex, Entry } from "../candidates/candidate-index";
+import { byGenres, type CandidateIndex, type Entry } from "../candidates/candidate-index";
 import { MOODS } from "../understand/moods";
 
 /** Whether a title meets a wish, or undefined when the catalog does not say. */
@@ -19,7 +19,7 @@ export interface Setting {
 const within = (value: number | undefined, { min, max }: { min?: number; max?: number }) =>
   value === undefined ? undefined : value >= (min ?? -Infinity) && value <= (max ?? Infinity);
 
-const hasGenre = ({ genres }: Candidate, anyOf: string[]) =>
+const hasGenre = (genres: string[], anyOf: string[]) =>
   genres.some((genre) => anyOf.includes(genre));
 
 /** Finds the credit that a wish for a person asks for. */
@@ -62,7 +62,7 @@ function testOf(wish: Wish, { index, region, about }: Setting): Test | undefined
     case "type":
       return ({ title }) => title.type === wish.type;
     case "genre":
-      return ({ title }) => (title.genres.length === 0 ? undefined : hasGenre(title, wish.anyOf));
+      return byGenres((genres) => (genres.length === 0 ? undefined : hasGenre(genres, wish.anyOf)));
     case "years":
       return ({ title }) => within(title.year, wish);
     case "runtime":
@@ -84,7 +84,7 @@ function testOf(wish: Wish, { index, region, about }: Setting): Test | undefined
     case "mood": {
       const { needs, never = [] } = MOODS[wish.mood];
       if (wish.not) return undefined;
-      return ({ title }) => (!needs || hasGenre(title, needs)) && !hasGenre(title, never);
+      return byGenres((genres) => (!needs || hasGenre(genres, needs)) && !hasGenre(genres, never));
     }
     case "like":
       return undefined;

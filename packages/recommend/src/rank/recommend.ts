@@ -9,7 +9,7 @@ import { type Filter, filterOf, releaseFilter, type Setting } from "./filters";
 import { findObstacle } from "./obstacle";
 import { aboutness } from "./phrases";
 import { seedSignal, unlikeSignal } from "./seed-signal";
-import { asksForFranchise, topIndexes, withVariety } from "./selection";
+import { asksForFranchise, contenders, topIndexes, withVariety } from "./selection";
 import type { Signal } from "./signal";
 import type { Taste } from "./taste";
 import { standingSignal, tasteSignals } from "./taste-signals";
@@ -50,7 +50,7 @@ function settingOf({ index, region }: Question): Setting {
   };
 }
 
-function signalsOf(question: Question, setting: Setting, isOpen: Filter): Weighted[] {
+function signalsOf(question: Question, setting: Setting, closed: Uint8Array): Weighted[] {
   const { request, taste, index, audience } = question;
   const seedsOf = (not: boolean) =>
     request.wishes.flatMap((wish) =>
@@ -64,9 +64,8 @@ function signalsOf(question: Question, setting: Setting, isOpen: Filter): Weight
     const entry = index.byId.get(opinion.titleId);
     return entry ? { ...opinion, entry } : [];
   });
-  const isOpenAt = (position: number) => isOpen(index.entries[position]!);
-  const crowd = audience && audienceSignal(index, audience, known, isOpenAt);
-  const personal = [...tasteSignals(index, known, isOpenAt), ...(crowd ? [crowd] : [])];
+  const crowd = audience && audienceSignal(index, audience, known, closed);
+  const personal = [...tasteSignals(index, known, closed), ...(crowd ? [crowd] : [])];
 
   if (seeds[0]) asked.push(seedSignal(index, seeds, audience));
   asked.push(...seedsOf(true).map((seed) => unlikeSignal(index, seed)));
@@ -99,18 +98,27 @@ function rank(question: Question, count: number) {
   }
   const isOpen: Filter = ({ position }) => closed[position] === 0;
   const isOut = releaseFilter(request.wishes, today);
-  const available = index.entries.filter((entry) => entry.offered && isOut(entry));
-  const passing = active.reduce((left, passes) => left.filter(passes), available.filter(isOpen));
+  const isAvailable: Filter = (entry) => entry.offered && isOut(entry);
+  const tests = [isOpen, ...active, isAvailable];
+  const passing = index.entries.filter((entry) => {
+    for (let i = 0; i < tests.length; i++) if (!tests[i]!(entry)) return false;
+    return true;
+  });
   if (passing.length === 0) {
+    const available = index.entries.filter(isAvailable);
     return { best: [], signals: [], obstacle: findObstacle(available, filters, isOpen) };
   }
 
-  const signals = signalsOf(question, setting, isOpen);
-  const scores = new Float64Array(passing.length);
+  const signals = signalsOf(question, setting, closed);
+  const scored = contenders(
+    passing,
+    signals.flatMap(([{ favours }]) => favours ?? []),
+  );
+  const scores = new Float64Array(scored.length);
   for (const [{ score }, weight] of signals) {
-    for (let i = 0; i < passing.length; i++) scores[i]! += weight * score(passing[i]!);
+    for (let i = 0; i < scored.length; i++) scores[i]! += weight * score(scored[i]!);
   }
-  return { best: topIndexes(scores, count).map((i) => passing[i]!), signals };
+  return { best: topIndexes(scores, count).map((i) => scored[i]!), signals };
 }
 
 function reasonsFor(entry: Entry, signals: Weighted[]): Reason[] {

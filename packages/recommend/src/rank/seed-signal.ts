@@ -1,5 +1,5 @@
 import type { Audience } from "../audience/audience";
-import type { CandidateIndex, Entry } from "../candidates/candidate-index";
+import { byGenres, type CandidateIndex, type Entry } from "../candidates/candidate-index";
 import { spinsOff } from "./franchise";
 import { kinship } from "./kinship";
 import { grounds, type Signal } from "./signal";
@@ -19,24 +19,25 @@ const NOTABLE_CO_LIKING = 0.3;
 
 /** Likeness, as someone who asks for more of `seed` means it: a comedy for a comedy, and its spin-offs. */
 function appealTo(index: CandidateIndex, seed: Entry, audience?: Audience) {
-  const likeness = likenessTo(index, seed, audience);
+  const { likeness, isClose } = likenessTo(index, seed, audience);
   const telling = seed.title.genres.map((genre) => {
     const markedness = seed.tone[index.genres.axes.get(genre) ?? -1] ?? 0;
     return { genre, weight: markedness ** 2 + (REGISTERS.includes(genre) ? markedness : 0) };
   });
-  return (entry: Entry) => {
-    let appeal = likeness(entry);
-    if (appeal > 0 && (spinsOff(entry, seed) || spinsOff(seed, entry))) appeal += SPIN_OFF;
-    for (const { genre, weight } of telling) {
-      if (!entry.title.genres.includes(genre)) appeal -= MISSING_GENRE * weight;
-    }
-    return appeal;
+  const lack = byGenres((genres) =>
+    telling.reduce((sum, { genre, weight }) => sum + (genres.includes(genre) ? 0 : weight), 0),
+  );
+  const appeal = (entry: Entry) => {
+    const value = likeness(entry);
+    const isSpinOff = value > 0 && (spinsOff(entry, seed) || spinsOff(seed, entry));
+    return value + (isSpinOff ? SPIN_OFF : 0) - MISSING_GENRE * lack(entry);
   };
+  return { appeal, isClose };
 }
 
 /** Raises what is like the seeds, and most what is like all of them. */
 export function seedSignal(index: CandidateIndex, seeds: Entry[], audience?: Audience): Signal {
-  const likenesses = seeds.map((seed) => appealTo(index, seed, audience));
+  const appeals = seeds.map((seed) => appealTo(index, seed, audience));
   const types = new Set(seeds.map(({ title }) => title.type));
   const coLikings = seeds.map(({ title }) => audience?.coLikingWith(title.id));
 
@@ -44,8 +45,8 @@ export function seedSignal(index: CandidateIndex, seeds: Entry[], audience?: Aud
     score(entry) {
       let sum = 0;
       let least = Infinity;
-      for (const likeness of likenesses) {
-        const value = likeness(entry);
+      for (const { appeal } of appeals) {
+        const value = appeal(entry);
         sum += value;
         least = Math.min(least, value);
       }
@@ -54,8 +55,9 @@ export function seedSignal(index: CandidateIndex, seeds: Entry[], audience?: Aud
         STANDING.fame * Math.min(entry.fame, STANDING.wellKnown) + STANDING.merit * entry.merit;
       return LIKE * blended + standing + (types.has(entry.title.type) ? SAME_TYPE : 0);
     },
+    favours: (position) => appeals.some(({ isClose }) => isClose(position)),
     explain(entry) {
-      const values = likenesses.map((likeness) => likeness(entry));
+      const values = appeals.map(({ appeal }) => appeal(entry));
       const nearest = values.indexOf(Math.max(...values));
       const seed = seeds[nearest]!;
       const isCoLiked = (coLikings[nearest]?.(entry.title.id) ?? 0) >= NOTABLE_CO_LIKING;
@@ -69,6 +71,6 @@ export function seedSignal(index: CandidateIndex, seeds: Entry[], audience?: Aud
 
 /** Lowers what is like a title that the viewer wants nothing like. */
 export function unlikeSignal(index: CandidateIndex, seed: Entry): Signal {
-  const likeness = likenessTo(index, seed);
+  const { likeness } = likenessTo(index, seed);
   return { score: (entry) => -UNLIKE * Math.max(0, 1 + likeness(entry)), explain: () => [] };
 }

@@ -4,6 +4,7 @@ import type { Entry } from "../candidates/candidate-index";
 import { stemsOf } from "../candidates/stems";
 import { sameFranchise } from "./franchise";
 
+const MOST_BY_FAME = 10_000;
 const MOST_OF_A_FRANCHISE = 2;
 /** A subject that is in the names of this share of its titles is itself a franchise. */
 const NAMED_SHARE = 0.4;
@@ -19,6 +20,15 @@ export function topIndexes(scores: ArrayLike<number>, count: number): number[] {
     floor = scores[kept[count - 1]!]!;
   }
   return trim();
+}
+
+/** Of a large catalog, only the best known of each type and those that a signal favours can win. */
+export function contenders(passing: Entry[], favours: ((position: number) => boolean)[]): Entry[] {
+  const taken = { movie: 0, show: 0 };
+  return passing.filter(
+    ({ title, position }) =>
+      taken[title.type]++ < MOST_BY_FAME || favours.some((is) => is(position)),
+  );
 }
 
 /** Whether the viewer asked for a franchise, as in "Batman movies", and so wants no variety. */

@@ -1,5 +1,5 @@
 import type { Audience } from "../audience/audience";
-import type { CandidateIndex, Entry } from "../candidates/candidate-index";
+import { byGenres, type CandidateIndex, type Entry } from "../candidates/candidate-index";
 import { overlapWithAll } from "../candidates/space";
 import { toneCosine } from "../candidates/tone";
 
@@ -9,38 +9,36 @@ import { toneCosine } from "../candidates/tone";
  */
 const WEIGHT = { story: 12, tone: 2.8, people: 2.6, years: 0.35, register: 0.4, audience: 2 };
 const EVEN_ODDS = 1.1;
+/** An overlap in words and people that is more than chance. */
+const CLOSE = 0.06;
 const YEARS_SCALE = 5;
 
 /** Genres that set how a title speaks to its audience, whatever it is about. */
 export const REGISTERS = ["Comedy", "Family", "Animation", "Horror", "Documentary", "Reality"];
-
-const registerOf = ({ title }: Entry) =>
-  title.genres.reduce((bits, genre) => bits | ((1 << (REGISTERS.indexOf(genre) + 1)) >> 1), 0);
-
-function bitCount(bits: number): number {
-  let count = 0;
-  for (let left = bits; left; left &= left - 1) count++;
-  return count;
-}
 
 /** How like `seed` any title is: 0 for an even chance that people call them similar. */
 export function likenessTo(index: CandidateIndex, seed: Entry, audience?: Audience) {
   const story = overlapWithAll(seed.terms, index.entries.length);
   const people = overlapWithAll(seed.people, index.entries.length);
   const coLiking = audience?.coLikingWith(seed.title.id);
-  const register = registerOf(seed);
+  const otherRegisters = byGenres(
+    (genres) =>
+      REGISTERS.filter((genre) => genres.includes(genre) !== seed.genres.includes(genre)).length,
+  );
   const axes = index.genres.axes.size;
 
-  return (entry: Entry) =>
+  const likeness = (entry: Entry) =>
     WEIGHT.story * story[entry.position]! +
     WEIGHT.people * Math.sqrt(people[entry.position]!) +
     WEIGHT.tone * toneCosine(seed.tone, entry.tone, axes) +
     WEIGHT.audience * (coLiking?.(entry.title.id) ?? 0) -
     WEIGHT.years * Math.log(1 + Math.abs(seed.title.year - entry.title.year) / YEARS_SCALE) -
-    WEIGHT.register * bitCount(register ^ registerOf(entry)) -
+    WEIGHT.register * otherRegisters(entry) -
     EVEN_ODDS;
+  const isClose = (position: number) => story[position]! + people[position]! > CLOSE;
+  return { likeness, isClose };
 }
 
 /** The score behind "Similar to…", from 0 to 1, the same both ways and comparable across pairs. */
 export const similarity = (index: CandidateIndex, a: Entry, b: Entry, audience?: Audience) =>
-  1 / (1 + Math.exp(-likenessTo(index, a, audience)(b)));
+  1 / (1 + Math.exp(-likenessTo(index, a, audience).likeness(b)));

@@ -1,28 +1,19 @@
-import type { CandidateIndex, Entry } from "../candidates/candidate-index";
-import { blend, overlapWithAll } from "../candidates/space";
+import type { CandidateIndex } from "../candidates/candidate-index";
 import { emptyTone, normalise, toneCosine } from "../candidates/tone";
-import { kinship, markedGenres } from "./kinship";
-import { topIndexes } from "./selection";
+import { markedGenres } from "./kinship";
+import { likedSignal } from "./liked-signal";
 import { grounds, type Signal } from "./signal";
-import type { Opinion } from "./taste";
+import { type Known, weightOf } from "./taste";
 
-/** An opinion of a title that the index holds. */
-export interface Known extends Opinion {
-  entry: Entry;
-}
-
-const WEIGHT = { fame: 0.8, merit: 0.4, genres: 1.6, likeness: 1, years: 1.2, type: 1.3 };
+const WEIGHT = { fame: 0.8, merit: 0.4, genres: 1.6, years: 1.2, type: 1.3 };
 const ACCLAIMED_SCORE = 7.8;
 const POPULAR_RANK = 300;
 /** So many titles' worth of everybody's habits are mixed into a viewer's, lest one watch decide. */
 const DOUBT = { years: 8, type: 1 };
-const YEAR_SPREAD = 3;
+const YEAR_REACH = 15;
+const NEARNESS = Array.from({ length: YEAR_REACH + 1 }, (_, gap) => Math.exp(-gap / 3));
+const RARE_YEAR = 0.003;
 const FAVORITE_GENRES = 3;
-const PEOPLE_SHARE = 0.3;
-/** Reasons point at one of the viewer's this many most telling titles. */
-const MOST_CITED = 25;
-
-const weightOf = ({ liking, recency }: Opinion) => liking * recency;
 
 /** What anyone would be offered: the well known and the well liked. */
 export const standingSignal: Signal = {
@@ -62,66 +53,17 @@ function genreSignal({ genres: { axes } }: CandidateIndex, known: Known[]): Sign
   };
 }
 
-/** Scales values so that the best that can be offered are about 1, and takes their log. */
-export function logShare(values: Float32Array, isOpen: (position: number) => boolean) {
-  const best = topIndexes(
-    values.map((value, position) => (value > 0 && isOpen(position) ? value : 0)),
-    20,
-  );
-  const scale = best.reduce((sum, position) => sum + Math.abs(values[position]!), 0) / best.length;
-  // Past 0 the log goes on as a line, so that what resembles a disliked title keeps falling.
-  return (value: number) => {
-    const share = value / (scale || 1);
-    return share > 0 ? Math.log(1 + 10 * share) : Math.max(-2, 3 * share);
-  };
-}
-
-/** Shared subjects and people with what the viewer liked, less those with what they did not. */
-function likenessSignal(index: CandidateIndex, known: Known[], isOpen: (at: number) => boolean) {
-  const overlapOf = (space: "terms" | "people") =>
-    overlapWithAll(
-      blend(known.map((opinion) => ({ vector: opinion.entry[space], weight: weightOf(opinion) }))),
-      index.entries.length,
-    );
-  const people = overlapOf("people");
-  const overlaps = overlapOf("terms").map((terms, at) => terms + PEOPLE_SHARE * people[at]!);
-  const scaled = logShare(overlaps, isOpen);
-
-  const cited = known
-    .filter(({ liking }) => liking >= 0.7)
-    .sort((a, b) => weightOf(b) - weightOf(a))
-    .slice(0, MOST_CITED)
-    .map(({ entry }) => entry);
-  return {
-    score: ({ position }) => WEIGHT.likeness * scaled(overlaps[position]!),
-    explain(entry) {
-      const nearest = nearestOf(cited, entry, index.genres.axes.size);
-      if (!nearest) return [];
-      return kinship(entry, nearest, index.genres.axes)
-        .filter(({ reason }) => reason.kind !== "genres")
-        .map(({ reason, strength }) => ({ reason, strength: 0.65 * strength }));
-    },
-  } satisfies Signal;
-}
-
-const NEAR_ENOUGH = 0.04;
-
-/** The title that shares most with `entry`, if any shares enough to be worth naming. */
-function nearestOf(titles: Entry[], entry: Entry, axes: number): Entry | undefined {
-  const own = new Map(
-    [entry.terms, entry.people].flatMap(({ features, weights }) =>
-      features.map((feature, i) => [feature, weights[i]!] as const),
-    ),
-  );
-  const nearness = titles.map((other) => {
-    let sum = 0;
-    for (const { features, weights } of [other.terms, other.people]) {
-      for (let i = 0; i < features.length; i++) sum += (own.get(features[i]!) ?? 0) * weights[i]!;
+/** The share of the weight that lies around any year. */
+function smoothed(byYear: Map<number, number>) {
+  let all = 0;
+  byYear.forEach((weight) => (all += weight));
+  return (year: number) => {
+    let near = 0;
+    for (let gap = -YEAR_REACH; gap <= YEAR_REACH; gap++) {
+      near += (byYear.get(year + gap) ?? 0) * NEARNESS[Math.abs(gap)]!;
     }
-    return sum * toneCosine(other.tone, entry.tone, axes);
-  });
-  const most = Math.max(...nearness);
-  return most >= NEAR_ENOUGH ? titles[nearness.indexOf(most)] : undefined;
+    return near / all + RARE_YEAR;
+  };
 }
 
 /** How much more than everybody the viewer watches a title's era and its type. */
@@ -132,19 +74,11 @@ function habitSignal(index: CandidateIndex, known: Known[]): Signal {
     watchedByYear.set(entry.title.year, (watchedByYear.get(entry.title.year) ?? 0) + recency);
     watchedByType[entry.title.type]++;
   }
-  const densityAt = (year: number, byYear: Map<number, number>) => {
-    let near = 0;
-    let all = 0;
-    byYear.forEach((weight, other) => {
-      near += weight * Math.exp(-Math.abs(year - other) / YEAR_SPREAD);
-      all += weight;
-    });
-    return near / all + 0.003;
-  };
+  const [own, everybody] = [smoothed(watchedByYear), smoothed(index.attentionByYear)];
   const trust = known.length / (known.length + DOUBT.years);
   const lifts = new Map<number, number>();
   for (const year of index.attentionByYear.keys()) {
-    const lift = densityAt(year, watchedByYear) / densityAt(year, index.attentionByYear);
+    const lift = own(year) / everybody(year);
     lifts.set(year, WEIGHT.years * Math.log(trust * lift + 1 - trust));
   }
   const typeScore = (watched: number) =>
@@ -153,15 +87,7 @@ function habitSignal(index: CandidateIndex, known: Known[]): Signal {
   return { score: ({ title }) => lifts.get(title.year)! + byType[title.type], explain: () => [] };
 }
 
-export function tasteSignals(
-  index: CandidateIndex,
-  known: Known[],
-  isOpen: (position: number) => boolean,
-): Signal[] {
+export function tasteSignals(index: CandidateIndex, known: Known[], closed: Uint8Array): Signal[] {
   if (known.length === 0) return [];
-  return [
-    genreSignal(index, known),
-    likenessSignal(index, known, isOpen),
-    habitSignal(index, known),
-  ];
+  return [genreSignal(index, known), likedSignal(index, known, closed), habitSignal(index, known)];
 }

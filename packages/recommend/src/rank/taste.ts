@@ -1,5 +1,7 @@
 import type { HistoryEntry } from "@tracker/contract/picks";
 
+import type { Entry } from "../candidates/candidate-index";
+
 /** Only this many of the latest titles shape a taste; older ones have faded to nearly nothing. */
 const REMEMBERED = 300;
 /** A watch counts half once this many others have followed it. */
@@ -21,6 +23,16 @@ export interface Opinion {
   recency: number;
   watched: boolean;
 }
+
+/** An opinion of a title that the index holds. */
+export interface Known extends Opinion {
+  entry: Entry;
+}
+
+export const weightOf = ({ liking, recency }: Opinion) => liking * recency;
+
+/** From this liking on, a title may be named as the ground for another. */
+export const CLEARLY_LIKED = 0.7;
 
 export const NO_TASTE: Taste = { closed: new Set(), opinions: [] };
 
