@@ -22,6 +22,7 @@ test("a title's page offers like titles, and never a tracked one", async ({ page
 });
 
 test("the shelf comes from the cached pool when the server fails", async ({ page, server }) => {
+  await server.setFault("/api/picks/look-up", 500);
   await page.goto("/title/heat-1995");
   await cardOf(page, "Collateral").waitFor();
   await server.setFault("/api/picks", 500);

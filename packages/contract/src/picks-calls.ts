@@ -55,7 +55,8 @@ export const picksContract = {
     .route({
       method: "POST",
       path: "/picks/look-up",
-      summary: "The seeds of a request and its best candidates, with no regard to any library",
+      summary:
+        "The seeds of a request, then its candidates from the best down, with no regard to any library",
     })
     .input(z.object({ wishes: assistantRequestSchema.shape.wishes, ...place }))
     .output(z.object({ items: z.array(candidateSchema) })),

@@ -17,8 +17,8 @@ import { wishSignal } from "./wish-signals";
 
 export const MAX_CARDS = 20;
 const MAX_REASONS = 2;
-/** Variety chooses among this many times the titles asked for. */
-const SHORTLIST = 3;
+/** Variety chooses among this many more titles than were asked for. */
+const SPARE = 40;
 /** How much taste counts when it is all there is to go by, beside wishes, and beside a seed. */
 const TASTE_SHARE = { alone: 1, withWishes: 0.6, withSeed: 0.15 };
 
@@ -118,7 +118,11 @@ function rank(question: Question, count: number) {
   for (const [{ score }, weight] of signals) {
     for (let i = 0; i < scored.length; i++) scores[i]! += weight * score(scored[i]!);
   }
-  return { best: topIndexes(scores, count).map((i) => scored[i]!), signals };
+  const ranked = topIndexes(scores, count + SPARE).map((i) => scored[i]!);
+  const best = asksForFranchise(request.wishes, ranked)
+    ? ranked.slice(0, count)
+    : withVariety(ranked, count);
+  return { best, signals };
 }
 
 function reasonsFor(entry: Entry, signals: Weighted[]): Reason[] {
@@ -131,16 +135,13 @@ function reasonsFor(entry: Entry, signals: Weighted[]): Reason[] {
   return strongest.length > 0 ? strongest.slice(0, MAX_REASONS) : [{ kind: "fits" }];
 }
 
-/** The best titles for a request, without reasons or regard to variety. */
+/** The best titles for a request, without reasons. */
 export const shortlist = (question: Question, count: number): Entry[] => rank(question, count).best;
 
 /** The one ranking behind every engine and shelf: cards with reasons, or what is in the way. */
 export function recommend(question: Question, count = MAX_CARDS): Picks {
-  const { best, signals, obstacle } = rank(question, SHORTLIST * count);
-  const chosen = asksForFranchise(question.request.wishes, best)
-    ? best.slice(0, count)
-    : withVariety(best, count);
-  const cards = chosen.map((entry) => ({
+  const { best, signals, obstacle } = rank(question, count);
+  const cards = best.map((entry) => ({
     title: summaryOf(entry.title),
     reasons: reasonsFor(entry, signals),
   }));

@@ -3,7 +3,11 @@ import { getDefaultStore } from "jotai";
 import { pause } from "@/platform/pause";
 import { openStorage } from "@/platform/storage";
 import { itemsOf } from "@tracker/library/store/storage";
-import { type LocalEngine, openLocalEngine } from "@tracker/recommend/local/local-engine";
+import {
+  type Catalog,
+  type LocalEngine,
+  openLocalEngine,
+} from "@tracker/recommend/local/local-engine";
 import { createPoolCache, type Tier } from "@tracker/recommend/local/pool-cache";
 
 import { api } from "../api";
@@ -29,7 +33,7 @@ function inTime<Answer>(ask: () => Promise<Answer>): Promise<Answer> {
   });
 }
 
-const catalog: Parameters<typeof openLocalEngine>[1] = {
+export const catalog: Catalog = {
   names: (input) => inTime(() => api.picks.names(input)),
   lookUp: (input) => inTime(() => api.picks.lookUp(input)),
 };
