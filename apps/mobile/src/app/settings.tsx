@@ -1,8 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
 
 import { AccountSection } from "@/components/account/account-section";
+import { DataSection } from "@/components/account/data-section";
 import { OptInSection } from "@/components/account/opt-in-section";
 import { HomeSettings } from "@/components/home/home-settings";
+import { SyncSection } from "@/components/account/sync-section";
 import { ReminderSettings } from "@/components/reminders/reminder-settings";
 import { DeviceSection } from "@/components/settings/device-section";
 import { Screen, ScreenScroll } from "@/components/shell/screen";
@@ -15,7 +17,7 @@ export default function SettingsRoute() {
       <ScreenScroll>
         <AccountSection />
 
-        {/* sync */}
+        <SyncSection />
 
         <OptInSection />
 
@@ -29,7 +31,7 @@ export default function SettingsRoute() {
 
         <TransferSection />
 
-        {/* your data */}
+        <DataSection />
       </ScreenScroll>
     </Screen>
   );

@@ -1,11 +1,13 @@
 import * as SecureStore from "expo-secure-store";
 
+import type { SecretName } from "./store-names";
+
 // Readable when a widget or the watch wakes the app on a locked phone, and left out of backups.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-/** Small secrets, in the Keychain or the Keystore. Keys are letters, digits, `.`, `-` and `_`. */
+/** Small secrets, in the Keychain or the Keystore. */
 export const secureStore = {
-  get(key: string): string | null {
+  get(key: SecretName): string | null {
     try {
       return SecureStore.getItem(key, OPTIONS);
     } catch {
@@ -13,8 +15,8 @@ export const secureStore = {
       return null;
     }
   },
-  set: async (key: string, value: string) => SecureStore.setItem(key, value, OPTIONS),
-  remove: (key: string) => SecureStore.deleteItemAsync(key, OPTIONS),
+  set: async (key: SecretName, value: string) => SecureStore.setItem(key, value, OPTIONS),
+  remove: (key: SecretName) => SecureStore.deleteItemAsync(key, OPTIONS),
   /** Reports changes that another window made; a phone has none. */
-  watch(_key: string, _listener: () => void) {},
+  watch(_key: SecretName, _listener: () => void) {},
 };

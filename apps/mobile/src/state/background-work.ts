@@ -7,6 +7,7 @@ import { offerNewVersion } from "./offer-new-version";
 import { keepPoolCached } from "./picks/keep-pool";
 import { keepTrackerInStep } from "./transfer/outside-tracker";
 import { keepTitlesMatched } from "./transfer/private-titles";
+import { keepInSync } from "./sync/run";
 import { watchConnection } from "./watch-connection";
 
 /** What runs for as long as the app is open. Each starts its work and returns how to stop it. */
@@ -20,6 +21,7 @@ const WORKERS: (() => () => void)[] = [
   keepPoolCached,
   keepRemindersCurrent,
   keepProfileFresh,
+  keepInSync,
   offerNewVersion,
 ];
 

@@ -1,6 +1,7 @@
 import { Command } from "commander";
 
 import { askCommand } from "./ask";
+import { backupCommand, restoreCommand } from "./backup";
 import { catalogCommand } from "./catalog";
 import { previewCommand } from "./preview";
 import { ratingsCommand } from "./ratings";
@@ -13,6 +14,8 @@ const program = new Command("tv-movie-tracker")
   .addCommand(previewCommand)
   .addCommand(serveCommand)
   .addCommand(userCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
   .addCommand(catalogCommand)
   .addCommand(ratingsCommand)
   .addCommand(askCommand)

@@ -1,6 +1,6 @@
 import type { LibraryRecord } from "@tracker/contract/records";
 
-import { changesSince, mergeRecords } from "../merge";
+import { type AnyRecord, changesSince, mergeRecords } from "../merge";
 import { batches, countEntries } from "./batches";
 import { recordKey, type Stored } from "./format";
 import type { Vault } from "./vault";
@@ -10,6 +10,23 @@ export interface Upload {
   record: LibraryRecord;
   /** Names the last edit that it includes. */
   edit: string;
+}
+
+const editCounts = new WeakMap<Stored, number>();
+
+/** Each edit has a stamp of its own. */
+function countEdits(stored: Stored) {
+  if (stored.waiting && !editCounts.has(stored)) {
+    const part: AnyRecord = changesSince(stored.record, stored.waiting.since);
+    const cells = [...Object.values(part.fields), ...Object.values(part.entries ?? {})];
+    const stamps = [
+      part.removed,
+      ...Object.values(part.cleared ?? {}),
+      ...cells.map((cell) => cell?.[0]),
+    ];
+    editCounts.set(stored, new Set(stamps.filter(Boolean)).size);
+  }
+  return editCounts.get(stored) ?? 0;
 }
 
 /** The library's side of sync: what waits to go up, and merging what comes down. */
@@ -40,6 +57,19 @@ export function createOutbox(vault: Vault, newId: () => string, pause: () => Pro
       return count;
     },
 
+    /** As the viewer counts them: three marks on one show are three. */
+    waitingEdits() {
+      let count = 0;
+      for (const stored of vault.records.values()) count += countEdits(stored);
+      return count;
+    },
+
+    /** What waits to go up of this device's version of a record. */
+    waitingPart(other: LibraryRecord) {
+      const stored = vault.records.get(recordKey(other));
+      return stored?.waiting && changesSince(stored.record, stored.waiting.since);
+    },
+
     /** The changes that the server has not confirmed, worked out as they are asked for. */
     *waiting(): Generator<Upload> {
       for (const { record, waiting } of vault.records.values()) {
@@ -64,12 +94,15 @@ export function createOutbox(vault: Vault, newId: () => string, pause: () => Pro
       ),
 
     /** Has every record wait in full: for another account, or a server restored from a backup. */
-    resendAll() {
+    resendAll(
+      prepare = (record: LibraryRecord) => record,
+      isWorthSending = (_record: LibraryRecord) => true,
+    ) {
       const waiting = { since: "", edit: newId() };
-      return rewrite(
-        [...vault.records.values()],
-        (stored) => stored && { record: stored.record, waiting },
-      );
+      return rewrite([...vault.records.values()], (stored) => {
+        const record = stored && prepare(stored.record);
+        return record && { record, waiting: isWorthSending(record) ? waiting : undefined };
+      });
     },
   };
 }

@@ -32,7 +32,7 @@ export function OptInSection() {
         name="cloudAiOptIn"
         icon={IconSparkles}
         label={t`Cloud AI`}
-        hint={t`Sends what you ask, your region, and your tracked titles and ratings to this server, and what you ask to its language model if it has one. Your synced watches and ratings also help other members' picks, without your name.`}
+        hint={t`Each question sends your words, your region, and your titles with their status, rating, favorite and last watch date. None of that is stored, and only your words reach the server's language model, if it has one. Your synced library also helps train everyone's picks, without your name.`}
       />
       <OptInRow
         name="leaderboardOptIn"

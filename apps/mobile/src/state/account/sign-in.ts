@@ -70,9 +70,11 @@ export function signOut() {
   const session = atoms.get(sessionAtom);
   if (!session) return;
   setSession(null);
-  const headers = { authorization: `Bearer ${session.token}` };
+  const request = new Request(`${session.server}/api/auth/sign-out`, {
+    method: "POST",
+    headers: { authorization: `Bearer ${session.token}` },
+    keepalive: true,
+  });
   // If the server cannot be told, no copy of the token is left, and its session expires.
-  fetchInTime(
-    new Request(`${session.server}/api/auth/sign-out`, { method: "POST", headers }),
-  ).catch(() => {});
+  fetchInTime(request).catch(() => {});
 }

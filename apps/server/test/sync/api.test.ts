@@ -4,8 +4,8 @@ import { optedInLibraries, watcherCounts } from "@tracker/db/members/watching";
 import { stampEdit } from "@tracker/library/edit";
 import { nextStamp } from "@tracker/library/stamp";
 
-import { addMember, type Member, PASSWORD, watchOn } from "./members";
-import { NOW, type StandIn, startStandIn } from "./stand-in";
+import { addMember, type Member, PASSWORD, watchOn } from "../members";
+import { NOW, type StandIn, startStandIn } from "../stand-in";
 
 const now = Date.parse(NOW);
 const DAY = 86_400_000;

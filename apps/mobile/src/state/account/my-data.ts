@@ -1,0 +1,42 @@
+import { getDefaultStore } from "jotai";
+
+import { wipeAndRestart } from "@/platform/device-data";
+import { exclusively } from "@/platform/exclusively";
+import { saveFile } from "@/platform/save-file";
+
+import { api } from "../api";
+import { todayAtom } from "../clock";
+import { switchReminders } from "../collection/reminders";
+import { library } from "../library/library";
+import { queryClient } from "../query-client";
+import { turnSyncOff } from "../sync/toggle";
+import { setSession } from "./session";
+import { signOut } from "./sign-in";
+
+export async function exportMyData() {
+  await saveFile({
+    name: `tv-movie-tracker-account-${getDefaultStore().get(todayAtom)}.json`,
+    mimeType: "application/json",
+    content: JSON.stringify(await api.account.export()),
+  });
+}
+
+/** The library on this device stays. */
+export async function deleteMyAccount(confirmation: { currentPassword: string }) {
+  await api.account.delete(confirmation);
+  setSession(null);
+  await turnSyncOff();
+}
+
+/** Leaves no deletion behind to be synced, so the account and other devices keep everything. */
+export async function eraseThisDevice() {
+  // This ends any exchange under way, which would otherwise write into the emptied library.
+  signOut();
+  await switchReminders(false);
+  await exclusively(async () => {
+    // Emptied in memory too, so that nothing writes it back. One from a newer version refuses.
+    await library.erase().catch(() => {});
+    queryClient.clear();
+    await wipeAndRestart();
+  });
+}
