@@ -4,6 +4,7 @@ export const STORE_NAMES = [
   "library",
   "queries",
   "picks",
+  "assistant",
   "import-undo",
   "outside-tracker",
 ] as const;
