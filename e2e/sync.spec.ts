@@ -109,6 +109,8 @@ test("erasing a device leaves the account's library whole", async ({ page }) => 
   await syncAs(page, ada);
   await button(page, "Erase this device").click();
   await button(page, "Erase").click();
+  await page.waitForURL("/");
+  await openTab(page, "Ready to Watch");
   await expect(shown(page, "Search to add your first title")).toBeVisible();
 
   await syncAs(page, { email: ada.email });
