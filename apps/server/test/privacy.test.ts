@@ -24,7 +24,7 @@ const MEMBERS_CALLS = {
   "account.export": () => undefined,
   "account.signOut": () => undefined,
   "account.delete": () => ({ currentPassword: PASSWORD }),
-  "picks.cloud": () => ({ input: { kind: "prompt", text: "a heist movie" } }),
+  "picks.cloud": () => ({ input: { kind: "prompt", text: "a heist movie" }, history: [], unwantedIds: [], region: "US", today: "2027-03-10" }),
 };
 
 const callsOf = (node, path = []) =>
