@@ -32,7 +32,10 @@ async function expectQueue(page: Page, names: string[]) {
 
 test.beforeEach(({ page }) => seedLibrary(page, [["chernobyl-2019", startWatching]]));
 
-test("check 8: a mark made in airplane mode reaches a second device", async ({ page, newDevice }) => {
+test("check 8: a mark made in airplane mode reaches a second device", async ({
+  page,
+  newDevice,
+}) => {
   await syncAs(page, ada);
   const second = await newDevice();
   await syncAs(second, { email: ada.email });
@@ -78,7 +81,9 @@ test("changes wait through a failing server, a restart and a 401", async ({ page
 test("a refused record is named, and the rest are synced", async ({ page, newDevice }) => {
   await seedLibrary(page, [["heat-1995", addTitle]]);
   await page.route("**/api/sync", (route) =>
-    route.continue({ postData: route.request().postData()?.replace('"id":"heat-1995"', '"id":""') }),
+    route.continue({
+      postData: route.request().postData()?.replace('"id":"heat-1995"', '"id":""'),
+    }),
   );
   await signIn(page, ada);
   await switchOn(page, "Cloud sync");

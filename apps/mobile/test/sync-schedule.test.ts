@@ -21,7 +21,9 @@ test("changes in a row share a run, and it then runs once a minute", async () =>
 });
 
 test("a change during a run gets a run of its own afterwards", async () => {
-  const { now, afterChange, runs } = scheduleOf(() => new Promise((end) => setTimeout(end, 5000, true)));
+  const { now, afterChange, runs } = scheduleOf(
+    () => new Promise((end) => setTimeout(end, 5000, true)),
+  );
   now();
   await vi.advanceTimersByTimeAsync(1000);
   afterChange();

@@ -24,7 +24,13 @@ const MEMBERS_CALLS = {
   "account.export": () => undefined,
   "account.signOut": () => undefined,
   "account.delete": () => ({ currentPassword: PASSWORD }),
-  "picks.cloud": () => ({ input: { kind: "prompt", text: "a heist movie" }, history: [], unwantedIds: [], region: "US", today: "2027-03-10" }),
+  "picks.cloud": () => ({
+    input: { kind: "prompt", text: "a heist movie" },
+    history: [],
+    unwantedIds: [],
+    region: "US",
+    today: "2027-03-10",
+  }),
 };
 
 const callsOf = (node, path = []) =>
@@ -33,10 +39,16 @@ const callsOf = (node, path = []) =>
     : Object.entries(node).flatMap(([name, child]) => callsOf(child, [...path, name]));
 
 const invoke = (client, call, input) =>
-  call.split(".").reduce((node, name) => node[name], client)(input).then(
-    (answer) => ({ status: 200, answer }),
-    ({ status, message }) => ({ status, answer: message }),
-  );
+  call
+    .split(".")
+    .reduce(
+      (node, name) => node[name],
+      client,
+    )(input)
+    .then(
+      (answer) => ({ status: 200, answer }),
+      ({ status, message }) => ({ status, answer: message }),
+    );
 
 let server: StandIn;
 let ada;
@@ -100,7 +112,9 @@ test("deleting an account takes its password, and leaves no row of it", async ()
 
 test("every table's reference to a member goes with the account", () => {
   const keys = server.context.members.$client
-    .query(`select t.name, k.on_delete from sqlite_master t, pragma_foreign_key_list(t.name) k where k."table" = 'members'`)
+    .query(
+      `select t.name, k.on_delete from sqlite_master t, pragma_foreign_key_list(t.name) k where k."table" = 'members'`,
+    )
     .values();
   expect(keys.length).toBeGreaterThan(3);
   expect(keys.filter(([, onDelete]) => onDelete !== "CASCADE")).toEqual([]);

@@ -5,9 +5,9 @@ import { keepCatalogFresh } from "./library/catalog-refresh";
 import { keepLibraryCurrent } from "./library/upkeep";
 import { offerNewVersion } from "./offer-new-version";
 import { keepPoolCached } from "./picks/keep-pool";
+import { keepInSync } from "./sync/run";
 import { keepTrackerInStep } from "./transfer/outside-tracker";
 import { keepTitlesMatched } from "./transfer/private-titles";
-import { keepInSync } from "./sync/run";
 import { watchConnection } from "./watch-connection";
 
 /** What runs for as long as the app is open. Each starts its work and returns how to stop it. */

@@ -1,7 +1,7 @@
 import { getDefaultStore } from "jotai";
 
 import { wipeAndRestart } from "@/platform/device-data";
-import { exclusively } from "@/platform/exclusively";
+import { exclusively } from "@/platform/exclusive";
 import { saveFile } from "@/platform/save-file";
 
 import { api } from "../api";
@@ -10,6 +10,7 @@ import { switchReminders } from "../collection/reminders";
 import { library } from "../library/library";
 import { queryClient } from "../query-client";
 import { turnSyncOff } from "../sync/toggle";
+import { disconnectTracker } from "../transfer/outside-tracker";
 import { setSession } from "./session";
 import { signOut } from "./sign-in";
 
@@ -32,8 +33,8 @@ export async function deleteMyAccount(confirmation: { currentPassword: string })
 export async function eraseThisDevice() {
   // This ends any exchange under way, which would otherwise write into the emptied library.
   signOut();
-  await switchReminders(false);
-  await exclusively(async () => {
+  await Promise.all([switchReminders(false), disconnectTracker()]);
+  await exclusively("sync", async () => {
     // Emptied in memory too, so that nothing writes it back. One from a newer version refuses.
     await library.erase().catch(() => {});
     queryClient.clear();

@@ -1,6 +1,6 @@
 import { atom, getDefaultStore } from "jotai";
 
-import { exclusively } from "@/platform/exclusively";
+import { exclusively } from "@/platform/exclusive";
 import { newId } from "@/platform/new-id";
 import { openStorage } from "@/platform/storage";
 import { createSyncClient } from "@tracker/library/sync/client";
@@ -35,7 +35,7 @@ export const syncClient = createSyncClient({
   storage,
   now: Date.now,
   newId,
-  exclusively,
+  exclusively: (work) => exclusively("sync", work),
   onLink: (link) => atoms.set(linkAtom, link),
   onProgress: (progress) => atoms.set(progressAtom, progress),
 });

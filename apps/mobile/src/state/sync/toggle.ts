@@ -12,6 +12,8 @@ import { library } from "../library/library";
 import { saveFailureMessage } from "../library/perform";
 import { showMenu } from "../menu";
 import { showToast } from "../toast";
+import { forgetLastImport } from "../transfer/last-import";
+import { disconnectTracker } from "../transfer/outside-tracker";
 import { linkAtom, syncClient } from "./client";
 import { interruptSync } from "./run";
 
@@ -50,6 +52,8 @@ function askAboutHandover(member: Profile) {
 
 async function turnOnFor(member: Profile, handover?: Handover) {
   try {
+    // Both belong to the library that goes, and would write it into this account.
+    if (handover === "replace") await Promise.all([disconnectTracker(), forgetLastImport()]);
     const isOn = await syncClient.turnOn({ id: member.id, email: member.email }, handover);
     if (!isOn) askAboutHandover(member);
   } catch (error) {
