@@ -19,7 +19,7 @@ export function Starters({ titles }: { titles: TitleSummary[] | undefined }) {
       <View className="flex-row items-center gap-3 px-4">
         <Text variant="label" aria-live="polite" className="flex-1">
           {added < PERSONAL_FROM
-            ? t`Add three you like, and Home becomes yours`
+            ? t`Add three to make Home yours`
             : t`That's three. Your picks are below.`}
         </Text>
         <View aria-hidden className="flex-row gap-1">
