@@ -34,6 +34,7 @@ describe("a follow-up", () => {
       (await talk(script)).result.cards.map(({ title }) => title.runtimeMin!);
     expect(Math.max(...(await lengths("like Big but shorter")))).toBeLessThan(104);
     expect(await lengths("with Tom Hanks > too long")).toEqual([81]);
+    expect(await lengths("with Tom Hanks > those look a bit long")).toEqual([81]);
     expect(namesIn(await talk("with Tom Hanks > newer"))).toEqual(["Cast Away"]);
   });
 

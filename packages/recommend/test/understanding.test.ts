@@ -62,6 +62,7 @@ describe("negation", () =>
     "a non-animated family film": "!Animation, Family, movie",
     "comedies, but no war movies": "Comedy, !War",
     "I don't want a movie with Tom Hanks": "!Tom Hanks",
+    "I can't stomach war": "!War",
     "not a show": "movie",
     "horror isn't my thing": "!Horror",
     "I don't know, maybe a western": "Western",

@@ -12,6 +12,9 @@ import { readStances, type Said } from "./stance";
 import { either, isAgainst, isContent, likeWish, opposite, overlap } from "./wish-logic";
 import { rawOf, startsClause, textOf, type Word } from "./words";
 
+/** "Those look long" asks for shorter ones. */
+const ABOUT_THE_CARDS =
+  /\b(?:(?:those|these|they) (?:all )?(?:are|look|seem)|theyre)(?: \w+){0,2}$/;
 const AWAY_FROM: Record<Vague, Step> = {
   long: "shorter",
   short: "longer",
@@ -139,10 +142,11 @@ function addVague(
     marks[at + 1] !== undefined &&
     !isKind(marks[at + 1], "type") &&
     !startsClause(marks[at + 1]!.words[0]!);
+  const lead = textOf(marks.slice(0, at).flatMap(({ words }) => words));
+  const isComplaint = cue === "too" || cue === "less" || (!cue && ABOUT_THE_CARDS.test(lead));
   if (frame === "about" && isAttributive) return;
   if (stance === "drop") reading.dropKinds.push(ANYTHING_BUT[vague].kind);
-  else if (stance === "against" && hasAnswer && (cue === "too" || cue === "less"))
-    reading.steps.push(AWAY_FROM[vague]);
+  else if (hasAnswer && isComplaint) reading.steps.push(AWAY_FROM[vague]);
   else if (stance === "against") reading.wishes.push(ANYTHING_BUT[vague]);
   else if (isMore && (vague === "recent" || vague === "old"))
     reading.steps.push(vague === "old" ? "older" : "newer");

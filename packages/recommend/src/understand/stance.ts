@@ -47,6 +47,15 @@ function onlyCarries(marks: Mark[], at: number): boolean {
   );
 }
 
+/** The word after "can't" or "don't" is a verb, whatever else it may mean: "I can't stomach war". */
+function isVerb(marks: Mark[], at: number): boolean {
+  const isStrange = marks[at]!.is === "keyword" || marks[at]!.is === "unknown";
+  return (
+    isStrange &&
+    /^(?:cant|cannot|dont|doesnt|wont|didnt)$/.test(marks[at - 1]?.words.at(-1)!.spelt ?? "")
+  );
+}
+
 function afterCue(scope: Scope, cue: Cue, marks: Mark[], at: number): Scope {
   const { opener, reached, frame } = scope;
   const words = marks[at]!.words.map(({ spelt }) => spelt);
@@ -104,7 +113,7 @@ export function readStances(marks: Mark[]): Said[] {
     const opening = `${first.spelt} ${marks[at + 1]?.words[0]!.spelt}`;
     if (/^(?:thats |which |that (?:is|are)$)/.test(opening)) scope.frame = undefined;
     if (first.spelt === "about") scope.frame = "about";
-    if (mark.is === "filler") continue;
+    if (mark.is === "filler" || isVerb(marks, at)) continue;
 
     if (scope.opener && scope.reached === undefined && onlyCarries(marks, at)) continue;
     if (scope.opener && scope.reached !== undefined) {

@@ -58,7 +58,7 @@ export const FEELINGS: Entry[] = [
   ],
   [
     `scary, scarier, scariest, scare, scared, scare me, terrifying, terrify, terrified, frightening,
-     frighten, frightened, fright, creepy, creepier, creep me out, spooky, spookier, eerie, the creeps, chills, goosebumps, chilling,
+     frighten, frightened, fright, creepy, creepier, creep me out, spooky, spookier, eerie, the creeps, make me jump, make us jump, chills, goosebumps, chilling,
      horrifying, nightmare, nightmare fuel, halloween, keep me up at night, freak me out, freaky,
      unsettling, spine chilling, hair raising`,
     wishes(mood("scary")),
@@ -72,7 +72,7 @@ export const FEELINGS: Entry[] = [
   [
     `exciting, adrenaline, fast paced, faster paced, high octane, explosion, explosive, popcorn,
      pumped, pump me up, energetic, high energy, badass, blow up, blowing up, blows up, shootout,
-     gunfight, fight scene, stunt, guys night, blood pumping`,
+     gunfight, fight scene, stunt, guys night, escapism, escapist, blood pumping`,
     wishes(mood("exciting")),
   ],
   ["epic, sweeping, grand, spectacle, saga, large scale", wishes(mood("epic"))],

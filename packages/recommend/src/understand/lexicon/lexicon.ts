@@ -94,13 +94,11 @@ export function respell(typed: string): string | undefined {
   // A letter missed, doubled or swapped is a likelier slip than a wrong one, which often makes
   // another real word: "somthing" is not "soothing", nor "worm" "warm".
   const slips = near.filter((word) => word.length !== typed.length || isSwap(typed, word));
-  const likely =
-    slips.length > 0
-      ? slips
-      : near.filter(
-          (word) => word.length >= SAFE_LENGTH || isKind(meaningOf(word), "genre", "type"),
-        );
-  const guess = likely.find((word) => meaningOf(word)?.is === "wishes") ?? likely[0];
+  const likely = slips.length > 0 ? slips : near.filter((word) => word.length >= SAFE_LENGTH);
+  const guess =
+    near.find((word) => isKind(meaningOf(word), "genre", "type")) ??
+    likely.find((word) => meaningOf(word)?.is === "wishes") ??
+    likely[0];
   if (guess || typed.length < 3 || typed.length > 4) return guess;
   // Short words are too close to one another for anything but swapped letters, or one left out.
   const lacksLetter = (word: string) =>
