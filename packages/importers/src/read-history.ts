@@ -39,7 +39,9 @@ async function readJson(text: string, reading: Reading): Promise<Outcome> {
   return format?.name ?? "unknown";
 }
 
-async function readTable(text: string, reading: Reading, dateOrder?: DateOrder): Promise<Outcome> {
+async function readTable(raw: string, reading: Reading, dateOrder?: DateOrder): Promise<Outcome> {
+  // The parser takes one kind of line end for a whole file, and edited files mix them.
+  const text = raw.replace(/\r\n?/g, "\n");
   const found = findHeader(text, tableFormatOf);
   if (!found) return "unknown";
   const { format, header } = found;

@@ -23,6 +23,7 @@ describe("a file that a spreadsheet saved again", () => {
       lines(HEADER.replaceAll(",", ";"), "20.01.2020;Das weiße Band;2009;u;3,5;;;04.03.2019"),
     ],
     ["tabs in UTF-16", encode(CLEAN.replaceAll(",", "\t"), "utf-16")],
+    ["mixed line ends", `\n\n${CLEAN.trimEnd()}\n,,,,,,,\r`],
     ["a byte order mark", `\ufeff${CLEAN}`],
     [
       "a title, empty rows and capitals",
@@ -119,6 +120,8 @@ describe("dates", () => {
     ["Sat Mar  4 00:00:00 2017", Date.UTC(2017, 2, 4)],
     ["2020/05/27", new Date(2020, 4, 27, 12).getTime()],
     ["1970-01-01T00:00:01Z", null],
+    ["0001/01/01", null],
+    ["2020-02-01 23:30:00 +0000", Date.UTC(2020, 1, 1, 23, 30)],
     ["soon", undefined],
   ])("reads %s", (text, expected) => expect(readDate(text)).toBe(expected));
 });

@@ -79,7 +79,7 @@ const localNoon = ({ year, month, day }: WrittenDate) =>
  * A time with no zone is UTC. With `dayOnly`, a time that a spreadsheet added is ignored.
  */
 export function readDate(text: string, order: DateOrder = "month-first", dayOnly = false) {
-  if (/^(0|0001-01-01.*|0000-00-00.*)$/.test(text)) return null;
+  if (/^0$|^0000-|(^|[ /.-])0001\b/.test(text)) return null;
   const date = readWritten(text, order);
   if (!date) return undefined;
   const midnight = Date.UTC(date.year, date.month - 1, date.day);

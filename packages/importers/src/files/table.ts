@@ -13,7 +13,11 @@ const CHUNK_LENGTH = 100_000;
 const MISSING = /^(?:null|n\/a|#n\/a|na|nan|none|-|–|—|\\n)$/i;
 
 /** "Watched Date", "watched_date" and "WATCHEDDATE" are one column. */
-export const columnKey = (name: string) => name.toLowerCase().replace(/[^a-z0-9]/g, "");
+export const columnKey = (name: string) =>
+  name
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, "");
 
 export interface Header {
   delimiter: string;

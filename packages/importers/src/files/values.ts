@@ -6,7 +6,7 @@ const IMDB_ID = /tt\d{7,}/i;
 export function readNumber(value: unknown): number | undefined {
   if (typeof value === "number") return value;
   if (typeof value !== "string" || value.trim() === "") return undefined;
-  const bare = value.replace(/[\s']/g, "").replace("\u2212", "-");
+  const bare = value.normalize("NFKC").replace(/[\s']/g, "").replace("\u2212", "-");
   const grouped = /^[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*(?:[.,]00?)?$/.test(bare);
   const number = Number(
     grouped ? bare.replace(/[.,](?=\d{3})/g, "").replace(",", ".") : bare.replace(",", "."),
@@ -17,7 +17,7 @@ export function readNumber(value: unknown): number | undefined {
 /** "True" as spreadsheets translate it. */
 export function readFlag(value: unknown): boolean {
   return /^(true|t|yes|y|1(\.0+)?|x|wahr|vrai|verdadero|verdadeiro|vero|waar|sant|prawda|истина)$/i.test(
-    String(value).trim(),
+    String(value).normalize("NFKC").trim(),
   );
 }
 

@@ -108,7 +108,7 @@ export const simklTableFormat: TableFormat = {
         year: readYear(row.text("year")),
         ids: readIds({ imdb: row.text("imdb"), tmdb: row.text("tmdb"), tvdb: row.text("tvdb") }),
       };
-      if (!isNamed(title)) return row.skip();
+      if (!isNamed(title) || !row.text("type")) return row.skip();
       const status = row.word("watchlist");
       const at = row.instant("watcheddate");
       history.track(title, {

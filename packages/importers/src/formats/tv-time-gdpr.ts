@@ -1,6 +1,6 @@
 import { readDate } from "../files/dates";
 import type { Row } from "../files/table";
-import { readIds, readYear } from "../files/values";
+import { readIds } from "../files/values";
 import type { TitleRef } from "../history";
 import { isNamed, type Reading, sharedValue, type TableFormat } from "./format";
 import { tvTimeTitle } from "./tv-time-title";
@@ -43,7 +43,13 @@ function openRecords(reading: Reading) {
 }
 
 function readMovie(row: Row, reading: Reading) {
-  const movie = tvTimeTitle("movie", row.text("moviename"), {}, readYear(row.text("releasedate")));
+  const released = row.day("releasedate");
+  const movie = tvTimeTitle(
+    "movie",
+    row.text("moviename"),
+    {},
+    released && new Date(released).getFullYear(),
+  );
   // The name may be translated; the sort key ends in the English one.
   movie.altName = row.text("alpharangekey")?.split("-alpha-")[1]?.replaceAll("-", " ");
   movie.name ??= movie.altName;
@@ -114,7 +120,7 @@ function openLists(reading: Reading) {
 }
 
 const name = "TV Time";
-const dateColumns = ["createdat", "updatedat"];
+const dateColumns = ["createdat", "updatedat", "releasedate"];
 
 export const tvTimeGdprFormats: TableFormat[] = [
   { name, columns: ["key", "sid", "createdat"], dateColumns, open: openRecords },

@@ -8,6 +8,7 @@ import type { Edit } from "@tracker/library/edit";
 import { listOf } from "@tracker/library/lists";
 import { isPrivateId, refOf } from "@tracker/library/title-facts";
 
+import { readName } from "../files/values";
 import type { History, HistoryList, HistoryTitle } from "../history";
 import { resolveCaptions } from "../match/captions";
 import { confirmed, matchAll, queryOf } from "../match/matcher";
@@ -40,7 +41,7 @@ function listEdit(
   items: TitleSummary[],
   { library, moment, newId }: PlanContext,
 ): Edit {
-  const name = list.name.trim().slice(0, MAX_LIST_NAME_LENGTH) || "?";
+  const name = readName(list.name)?.slice(0, MAX_LIST_NAME_LENGTH) ?? "?";
   const held = library
     .records("list")
     .map(listOf)
