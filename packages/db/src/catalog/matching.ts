@@ -1,4 +1,4 @@
-import { and, asc, eq, or, sql } from "drizzle-orm";
+import { and, asc, eq, getTableColumns, or, sql } from "drizzle-orm";
 
 import type { MatchQuery } from "@tracker/contract/matching";
 import type { TitleType } from "@tracker/contract/titles";
@@ -11,6 +11,13 @@ import { summaryColumns, toSummary } from "./titles";
 const given = sql.placeholder;
 const { key, type, name, year, imdb, tmdb, tvdb, tvmaze } = titles;
 const identity = { key, type, name, year, imdb, tmdb, tvdb, tvmaze };
+const {
+  titleKey: _key,
+  source: _source,
+  aliases: _aliases,
+  synopsis: _synopsis,
+  ...episodeColumns
+} = getTableColumns(episodes);
 
 const statements = perDatabase((db) => ({
   byKey: db
@@ -48,17 +55,7 @@ const statements = perDatabase((db) => ({
     .where(eq(key, given("key")))
     .prepare(),
   episodes: db
-    .select({
-      id: episodes.id,
-      season: episodes.season,
-      number: episodes.number,
-      name: episodes.name,
-      airDate: episodes.airDate,
-      airsAt: episodes.airsAt,
-      released: episodes.released,
-      runtimeMin: episodes.runtimeMin,
-      imdb: episodes.imdb,
-    })
+    .select(episodeColumns)
     .from(episodes)
     .where(eq(episodes.titleKey, given("key")))
     .orderBy(asc(episodes.season), asc(episodes.number))
