@@ -15,6 +15,7 @@ import { tasteOf } from "@tracker/recommend/rank/taste";
 import { openAsker } from "../src/services/picks/ask";
 import { currentAudience, trainAudience } from "../src/services/picks/audience";
 import { openComparer } from "../src/services/picks/compare";
+import { catalogCorpus } from "../src/services/picks/corpus";
 import { loadRatings } from "../src/services/picks/load-ratings";
 import { pacerOf } from "../src/services/picks/pacer";
 import { addMember, watchOn } from "./members";
@@ -129,6 +130,25 @@ describe("the cloud engine", () => {
     expect(currentAudience(server.context).knows("up-2009")).toBe(false);
   });
 });
+
+test("a large catalog answers for its least known title before all of it is indexed", async () => {
+  const crowd = Array.from({ length: 12_100 }, (_, at) => ({
+    id: `f${at}`,
+    type: "movie",
+    name: `F${at}`,
+    year: 1990,
+    popularity: 2 + at,
+  }));
+  const rare = { id: "rare", type: "movie", name: "Quiet Ice", year: 2001, popularity: 1 };
+  await server.load([...crowd, { ...rare, credits: [{ name: "Una Known", role: "director" }] }]);
+
+  const head = await catalogCorpus(server.context.catalog);
+  expect(head.index.byId.has("rare")).toBe(false);
+  expect(head.findNames(["by una known"]).people[0].name).toBe("Una Known");
+  expect(head.index.byId.has("rare")).toBe(true);
+  const whole = await catalogCorpus(server.context.catalog, { whole: true });
+  expect(whole.index.entries.length).toBeGreaterThan(crowd.length);
+}, 60_000);
 
 describe("the operator's commands", () => {
   async function load(text) {

@@ -1,5 +1,6 @@
 import type { Candidate } from "@tracker/contract/candidates";
 import { foldText } from "@tracker/contract/fold";
+import type { TitleType } from "@tracker/contract/titles";
 
 import type { Steps } from "../slices";
 import { peopleOf, termsOf } from "./mentions";
@@ -45,7 +46,7 @@ export interface CandidateIndex {
   genreLists: Map<string, string[]>;
   genreTotals: Tone;
   /** How much attention the titles of each year get. */
-  attentionByYear: Map<number, number>;
+  attentionByYear: Record<TitleType, Map<number, number>>;
 }
 
 export const createIndex = (): CandidateIndex => ({
@@ -56,7 +57,7 @@ export const createIndex = (): CandidateIndex => ({
   genres: { axes: new Map(), counts: emptyTone() },
   genreLists: new Map(),
   genreTotals: emptyTone(),
-  attentionByYear: new Map(),
+  attentionByYear: { movie: new Map(), show: new Map() },
 });
 
 /** A function of titles that depends on their genres alone, and so runs once for each set of them. */
@@ -73,8 +74,8 @@ const fameOf = (title: Candidate) => -Math.log(1 + title.rank / RANK_OFFSET);
 
 function count(index: CandidateIndex, title: Candidate, position: number, offered: boolean): Entry {
   const fame = fameOf(title);
-  const attention = index.attentionByYear.get(title.year) ?? 0;
-  index.attentionByYear.set(title.year, attention + Math.exp(fame));
+  const attention = index.attentionByYear[title.type];
+  attention.set(title.year, (attention.get(title.year) ?? 0) + Math.exp(fame));
   const genreKey = title.genres.join();
   if (!index.genreLists.has(genreKey)) index.genreLists.set(genreKey, title.genres);
   return {

@@ -62,7 +62,7 @@ function smoothed(byYear: Map<number, number>) {
     for (let gap = -YEAR_REACH; gap <= YEAR_REACH; gap++) {
       near += (byYear.get(year + gap) ?? 0) * NEARNESS[Math.abs(gap)]!;
     }
-    return near / all + RARE_YEAR;
+    return near / (all || 1) + RARE_YEAR;
   };
 }
 
@@ -74,10 +74,14 @@ function habitSignal(index: CandidateIndex, known: Known[]): Signal {
     watchedByYear.set(entry.title.year, (watchedByYear.get(entry.title.year) ?? 0) + recency);
     watchedByType[entry.title.type]++;
   }
-  const [own, everybody] = [smoothed(watchedByYear), smoothed(index.attentionByYear)];
+  const { movie, show } = index.attentionByYear;
+  const [own, movies, shows] = [smoothed(watchedByYear), smoothed(movie), smoothed(show)];
+  // A catalog's shows are newer than its movies, so "everybody" watches the viewer's mix of the two.
+  const everybody = (year: number) =>
+    (watchedByType.movie * movies(year) + watchedByType.show * shows(year)) / known.length;
   const trust = known.length / (known.length + DOUBT.years);
   const lifts = new Map<number, number>();
-  for (const year of index.attentionByYear.keys()) {
+  for (const year of new Set([...movie.keys(), ...show.keys()])) {
     const lift = own(year) / everybody(year);
     lifts.set(year, WEIGHT.years * Math.log(trust * lift + 1 - trust));
   }

@@ -56,7 +56,7 @@ export const TITLES = LINES.trim()
 export const index = createIndex();
 runAtOnce(addTitles(index, TITLES));
 
-export const PLACE = { region: "US", today: "2027-03-10" };
+const PLACE = { region: "US", today: "2027-03-10" };
 export const like = (name: string): Wish => ({ kind: "like", id: name, name, year: 2000 });
 
 export const pick = (wishes: Wish[], more: Partial<Question> = {}) =>
