@@ -1,4 +1,4 @@
-import type { ZodType } from "zod";
+import { z, type ZodType } from "zod";
 
 import type { LibraryRecord } from "@tracker/contract/records";
 import {
@@ -47,6 +47,9 @@ export class AppTooOldError extends Error {}
 
 /** An answer that took longer was held up, as when the app is suspended, and its time is stale. */
 const FRESH_ANSWER_MS = 10_000;
+
+// The server has checked each record against this same format, and a phone would take seconds to.
+const pageSchema = pullAnswerSchema.extend({ items: z.array(z.custom<LibraryRecord>()) });
 
 const cursorOf = ({ since, checkpoint }: Link): Cursor => ({ since, checkpoint });
 
@@ -104,7 +107,7 @@ export async function pushAll(round: Round): Promise<boolean> {
 /** Merges in every change that the server has and this device lacks. */
 export async function pullAll(round: Round) {
   const { library, server } = round;
-  const pageAt = (cursor: Cursor) => ask(round, pullAnswerSchema, () => server.pull(cursor));
+  const pageAt = (cursor: Cursor) => ask(round, pageSchema, () => server.pull(cursor));
   let next = pageAt(cursorOf(round.link()));
   for (let done = 0; ;) {
     const { since, checkpoint, serverTime, items, remaining } = await next;

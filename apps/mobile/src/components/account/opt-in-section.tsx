@@ -27,12 +27,15 @@ function OptInRow({ name, ...row }: RowProps & { name: Parameters<typeof setOptI
 export function OptInSection() {
   const { t } = useLingui();
   return (
-    <RowGroup title={t`Sharing`}>
+    <RowGroup
+      title={t`Sharing`}
+      footer={t`With Cloud AI, each question sends your words, your region, and your titles with their status, rating, favorite and last watch date. None of that is stored, and only your words reach the server's language model, if it has one. Your synced library also helps train everyone's picks, without your name.`}
+    >
       <OptInRow
         name="cloudAiOptIn"
         icon={IconSparkles}
         label={t`Cloud AI`}
-        hint={t`Each question sends your words, your region, and your titles with their status, rating, favorite and last watch date. None of that is stored, and only your words reach the server's language model, if it has one. Your synced library also helps train everyone's picks, without your name.`}
+        hint={t`Lets the Assistant use this server's engine.`}
       />
       <OptInRow
         name="leaderboardOptIn"

@@ -32,7 +32,10 @@ function pageHeaders(request: AuthorizationRequest | undefined) {
 
 /** The web build's copy of a font, whose file name carries a hash. */
 async function findFont(name: string) {
-  const files = new Bun.Glob(`**/${name}*`).scan({ cwd: assets.webBuild, absolute: true });
+  const files = new Bun.Glob(`**/${name}*.{ttf,woff2}`).scan({
+    cwd: assets.webBuild,
+    absolute: true,
+  });
   const [path] = await Array.fromAsync(files).catch(() => []);
   return path && Bun.file(path);
 }

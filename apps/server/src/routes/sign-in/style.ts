@@ -14,6 +14,7 @@ main { display: grid; gap: 8px; width: 100%; max-width: 360px; margin: auto; tex
 h1 { font: 1.875rem/1.2 Display, Georgia, serif }
 p, label, small { color: var(--quiet); font-size: .875rem }
 small { font-size: .75rem }
+main > p, main > small { text-wrap: balance }
 small:empty { display: none }
 .brand { color: var(--accent); font-size: .75rem; font-weight: 500; letter-spacing: .08em; text-transform: uppercase }
 form { display: grid; gap: 16px; margin-top: 16px; text-align: start }
