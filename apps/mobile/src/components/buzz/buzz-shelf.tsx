@@ -1,11 +1,8 @@
-import { useAtomValue } from "jotai";
-
 import { Pending, Section } from "@/components/home/section";
 import { Shelf } from "@/components/ui/shelf";
 import { Skeleton } from "@/components/ui/skeleton";
-import { useLatestStories, useUnmuted } from "@/state/buzz/stories";
+import { useLatestStories, useUnmuted, useVisitFor } from "@/state/buzz/stories";
 import { failureOf } from "@/state/home/discovery";
-import { visitAtom } from "@/state/home/visit";
 import { useContentWidth } from "@/theme/layout";
 import { rankStories } from "@tracker/recommend/home/rank-stories";
 
@@ -20,8 +17,7 @@ export function BuzzShelf() {
   const width = Math.min(WIDEST_CARD, useContentWidth() - PEEK);
   const query = useLatestStories();
   const stories = useUnmuted(query.data?.items);
-  // Until the library is read, nobody knows which stories are spoilers.
-  const visit = useAtomValue(visitAtom);
+  const visit = useVisitFor(query.data?.items);
   if (stories?.length === 0) return null;
 
   return (

@@ -7,7 +7,7 @@ import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import type { Story } from "@tracker/contract/news";
 
-import { StoryFoot, Veil } from "./story-parts";
+import { Byline, StoryFoot, Veil } from "./story-parts";
 import { useStoryView } from "./use-story-view";
 
 const PICTURE_HEIGHT = 216;
@@ -36,9 +36,7 @@ export function StoryCard({ story, width }: { story: Story; width: number }) {
           height={PICTURE_HEIGHT}
           overlay={<Veil view={view} className="pt-12" />}
         >
-          <Text variant="badge" tone={view.read ? "quiet" : "accent"} numberOfLines={1}>
-            {view.byline}
-          </Text>
+          <Byline view={view} />
           <Text variant="heading" tone={view.read ? "quiet" : "ink"} numberOfLines={3}>
             {view.headline}
           </Text>

@@ -6,8 +6,22 @@ import { View } from "react-native";
 import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
 
 import type { StoryView } from "./use-story-view";
+
+/** A long source is cut short, and never the age. */
+export function Byline({ view }: { view: StoryView }) {
+  const tone = view.read ? "quiet" : "accent";
+  return (
+    <View className="flex-row gap-1">
+      <Text variant="badge" tone={tone} numberOfLines={1} className="shrink">
+        {view.source}
+      </Text>
+      <Text variant="badge" tone={tone}>{`· ${view.age}`}</Text>
+    </View>
+  );
+}
 
 /** Lies over a story's picture: a shade once it is read, and a mark while it is covered. */
 export function Veil({ view, className }: { view: StoryView; className: string }) {

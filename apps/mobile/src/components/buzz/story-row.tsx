@@ -5,7 +5,7 @@ import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import type { Story } from "@tracker/contract/news";
 
-import { StoryFoot, Veil } from "./story-parts";
+import { Byline, StoryFoot, Veil } from "./story-parts";
 import { useStoryView } from "./use-story-view";
 
 const PICTURE_SIZE = 88;
@@ -23,9 +23,7 @@ export function StoryRow({ story, on }: { story: Story; on?: string }) {
         className="flex-row gap-3"
       >
         <View className="flex-1 gap-1">
-          <Text variant="badge" tone={view.read ? "quiet" : "accent"} numberOfLines={1}>
-            {view.byline}
-          </Text>
+          <Byline view={view} />
           <Text variant="row" tone={view.read ? "quiet" : "ink"} numberOfLines={4}>
             {view.headline}
           </Text>

@@ -21,7 +21,8 @@ const KINDS = {
 export interface StoryView {
   read: boolean;
   covered: boolean;
-  byline: string;
+  source: string;
+  age: string;
   badge?: string | undefined;
   headline: string;
   summary: string;
@@ -42,7 +43,8 @@ export function useStoryView(story: Story): StoryView {
   const age = formatAge(Date.parse(story.publishedAt), now);
   const common = {
     read,
-    byline: `${story.source} · ${age}`,
+    source: story.source,
+    age,
     subject: story.titles[0] ?? { id: story.id },
   };
 

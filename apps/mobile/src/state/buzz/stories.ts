@@ -1,11 +1,12 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useAtomValue } from "jotai";
-import { useSyncExternalStore } from "react";
+import { getDefaultStore, useAtomValue } from "jotai";
+import { useEffect, useState, useSyncExternalStore } from "react";
 
 import type { Story } from "@tracker/contract/news";
 import { spoiledShow } from "@tracker/recommend/home/spoilers";
 
 import { queries } from "../api";
+import { viewerAtom, type Visit, visitAtom } from "../home/visit";
 import { library } from "../library/library";
 import { queryClient } from "../query-client";
 import { mutedSourcesAtom, readStoriesAtom, uncoveredStoriesAtom } from "./reading";
@@ -40,6 +41,23 @@ export const refreshStories = () => queryClient.invalidateQueries({ queryKey: qu
 export function useUnmuted(stories: Story[] | undefined) {
   const muted = useAtomValue(mutedSourcesAtom);
   return stories?.filter(({ source }) => !muted.includes(source));
+}
+
+/**
+ * Nobody knows which stories are spoilers until their titles are read from the library. A large
+ * library takes a while to open, so those few are read ahead of the rest.
+ */
+export function useVisitFor(stories: Story[] | undefined): Visit | undefined {
+  const visit = useAtomValue(visitAtom);
+  const [early, setEarly] = useState<{ stories: Story[]; visit: Visit }>();
+  useEffect(() => {
+    if (visit || !stories) return;
+    const ids = new Set(stories.flatMap(({ titles }) => titles.map(({ id }) => id)));
+    void Promise.all([...ids].map(library.readTitle)).then(() =>
+      setEarly({ stories, visit: getDefaultStore().get(viewerAtom) }),
+    );
+  }, [visit, stories]);
+  return visit ?? (early?.stories === stories ? early?.visit : undefined);
 }
 
 /** Whether a story was read, and the show on whose account it is covered. */

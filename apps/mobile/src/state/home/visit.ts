@@ -14,7 +14,7 @@ export const followedPeopleAtom = atom((get) =>
 
 const idsOf = (titles: readonly { id: string }[]) => new Set(titles.map(({ id }) => id));
 
-const viewerAtom = atom((get) => {
+export const viewerAtom = atom((get) => {
   const titles = get(trackedTitlesAtom);
   const dropped = titles.filter(({ status }) => status === "dropped");
   return {

@@ -1,15 +1,12 @@
-import type { TitleSummary } from "@tracker/contract/titles";
 import { titleSummaries } from "@tracker/db/catalog/titles";
 import { watcherCounts } from "@tracker/db/members/watching";
 
 import type { Context } from "../../context";
-import { perServer } from "../../per-server";
 import { DAY_MS } from "../days";
 
 /** With fewer, the shelf could tell members what one of them is watching. */
 const FEWEST_MEMBERS = 5;
 const MOST_TITLES = 500;
-const RECOUNT_MS = 60_000;
 /** A watch counts in each span that it falls in, so it is worth 1, then a half, a quarter and an eighth. */
 const SPANS = [
   { days: 28, weight: 1 / 8 },
@@ -18,9 +15,9 @@ const SPANS = [
   { days: 3, weight: 1 / 2 },
 ];
 
-type Watched = { title: TitleSummary; watchers: number }[];
-
-function count({ members, catalog }: Context, now: number): Watched {
+/** What enough members have watched lately, with their number worn down by the age of each watch. */
+export function recentlyWatched({ members, catalog, clock }: Context) {
+  const now = clock();
   const spans = SPANS.map(({ days, weight }) => {
     // A day ahead, for devices whose clocks run fast.
     const span = { from: now - days * DAY_MS, to: now + DAY_MS };
@@ -36,15 +33,4 @@ function count({ members, catalog }: Context, now: number): Watched {
       0,
     ),
   }));
-}
-
-const lastCount = perServer(() => ({ at: -Infinity, watched: [] as Watched }));
-
-/** What enough members have watched lately, with their number worn down by the age of each watch. */
-export function recentlyWatched(context: Context): Watched {
-  const last = lastCount(context);
-  const now = context.clock();
-  if (Math.abs(now - last.at) >= RECOUNT_MS)
-    Object.assign(last, { at: now, watched: count(context, now) });
-  return last.watched;
 }

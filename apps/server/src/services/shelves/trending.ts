@@ -4,10 +4,11 @@ import { popularOfYear, popularTitles } from "@tracker/db/catalog/rankings";
 import { spread } from "@tracker/recommend/home/spread";
 
 import type { Context } from "../../context";
-import { daily } from "../daily";
+import { daily, kept } from "../daily";
 import { addDays, DAY_MS, dayAt, yearOf } from "../days";
 import { recentlyWatched } from "./recently-watched";
 
+const RERANK_MS = 60_000;
 const CANDIDATES_PER_LIST = 200;
 const FRESHNESS_HALF_LIFE_DAYS = 365;
 /** The share of its popularity that a title keeps however old it is. */
@@ -47,7 +48,7 @@ const candidates = daily((catalog, today) => {
 });
 
 /** Movies and shows together, with never more than two of a type in a row. */
-export function trendingTitles(context: Context): TitleSummary[] {
+function rank(context: Context): TitleSummary[] {
   const today = dayAt(context.clock());
   const scored = new Map(candidates(context));
   for (const { title, watchers } of recentlyWatched(context)) {
@@ -58,3 +59,6 @@ export function trendingTitles(context: Context): TitleSummary[] {
   const ranked = [...scored.values()].sort((a, b) => b.score - a.score).map(({ title }) => title);
   return spread(ranked, ({ type }) => type, 2);
 }
+
+/** Members' watches move the ranking all day, so it is kept for a minute only. */
+export const trendingTitles = kept(rank, (time) => Math.floor(time / RERANK_MS));
