@@ -48,6 +48,8 @@ export class AppTooOldError extends Error {}
 /** An answer that took longer was held up, as when the app is suspended, and its time is stale. */
 const FRESH_ANSWER_MS = 10_000;
 
+const PAGES_PER_SAVE = 8;
+
 // The server has checked each record against this same format, and a phone would take seconds to.
 const pageSchema = pullAnswerSchema.extend({ items: z.array(z.custom<LibraryRecord>()) });
 
@@ -109,7 +111,7 @@ export async function pullAll(round: Round) {
   const { library, server } = round;
   const pageAt = (cursor: Cursor) => ask(round, pageSchema, () => server.pull(cursor));
   let next = pageAt(cursorOf(round.link()));
-  for (let done = 0; ;) {
+  for (let page = 0, done = 0; ; page++) {
     const { since, checkpoint, serverTime, items, remaining } = await next;
     if (remaining > 0) {
       // The next page travels while this one is stored; its failure is met at the `await` above.
@@ -121,10 +123,10 @@ export async function pullAll(round: Round) {
       const mine = library.waitingPart(theirs);
       return mine ? sparing(mine, theirs, serverTime, round.newId()) : theirs;
     };
-    // In this order a crash repeats a page, and never skips one or holds records past its checkpoint.
+    // In this order a crash repeats pages, and never skips one or holds records past its checkpoint.
     await round.save({ checkpoint });
     await library.receive(round.link().joining ? items.map(spared) : items);
-    await round.save({ since });
+    if (remaining === 0 || page % PAGES_PER_SAVE === 0) await round.save({ since });
     done += items.length;
     if (remaining === 0) return;
   }

@@ -13,9 +13,9 @@ import { libraryAtom } from "../library/atoms";
 import { library } from "../library/library";
 import { failureAtom, linkAtom, progressAtom, syncingMemberAtom } from "./client";
 
-export const waitingEditsAtom = libraryAtom(library.waitingEdits);
+const waitingEditsAtom = libraryAtom(library.waitingEdits);
 
-export function progressLabel(progress: Progress) {
+function progressLabel(progress: Progress) {
   const [done, total] = [formatNumber(progress.done), formatNumber(progress.total)];
   return progress.direction === "down"
     ? t`Downloading your library (${done} of ${total})`
