@@ -92,15 +92,11 @@ test("a show without an episode list joins the queue once its counts are entered
 test("a show added from a card gets its episodes, and can be started from the empty queue", async ({
   page,
 }) => {
-  await page.goto("/search");
-  await page.getByRole("tab", { name: /^Shows/ }).click();
-  await page
-    .getByLabel(/^Search/)
-    .and(page.locator("input"))
-    .fill("chernobyl");
+  await page.goto("/discover/popular?type=show");
   await longPress(button(page, /^Chernobyl, Show/));
+  await button(page.getByRole("dialog"), "Add to Plan to Watch").click();
   await expect(shown(page, "Added Chernobyl to Plan to Watch")).toBeVisible();
-  await page.getByRole("tab", { name: "Ready to Watch" }).click();
+  await page.goto("/ready");
   await button(page, "Start a show").click();
   await button(page.getByRole("dialog"), /^Chernobyl/).click();
   await expect(queueRow(page, "Chernobyl")).toContainText("S1E1");

@@ -22,10 +22,6 @@ export const libraryReadAtom = atom((get) => get(openingAtom).state !== "reading
 
 export const trackedTitlesAtom = libraryAtom(library.titles);
 
-export const libraryEmptyAtom = atom(
-  (get) => get(libraryReadAtom) && get(trackedTitlesAtom).length === 0,
-);
-
 /** The one watch queue, in the chosen order. */
 export const queueAtom = libraryAtom(library.queue);
 
