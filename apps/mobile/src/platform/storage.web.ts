@@ -2,10 +2,12 @@ import { openDB, unwrap } from "idb";
 
 import type { KeyValueStorage } from "@tracker/library/store/storage";
 
+import type { StoreName } from "./store-names";
+
 const VALUES = "values";
 
 /** IndexedDB stands in for MMKV, whose web version is localStorage and too small for a large library. */
-export function openStorage(name: string): KeyValueStorage {
+export function openStorage(name: StoreName): KeyValueStorage {
   const opened = openDB<{ values: { key: string; value: string } }>(`tracker-${name}`, 1, {
     upgrade: (database) => void database.createObjectStore(VALUES),
   });
