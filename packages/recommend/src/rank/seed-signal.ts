@@ -2,11 +2,14 @@ import type { Audience } from "../audience/audience";
 import { byGenres, type CandidateIndex, type Entry } from "../candidates/candidate-index";
 import { spinsOff } from "./franchise";
 import { kinship } from "./kinship";
+import { topIndexes } from "./selection";
 import { grounds, type Signal } from "./signal";
 import { likenessTo, REGISTERS } from "./similarity";
 
 const LIKE = 2;
 const UNLIKE = 1;
+/** So many titles that share most words with a seed, and most people, count however little known. */
+const CLOSEST = 150;
 const SPIN_OFF = 1.5;
 const MISSING_GENRE = 2;
 /** Someone who names a show is after a show, unless they say otherwise. */
@@ -19,7 +22,7 @@ const NOTABLE_CO_LIKING = 0.3;
 
 /** Likeness, as someone who asks for more of `seed` means it: a comedy for a comedy, and its spin-offs. */
 function appealTo(index: CandidateIndex, seed: Entry, audience?: Audience) {
-  const { likeness, isClose } = likenessTo(index, seed, audience);
+  const { likeness, story, people } = likenessTo(index, seed, audience);
   const telling = seed.title.genres.map((genre) => {
     const markedness = seed.tone[index.genres.axes.get(genre) ?? -1] ?? 0;
     return { genre, weight: markedness ** 2 + (REGISTERS.includes(genre) ? markedness : 0) };
@@ -32,7 +35,8 @@ function appealTo(index: CandidateIndex, seed: Entry, audience?: Audience) {
     const isSpinOff = value > 0 && (spinsOff(entry, seed) || spinsOff(seed, entry));
     return value + (isSpinOff ? SPIN_OFF : 0) - MISSING_GENRE * lack(entry);
   };
-  return { appeal, isClose };
+  const closest = new Set([story, people].flatMap((overlaps) => topIndexes(overlaps, CLOSEST)));
+  return { appeal, closest };
 }
 
 /** Raises what is like the seeds, and most what is like all of them. */
@@ -55,7 +59,7 @@ export function seedSignal(index: CandidateIndex, seeds: Entry[], audience?: Aud
         STANDING.fame * Math.min(entry.fame, STANDING.wellKnown) + STANDING.merit * entry.merit;
       return LIKE * blended + standing + (types.has(entry.title.type) ? SAME_TYPE : 0);
     },
-    favours: (position) => appeals.some(({ isClose }) => isClose(position)),
+    favours: (position) => appeals.some(({ closest }) => closest.has(position)),
     explain(entry) {
       const values = appeals.map(({ appeal }) => appeal(entry));
       const nearest = values.indexOf(Math.max(...values));

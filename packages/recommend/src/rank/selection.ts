@@ -4,7 +4,7 @@ import type { Entry } from "../candidates/candidate-index";
 import { stemsOf } from "../candidates/stems";
 import { sameFranchise } from "./franchise";
 
-const MOST_BY_FAME = 10_000;
+const MOST_BY_FAME = 5000;
 const MOST_OF_A_FRANCHISE = 2;
 /** A subject that is in the names of this share of its titles is itself a franchise. */
 const NAMED_SHARE = 0.4;

@@ -9,8 +9,6 @@ import { toneCosine } from "../candidates/tone";
  */
 const WEIGHT = { story: 12, tone: 2.8, people: 2.6, years: 0.35, register: 0.4, audience: 2 };
 const EVEN_ODDS = 1.1;
-/** An overlap in words and people that is more than chance. */
-const CLOSE = 0.06;
 const YEARS_SCALE = 5;
 
 /** Genres that set how a title speaks to its audience, whatever it is about. */
@@ -35,8 +33,7 @@ export function likenessTo(index: CandidateIndex, seed: Entry, audience?: Audien
     WEIGHT.years * Math.log(1 + Math.abs(seed.title.year - entry.title.year) / YEARS_SCALE) -
     WEIGHT.register * otherRegisters(entry) -
     EVEN_ODDS;
-  const isClose = (position: number) => story[position]! + people[position]! > CLOSE;
-  return { likeness, isClose };
+  return { likeness, story, people };
 }
 
 /** The score behind "Similar to…", from 0 to 1, the same both ways and comparable across pairs. */
