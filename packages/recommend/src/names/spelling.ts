@@ -18,19 +18,41 @@ const bucketsOf = (key: string) => [
   `${key[0]}${key.length}${key.at(-1)}`,
 ];
 
+/** One bit for each letter that a key has an odd number of. A typo flips at most two. */
+function lettersOf(key: string): number {
+  let bits = 0;
+  for (let at = 0; at < key.length; at++) bits ^= 1 << (key.charCodeAt(at) % 30);
+  return bits;
+}
+
+function hasMoreBits(bits: number, than: number): boolean {
+  let left = bits;
+  for (let cleared = 0; left !== 0 && cleared < than; cleared++) left &= left - 1;
+  return left !== 0;
+}
+
 /** Finds the keys that a misspelling may stand for. */
 export function createSpeller() {
   const buckets = new Map<string, string[]>();
+  // Beside each bucket's keys, so that nearly all of a large bucket is passed over unread.
+  const letters = new Map<string, number[]>();
   return {
     add(key: string) {
-      for (const bucket of bucketsOf(key)) append(buckets, bucket, key);
+      for (const bucket of bucketsOf(key)) {
+        append(buckets, bucket, key);
+        append(letters, bucket, lettersOf(key));
+      }
     },
 
     nearest(typed: string): string[] {
       let limit = typed.length < SHORTEST ? 0 : typed.length < SHORTEST_WITH_TWO_TYPOS ? 1 : 2;
       const best = new Set<string>();
+      const typedLetters = lettersOf(typed);
       for (const bucket of bucketsOf(typed)) {
-        for (const key of buckets.get(bucket) ?? []) {
+        const [keys = [], bits = []] = [buckets.get(bucket), letters.get(bucket)];
+        for (let at = 0; at < keys.length; at++) {
+          if (hasMoreBits(bits[at]! ^ typedLetters, 2 * limit)) continue;
+          const key = keys[at]!;
           if (Math.abs(key.length - typed.length) > limit) continue;
           const typos = isSwap(typed, key) ? Math.min(1, limit) : distance(typed, key);
           if (typos > limit) continue;
