@@ -2,7 +2,6 @@
 export const DAY_MS = 86_400_000;
 
 export const dayAt = (time: number) => new Date(time).toISOString().slice(0, 10);
-export const addDays = (day: string, days: number) => dayAt(Date.parse(day) + days * DAY_MS);
 export const yearOf = (day: string) => Number(day.slice(0, 4));
 
 /** Starts the list `step` items further along each day, so that its head is new every morning. */

@@ -1,11 +1,12 @@
 import { type TitleSummary, titleTypeSchema } from "@tracker/contract/titles";
 import { latestAirings } from "@tracker/db/catalog/airings";
 import { popularOfYear, popularTitles } from "@tracker/db/catalog/rankings";
+import { addDays } from "@tracker/library/aired";
 import { spread } from "@tracker/recommend/home/spread";
 
 import type { Context } from "../../context";
 import { daily, kept } from "../daily";
-import { addDays, DAY_MS, dayAt, yearOf } from "../days";
+import { DAY_MS, dayAt, yearOf } from "../days";
 import { recentlyWatched } from "./recently-watched";
 
 const RERANK_MS = 60_000;

@@ -1,9 +1,9 @@
 import type { ShelfTitle } from "@tracker/contract/shelves";
 import { seasonOpenings } from "@tracker/db/catalog/airings";
 import { unreleasedTitles } from "@tracker/db/catalog/rankings";
+import { addDays } from "@tracker/library/aired";
 
 import { daily } from "../daily";
-import { addDays } from "../days";
 
 const CANDIDATES = 400;
 

@@ -1,9 +1,9 @@
 import type { Db } from "@tracker/db/open";
+import { addDays } from "@tracker/library/aired";
 
 import type { Context } from "../../../context";
 import { titleDetail } from "../../catalog/titles";
 import { daily } from "../../daily";
-import { addDays } from "../../days";
 import { findOccasions } from "./occasions";
 import { type CatalogStory, writeStory } from "./write-story";
 

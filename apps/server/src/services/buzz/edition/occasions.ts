@@ -3,8 +3,9 @@ import type { TitleSummary } from "@tracker/contract/titles";
 import { type Airing, seasonClosings, seasonOpenings } from "@tracker/db/catalog/airings";
 import { popularOfYear, titlesReleasedOn } from "@tracker/db/catalog/rankings";
 import type { Db } from "@tracker/db/open";
+import { addDays } from "@tracker/library/aired";
 
-import { addDays, rotateDaily, yearOf } from "../../days";
+import { rotateDaily, yearOf } from "../../days";
 
 const ROUND_AGES = [10, 20, 25, 30, 40, 50, 60, 70, 75, 100];
 const TITLES_PER_ROUND_YEAR = 12;
