@@ -53,7 +53,7 @@ export function useVisitFor(stories: Story[] | undefined): Visit | undefined {
   useEffect(() => {
     if (visit || !stories) return;
     const ids = new Set(stories.flatMap(({ titles }) => titles.map(({ id }) => id)));
-    void Promise.all([...ids].map(library.readTitle)).then(() =>
+    void Promise.all([...ids].map((id) => library.readTitle(id))).then(() =>
       setEarly({ stories, visit: getDefaultStore().get(viewerAtom) }),
     );
   }, [visit, stories]);
