@@ -27,10 +27,10 @@ interface Props {
   details: ItemDetails;
 }
 
-/** Three columns on a phone, and more where there is room. */
+/** Three columns on most phones, two on the narrowest, and more where there is room. */
 export function useGrid() {
   const width = useContentWidth();
-  const columns = Math.max(3, Math.floor((width - 2 * GUTTER) / NARROWEST_CARD));
+  const columns = Math.max(width < 360 ? 2 : 3, Math.floor((width - 2 * GUTTER) / NARROWEST_CARD));
   const cardWidth = (width - 2 * GUTTER - GAP * (columns - 1)) / columns;
   return { columns, cardWidth, cellWidth: width / columns };
 }
