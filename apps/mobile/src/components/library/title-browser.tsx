@@ -68,6 +68,7 @@ export function TitleBrowser<Item extends BrowseItem>(props: Props<Item>) {
   const hidden = titleCount(items.length);
   return (
     <FlashList
+      testID="title-browser"
       data={shown}
       numColumns={asGrid ? grid.columns : 1}
       keyExtractor={({ title }) => title.id}
