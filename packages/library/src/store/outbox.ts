@@ -88,7 +88,7 @@ export function createOutbox(vault: Vault, newId: () => string, pause: () => Pro
       rewrite(
         records.map((record) => ({ record })),
         (stored, { record }) => ({
-          record: mergeRecords(stored?.record, record),
+          record: stored ? mergeRecords(stored.record, record) : record,
           waiting: stored?.waiting,
         }),
       ),
