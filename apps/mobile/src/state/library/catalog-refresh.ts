@@ -6,6 +6,7 @@ import { isPrivateId, NO_REVISION, type TitleFacts } from "@tracker/library/titl
 
 import { api } from "../api";
 import { isOfflineAtom, serverAddressAtom } from "../connection";
+import { progressAtom } from "../sync/client";
 import { library, libraryVersionAtom } from "./library";
 
 /** Titles that the device lacks come back in full, so fewer fit in one answer. */
@@ -40,6 +41,8 @@ export function keepCatalogFresh() {
   async function refresh() {
     timer = undefined;
     if (library.opening().state !== "open" || atoms.get(isOfflineAtom)) return;
+    // A large download comes first, and its end brings us back here.
+    if (atoms.get(progressAtom)?.direction === "down") return;
     if (running) return schedule(AFTER_CHANGE_MS);
     const everything = everythingDue;
     everythingDue = false;
@@ -91,6 +94,7 @@ export function keepCatalogFresh() {
   const stops = [
     atoms.sub(libraryVersionAtom, () => schedule(AFTER_CHANGE_MS)),
     atoms.sub(isOfflineAtom, () => schedule(AFTER_CHANGE_MS)),
+    atoms.sub(progressAtom, () => schedule(AFTER_CHANGE_MS)),
     atoms.sub(serverAddressAtom, refreshEverything),
   ];
   schedule(AFTER_LAUNCH_MS);
