@@ -1,5 +1,6 @@
 import type { SourceFile } from "@tracker/importers/files/archive";
 import type { DateOrder } from "@tracker/importers/files/dates";
+import { decodeText } from "@tracker/importers/files/text";
 import type { FormatName, HistoryList } from "@tracker/importers/history";
 import { ImportError } from "@tracker/importers/import-error";
 import { readHistory } from "@tracker/importers/read-history";
@@ -35,6 +36,9 @@ async function read({ files, dateOrder }: { files: SourceFile[]; dateOrder?: Dat
   }));
   send({ kind: "done", formats: history.formats, lists });
 }
+
+// The detector unpacks its models on first use, which can happen before any file is picked.
+decodeText(new TextEncoder().encode("Title,Date\nAmélie,2001-04-25"));
 
 addEventListener("message", ({ data }) => {
   read(data).catch((error: unknown) => {

@@ -6,6 +6,9 @@ export interface ExportReading extends ReadOptions {
   signal: AbortSignal;
 }
 
+/** Gets ready while the viewer picks files, and returns how to stand down. A phone has its code at hand. */
+export const prepareReading = () => () => {};
+
 /** Reads another tracker's files, in slices between which the screen draws. */
 export async function readExport(files: SourceFile[], options: ExportReading): Promise<History> {
   // Expo's TextDecoder knows only UTF-8, and the encoding detector asks it for others.

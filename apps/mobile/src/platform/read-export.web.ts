@@ -5,9 +5,23 @@ import { ImportError } from "@tracker/importers/import-error";
 import type { ExportReading } from "./read-export";
 import type { WorkerMessage } from "./read-export-worker";
 
+const startWorker = () => new Worker(new URL("./read-export-worker", window.location.href));
+let standby: Worker | undefined;
+
+export function prepareReading() {
+  standby ??= startWorker();
+  // One that failed to load is replaced at its turn, so that the failure is seen.
+  standby.addEventListener("error", () => (standby = undefined));
+  return () => {
+    standby?.terminate();
+    standby = undefined;
+  };
+}
+
 /** Reads in a worker, where decoding and parsing one large file hold up nothing. */
 export function readExport(files: SourceFile[], { signal, dateOrder, onProgress }: ExportReading) {
-  const worker = new Worker(new URL("./read-export-worker", window.location.href));
+  const worker = standby ?? startWorker();
+  standby = undefined;
   const parts: Omit<History, "formats" | "lists"> = {
     titles: [],
     captions: [],

@@ -13,6 +13,7 @@ interface WrittenDate {
 }
 
 const DAY_MS = 86_400_000;
+const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{3})?Z$/;
 const TIME =
   /[T\s,]+(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+)?))?\s*(?:([ap])\.?m\.?)?\s*(?:Z|UTC|GMT)?(?:([+-])(\d\d):?(\d\d)?)?/i;
 const YEAR_FIRST = /^(\d{4})(?:[-/.年] ?(\d{1,2})[-/.月] ?(\d{1,2})[.日]?|(\d\d)(\d\d))$/;
@@ -79,6 +80,9 @@ const localNoon = ({ year, month, day }: WrittenDate) =>
  * A time with no zone is UTC. With `dayOnly`, a time that a spreadsheet added is ignored.
  */
 export function readDate(text: string, order: DateOrder = "month-first", dayOnly = false) {
+  // Nearly every date in an export has this form, which the engine reads itself.
+  const instant = !dayOnly && ISO_INSTANT.test(text) ? Date.parse(text) : NaN;
+  if (instant > 2 * DAY_MS) return instant;
   if (/^0$|^0000-|(^|[ /.-])0001\b/.test(text)) return null;
   const date = readWritten(text, order);
   if (!date) return undefined;

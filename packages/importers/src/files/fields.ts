@@ -4,7 +4,7 @@ import { readDate } from "./dates";
 import { readFlag, readIds, readName, readNumber, readYear } from "./values";
 
 /** Fields of other trackers' JSON, any of which may be absent, null or of another type. */
-const loose = <T>(read: (value: unknown) => T) => z.unknown().optional().transform(read);
+const loose = <T>(read: (value: unknown) => T) => z.transform(read);
 const asText = (value: unknown) =>
   typeof value === "string" || typeof value === "number" ? String(value) : undefined;
 
@@ -13,10 +13,11 @@ export const name = loose((value) => readName(asText(value)));
 export const number = loose(readNumber);
 export const year = loose(readYear);
 export const flag = loose(readFlag);
-export const instant = loose((value) => {
+export function readInstant(value: unknown) {
   const written = asText(value);
   return (written && readDate(written)) || undefined;
-});
+}
+export const instant = loose(readInstant);
 export const ids = loose((value) => readIds(typeof value === "object" && value ? value : {}));
 
 export function listOf<T extends z.ZodType>(item: T) {

@@ -48,7 +48,7 @@ function readPlay(row: TraktRow, title: TitleRef, reading: Reading) {
   if (row.id && seen.has(key)) return true;
   seen.add(key);
 
-  const plays = [is.instant.parse(row.watched_at) ?? null];
+  const plays = [is.readInstant(row.watched_at) ?? null];
   if (title.type === "movie") return reading.history.watch("trakt", title, plays);
   if (!row.episode) return false;
   const { season, number, title: name, ids } = row.episode;

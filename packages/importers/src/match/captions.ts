@@ -51,6 +51,7 @@ export async function resolveCaptions(
   history: History,
   options: MatchOptions,
 ): Promise<HistoryTitle[]> {
+  if (history.captions.length === 0) return [];
   const resolved = new HistoryBuilder();
   const listedShows = new Map<string | undefined, TitleRef>();
   for (const title of history.titles) if (title.type === "show") listedShows.set(title.name, title);

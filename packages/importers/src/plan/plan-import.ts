@@ -94,10 +94,10 @@ export async function planImport(history: History, context: PlanContext): Promis
   const { edits, summary } = plan;
 
   const byTarget = new Map<string, { target: TitleSummary; title: HistoryTitle }>();
-  for (const [title, target] of targets) {
+  await forEachPaced([...targets], pause, ([title, target]) => {
     const other = byTarget.get(target.id)?.title;
     byTarget.set(target.id, { target, title: other ? combine(other, title) : title });
-  }
+  });
   const catalog = new Map(found.map((title) => [title.id, title]));
 
   for (const { target, title } of byTarget.values()) {

@@ -66,6 +66,7 @@ export async function planRestore(
   plan: ImportPlan,
   context: PlanContext,
 ) {
+  if (records.length === 0) return;
   const { library, pause } = context;
   const { summary } = plan;
   const views = new Map<string, TitleView>();

@@ -1,5 +1,6 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
+import { clsx } from "clsx";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
@@ -13,31 +14,30 @@ const NAMES_SHOWN = 20;
 
 export function ImportCounts({ summary }: { summary: ImportSummary }) {
   const { t } = useLingui();
-  const counts = [
+  const all = [
     [t`Movies`, summary.movies],
     [t`Shows`, summary.shows],
     [t`Watches`, summary.watches],
     [t`Ratings`, summary.ratings],
     [t`Lists`, summary.lists],
   ] as const;
+  const counts = all.filter(([, count]) => count > 0);
   return (
     <View className="flex-row flex-wrap gap-2">
-      {counts
-        .filter(([, count]) => count > 0)
-        .map(([label, count]) => (
-          <Card
-            key={label}
-            accessible
-            role="group"
-            aria-label={`${label}: ${count}`}
-            className="grow basis-[28%] p-3"
-          >
-            <Text variant="hero">{formatNumber(count)}</Text>
-            <Text variant="meta" tone="quiet">
-              {label}
-            </Text>
-          </Card>
-        ))}
+      {counts.map(([label, count]) => (
+        <Card
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${count}`}
+          className={clsx("grow p-3", counts.length === 4 ? "basis-2/5" : "basis-1/4")}
+        >
+          <Text variant="hero">{formatNumber(count)}</Text>
+          <Text variant="meta" tone="quiet">
+            {label}
+          </Text>
+        </Card>
+      ))}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useLingui } from "@lingui/react/macro";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
+import { useEffect } from "react";
 
 import { Button } from "@/components/ui/button";
 import { ProgressBar } from "@/components/ui/progress-bar";
@@ -12,6 +13,7 @@ import {
   type ImportStep,
   importStepAtom,
   matchHistory,
+  prepareImport,
   readFiles,
   resetImport,
 } from "@/state/transfer/import-flow";
@@ -166,6 +168,7 @@ function Done({ summary }: At<"done">) {
 
 export function ImportSteps() {
   const now = useAtomValue(importStepAtom);
+  useEffect(() => prepareImport(), []);
   switch (now.step) {
     case "working":
       return <Working {...now} />;

@@ -92,6 +92,10 @@ function Connected({ connection, onEdit }: { connection: TrackerConnection; onEd
           onPress={() => syncTracker({ asked: true })}
         />
       </Panel>
+      <RowGroup title={t`Connection`}>
+        <Row icon={IconKey} label={t`Signed in as ${account}`} hint={address} onPress={onEdit} />
+        <Row destructive icon={IconPlugOff} label={t`Disconnect`} onPress={confirmDisconnect} />
+      </RowGroup>
       {mismatches.length > 0 && (
         <RowGroup
           title={t`Numbered differently`}
@@ -116,10 +120,6 @@ function Connected({ connection, onEdit }: { connection: TrackerConnection; onEd
           ))}
         </RowGroup>
       )}
-      <RowGroup title={t`Connection`}>
-        <Row icon={IconKey} label={t`Signed in as ${account}`} hint={address} onPress={onEdit} />
-        <Row destructive icon={IconPlugOff} label={t`Disconnect`} onPress={confirmDisconnect} />
-      </RowGroup>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import { atom, getDefaultStore } from "jotai";
 
 import { pickFiles } from "@/platform/pick-files";
-import { readExport } from "@/platform/read-export";
+import { prepareReading, readExport } from "@/platform/read-export";
 import type { SourceFile } from "@tracker/importers/files/archive";
 import type { DateOrder } from "@tracker/importers/files/dates";
 import type { History } from "@tracker/importers/history";
@@ -46,6 +46,12 @@ function begin(stage: Stage) {
   return { signal, show, progress };
 }
 
+/** Loads the importer while the viewer picks files. If that fails, the import itself says so. */
+export function prepareImport() {
+  loadEngine().catch(() => {});
+  return prepareReading();
+}
+
 export function resetImport() {
   running.abort();
   atoms.set(importStepAtom, { step: "start" });
@@ -77,8 +83,6 @@ export async function matchHistory(history: History, { offline = false } = {}) {
 export async function readFiles(load: () => Promise<SourceFile[]>, dateOrder?: DateOrder) {
   const { signal, show, progress } = begin("reading");
   let files: SourceFile[] = [];
-  // Fetched while the files are read. If that fails, matching says so.
-  loadEngine().catch(() => {});
   try {
     files = await load();
     const onProgress = (done: number, total: number) => progress(done / total);
@@ -112,7 +116,7 @@ export async function carryOut({ edits, titles, summary }: ImportPlan) {
     const undo = await library.apply(edits, { titles, signal, onProgress: progress });
     if (!undo) return;
     publishLibrary();
-    await rememberImport(sourceName(summary.formats), undo);
+    rememberImport(sourceName(summary.formats), undo);
     // A cancel that came after the commit was too late, so the summary shows regardless.
     atoms.set(importStepAtom, { step: "done", summary });
   } catch (error) {

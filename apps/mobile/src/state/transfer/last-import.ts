@@ -27,29 +27,28 @@ export const lastImportAtom = preferenceAtom(
 /** Also kept in memory, so that a device too full to store it can still undo. */
 let latestUndo: Edit[] | undefined;
 
-export async function forgetLastImport() {
-  latestUndo = undefined;
+/** Replaces the stored undo. It gives up as soon as a later import or an undo supersedes it. */
+async function store(source: string, undo: Edit[] | undefined) {
+  latestUndo = undo;
   atoms.set(lastImportAtom, null);
   const storage = undoStorage();
   const keys = await storage.keys("");
   await storage.update([], () => keys.map((key) => [key, null]));
+  if (!undo) return;
+
+  const parts = batches(undo, countEntries);
+  for (const [index, part] of parts.entries()) {
+    await storage.update([], () => [[partKey(index), JSON.stringify(part)]]);
+    await pause();
+    if (latestUndo !== undo) return;
+  }
+  atoms.set(lastImportAtom, { source, at: Date.now(), parts: parts.length });
 }
 
-export async function rememberImport(source: string, undo: Edit[]) {
-  const parts = batches(undo, countEntries);
-  const storage = undoStorage();
-  try {
-    await forgetLastImport();
-    latestUndo = undo;
-    for (const [index, part] of parts.entries()) {
-      await storage.update([], () => [[partKey(index), JSON.stringify(part)]]);
-      await pause();
-    }
-    atoms.set(lastImportAtom, { source, at: Date.now(), parts: parts.length });
-  } catch {
-    latestUndo = undo;
-  }
-}
+export const rememberImport = (source: string, undo: Edit[]) =>
+  void store(source, undo).catch(() => {});
+
+export const forgetLastImport = () => store("", undefined);
 
 async function storedUndo(): Promise<Edit[]> {
   const storage = undoStorage();
