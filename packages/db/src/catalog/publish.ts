@@ -1,10 +1,10 @@
-import { indexTerms } from "@tracker/catalog/search/terms";
+import { indexTerms } from "@tracker/contract/search/terms";
 import type { TitleType } from "@tracker/contract/titles";
 
 import type { Db } from "../open";
 import { searchRowOf, writeSearchEntries } from "./search-index";
 
-const BATCH = 10_000;
+const BATCH = 25_000;
 
 interface StaleRow {
   key: number;

@@ -1,4 +1,4 @@
-import type { Match } from "@tracker/catalog/search/plan";
+import type { Match } from "@tracker/contract/search/run";
 
 import type { Db } from "../open";
 
@@ -45,7 +45,7 @@ export function knownWords(db: Db, spellings: readonly string[]): string[] {
 export interface SearchEntry {
   row: number;
   previousRow: number | null;
-  terms: string;
+  terms: string[];
   words: Iterable<string>;
 }
 
@@ -56,7 +56,8 @@ export function writeSearchEntries(db: Db, entries: SearchEntry[]) {
   );
   for (const { previousRow } of entries) if (previousRow !== null) remove.run(previousRow);
   // FTS5 writes a new segment whenever an id is lower than the one before.
-  for (const { row, terms } of entries.toSorted((a, b) => a.row - b.row)) insert.run(row, terms);
+  for (const { row, terms } of entries.toSorted((a, b) => a.row - b.row))
+    insert.run(row, terms.join(" "));
 
   const words = new Set(entries.flatMap((entry) => [...entry.words]));
   db.$client

@@ -1,7 +1,7 @@
-import { foldName, foldText } from "@tracker/contract/fold";
+import { foldName, foldText } from "../fold";
 
-/** Scripts written without spaces, or searched by syllable: each character is a word. */
-const UNSPACED = /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Hangul}\p{scx=Thai}]/gu;
+/** Thai, kana, Han and Hangul are written without spaces or searched by syllable: each character is a word. */
+const UNSPACED = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/g;
 const JOINED = /[\p{L}\p{N}]+(?:[-.·*/][\p{L}\p{N}]+)+/gu;
 
 export const wordsOf = (folded: string) =>
@@ -21,5 +21,5 @@ export function indexTerms(names: readonly string[], year?: number) {
     for (const joined of name.match(JOINED) ?? []) words.add(foldText(joined).replaceAll(" ", ""));
     marked.add(wholeNameTerm(wordsOf(foldName(name))));
   }
-  return { words, terms: [...words, ...marked].join(" ") };
+  return { words, terms: [...words, ...marked] };
 }

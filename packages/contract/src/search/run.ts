@@ -1,14 +1,24 @@
-import { foldName } from "@tracker/contract/fold";
-
+import { foldName } from "../fold";
 import { wholeNameTerm, wordsOf, yearTerm } from "./terms";
 import { oneSlipFrom } from "./typos";
 
 /** Every group must match, by any of its terms. A term that ends in `*` is the start of a word. */
 export type Match = string[][];
 
+export const MAX_RESULTS = 30;
+/** With fewer results than this, the query may hold a typo. */
+const FEW = 5;
 const MAX_WORDS = 16;
 const MAX_CORRECTIONS = 40;
 const YEAR = /^(?:18|19|20|21)\d\d$/;
+
+export interface SearchIndex<Hit> {
+  /** What matches, the most popular first. */
+  find(match: Match): Hit[];
+  /** Those of the spellings that some name contains. */
+  known: (spellings: string[]) => string[];
+  idOf(hit: Hit): string;
+}
 
 interface Reading {
   words: string[];
@@ -40,10 +50,10 @@ const allWords = ({ words, year }: Reading): Match => [
 
 function* forgiving(
   { words, year }: Reading,
-  known: (spellings: string[]) => string[],
+  known: SearchIndex<unknown>["known"],
 ): Generator<Match> {
   // One slip turns a short word into too many others, unless more words narrow it down.
-  const shortest = words.length > 1 ? 2 : 4;
+  const shortest = words.length > 1 ? 2 : 3;
   const corrections = words
     .slice(0, MAX_WORDS)
     .map((word) =>
@@ -54,24 +64,39 @@ function* forgiving(
   if (corrections.every((options) => !options.length)) return;
 
   const corrected = corrections.flatMap((options, at) =>
-    options.map((option) => words.with(at, option)),
+    options.map((option) => words.map((word, place) => (place === at ? option : word))),
   );
   yield [corrected.map((name) => wholeNameTerm(wordsOf(foldName(name.join(" "))))), ...year];
   yield [...asTyped(words).map((word, at) => [word, ...(corrections[at] ?? [])]), ...year];
 }
 
-/**
- * The matches to try for a query, best first: `strict` ones, and `loose` ones for when those find
- * little. `known` picks the spellings that the index holds.
- */
-export function planSearch(query: string, known: (spellings: string[]) => string[]) {
-  const readings = readingsOf(query);
-  function* loose(): Generator<Match> {
-    const dated = readings[1];
+function* looseMatches(
+  [plain, dated]: Reading[],
+  known: SearchIndex<unknown>["known"],
+): Generator<Match> {
+  if (dated) {
     // The year may be misremembered.
-    if (dated) yield wholeName({ ...dated, year: [] });
-    for (const reading of readings.toReversed()) yield* forgiving(reading, known);
-    if (dated) yield allWords({ ...dated, year: [] });
+    yield wholeName({ ...dated, year: [] });
+    yield* forgiving(dated, known);
   }
-  return { strict: [...readings.map(wholeName), ...readings.map(allWords)], loose: loose() };
+  if (plain) yield* forgiving(plain, known);
+  if (dated) yield allWords({ ...dated, year: [] });
+}
+
+/**
+ * Exact names, then names with all the words, then corrected ones. The server runs it over the whole
+ * catalog, and the app, when offline, over what it has cached.
+ */
+export function runSearch<Hit>(query: string, index: SearchIndex<Hit>): Hit[] {
+  const readings = readingsOf(query);
+  const found = new Map<string, Hit>();
+  function collect(matches: Iterable<Match>) {
+    for (const match of matches) {
+      for (const hit of index.find(match)) found.set(index.idOf(hit), hit);
+      if (found.size >= MAX_RESULTS) return;
+    }
+  }
+  collect([...readings.map(wholeName), ...readings.map(allWords)]);
+  if (found.size < FEW) collect(looseMatches(readings, index.known));
+  return [...found.values()].slice(0, MAX_RESULTS);
 }

@@ -1,0 +1,34 @@
+import { View } from "react-native";
+
+import { Plot } from "@/components/title/plot";
+import { roleLabel } from "@/components/title/wording";
+import { Avatar } from "@/components/ui/avatar";
+import { Text } from "@/components/ui/text";
+import type { PersonDetail } from "@tracker/contract/people";
+
+import { FollowButton } from "./follow-button";
+
+/** Their roles, the commonest first. */
+function rolesOf({ filmography }: PersonDetail) {
+  const all = filmography.flatMap(({ roles }) => roles);
+  const times = (role: string) => all.filter((each) => each === role).length;
+  return [...new Set(all)].sort((a, b) => times(b) - times(a));
+}
+
+export function PersonHeader({ person }: { person: PersonDetail }) {
+  return (
+    <View className="gap-4 pt-2 pb-4">
+      <View className="items-center gap-1 px-4">
+        <Avatar name={person.name} photoUrl={person.photoUrl} size={120} />
+        <Text role="heading" aria-level={2} variant="display" className="mt-3 text-center">
+          {person.name}
+        </Text>
+        <Text variant="caps" tone="quiet" className="mb-3 text-center">
+          {rolesOf(person).map(roleLabel).join(" · ")}
+        </Text>
+        <FollowButton person={person} />
+      </View>
+      {person.bio && <Plot text={person.bio} />}
+    </View>
+  );
+}
