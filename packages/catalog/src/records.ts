@@ -74,7 +74,7 @@ export interface Feed {
   label: string;
   /** It only adds to titles that other feeds bring. */
   isOverlay?: boolean;
-  batches: AsyncIterable<Entry[]> | Iterable<Entry[]>;
+  batches: AsyncIterable<Iterable<Entry>>;
 }
 
 export const unnamedEpisode = (number: number) => `Episode ${number}`;

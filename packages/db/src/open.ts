@@ -18,7 +18,7 @@ export const IN_MEMORY = ":memory:";
 
 const PRAGMAS = {
   // The catalog can be loaded again, whereas a member's acknowledged write must survive a power cut.
-  catalog: "pragma synchronous = normal; pragma cache_size = -65536",
+  catalog: "pragma synchronous = normal; pragma cache_size = -65536; pragma temp_store = memory",
   members: "pragma synchronous = full",
 };
 
@@ -49,6 +49,11 @@ export function openDatabase(name: keyof Databases, file: string, migrationsRoot
   // After migrating, since rebuilding a table would otherwise cascade deletes to its children.
   sqlite.run("pragma foreign_keys = on");
   return db;
+}
+
+/** A load writes all over the indexes, and is several times slower unless they fit in the cache. */
+export function tuneForLoading(catalog: Db) {
+  catalog.$client.run("pragma cache_size = -262144; pragma wal_autocheckpoint = 20000");
 }
 
 export const databaseFile = (dataDir: string, name: keyof Databases) =>

@@ -1,7 +1,6 @@
-import { headOf, type InputFile } from "./input-file";
-import { decodeText, findHeader, readSheet } from "./table";
+import type { InputFile } from "./input-file";
+import { findHeader, peek, readSheet } from "./table";
 
-const HEAD_BYTES = 64 * 1024;
 const COLUMNS = ["userid", "titleid", "rating"];
 /** As seconds, this is the year 5138; as milliseconds, 1973. */
 const LEAST_MILLISECONDS = 1e11;
@@ -24,7 +23,7 @@ export function instantOf(value: string | number): number {
 
 /** Each person's ratings, oldest first, and the rows that could not be read. */
 export async function readRatings(file: InputFile) {
-  const layout = findHeader(decodeText(await headOf(file, HEAD_BYTES)), (columns) =>
+  const layout = findHeader((await peek(file)).head, (columns) =>
     COLUMNS.every((name) => columns.includes(name)),
   );
   if (!layout) throw new Error("it has no header with the columns userId, titleId and rating");

@@ -4,14 +4,13 @@ import { catalogEntry, isOverlayLine } from "./catalog-line";
 import type { ImdbOptions } from "./imdb/choose";
 import { type ImdbProgress, readImdb } from "./imdb/read";
 import { imdbKindOf, type ImdbTable } from "./imdb/tables";
-import { bytesOf, headOf, type InputFile, type OnRead } from "./input-file";
+import { bytesOf, type InputFile, type OnRead } from "./input-file";
 import { readJsonDocument } from "./json-document";
 import { parseJson, readJsonLines } from "./json-lines";
 import { isOverlayHeader, readOverlaySheet } from "./overlay-sheet";
-import { decodeText, findHeader } from "./table";
+import { findHeader, peek } from "./table";
 import { tvmazeEntry } from "./tvmaze";
 
-const HEAD_BYTES = 32 * 1024;
 const UTF16 = "it is UTF-16 text; save it as UTF-8";
 
 type Recognised = { feed: Feed } | { imdb: ImdbTable } | { unknown: string };
@@ -35,36 +34,24 @@ function jsonFeed(file: InputFile, head: string, onRead?: OnRead): Feed {
 }
 
 async function recognise(file: InputFile, onRead?: OnRead): Promise<Recognised> {
-  const bytes = (await headOf(file, HEAD_BYTES)).subarray(0, HEAD_BYTES);
-  const head = decodeText(bytes);
+  const { head, isUtf16 } = await peek(file);
   if (!head.trim()) return { unknown: "it is empty" };
-
-  const imdb = findHeader(head, (columns) => imdbKindOf(columns) !== undefined);
-  const kind = imdb && imdbKindOf(imdb.columns);
-  if (kind)
-    return imdb.delimiter === "\t" && bytes.includes(0)
-      ? { unknown: UTF16 }
-      : { imdb: { kind, file, layout: imdb } };
 
   // Any line will do, since a bad first line must not keep the rest from loading.
   if (/^\s*(?:\[\s*)?\{\s*"/m.test(head) || /^\s*\[\s*\]\s*$/.test(head)) {
-    return bytes.includes(0) ? { unknown: UTF16 } : { feed: jsonFeed(file, head, onRead) };
+    return isUtf16 ? { unknown: UTF16 } : { feed: jsonFeed(file, head, onRead) };
   }
 
-  const sheet = findHeader(head, isOverlayHeader);
-  if (!sheet)
+  const layout = findHeader(head, (columns) => !!imdbKindOf(columns) || isOverlayHeader(columns));
+  if (!layout)
     return {
       unknown:
         "it is not catalog JSON Lines, an IMDb data set file, TVmaze JSON or an overlay sheet",
     };
-  return {
-    feed: {
-      source: "overlay",
-      label: file.label,
-      isOverlay: true,
-      batches: readOverlaySheet(file, sheet, onRead),
-    },
-  };
+  const kind = imdbKindOf(layout.columns);
+  if (kind) return isUtf16 ? { unknown: UTF16 } : { imdb: { kind, file, layout } };
+  const batches = readOverlaySheet(file, layout, onRead);
+  return { feed: { source: "overlay", label: file.label, isOverlay: true, batches } };
 }
 
 /**

@@ -1,13 +1,13 @@
-import { detect } from "chardet";
-import { decode } from "iconv-lite";
 import Papa from "papaparse";
 
 import { foldText } from "@tracker/contract/fold";
+import { decodeText } from "@tracker/importers/files/text";
 
 import { bytesOf, headOf, type InputFile, type OnRead } from "./input-file";
 import { linesOf } from "./lines";
 
 const DELIMITERS = ["\t", ",", ";", "|"];
+const HEAD_BYTES = 32 * 1024;
 const MAX_ROWS_ABOVE_HEADER = 30;
 const MAX_SHEET_BYTES = 100 * 1024 * 1024;
 
@@ -19,13 +19,21 @@ export interface TableLayout {
   headerLine: number;
 }
 
-export const decodeText = (bytes: Buffer) => decode(bytes, detect(bytes) ?? "utf8");
-
 /** Letter case, spaces and punctuation make no difference to a column's name. */
 export const columnName = (name: string) => foldText(name).replaceAll(" ", "");
 
 const parseRows = (text: string, delimiter: string) =>
   Papa.parse<string[]>(text.replace(/\r\n?/g, "\n"), { delimiter, newline: "\n" }).data;
+
+/** Enough of a file's top to tell its format. That takes only ASCII, which UTF-16 spaces out with zeros. */
+export async function peek(file: InputFile) {
+  const bytes = (await headOf(file, HEAD_BYTES)).subarray(0, HEAD_BYTES);
+  const head = bytes
+    .toString()
+    .replaceAll("\0", "")
+    .replace(/[\ufeff\ufffd]/g, "");
+  return { head, isUtf16: bytes.subarray(0, 8).includes(0) };
+}
 
 /** The first of a text's top lines that `isHeader` accepts, whichever way it is separated. */
 export function findHeader(
@@ -46,7 +54,9 @@ export async function readSheet(file: InputFile, { delimiter }: TableLayout, onR
   const bytes = await headOf(file, MAX_SHEET_BYTES + 1);
   if (bytes.length > MAX_SHEET_BYTES) throw new Error("a CSV file may hold at most 100 MB");
   onRead?.(file.size);
-  return parseRows(decodeText(bytes), delimiter);
+  const text = decodeText(bytes);
+  if (text === undefined) throw new Error("it is not text");
+  return parseRows(text, delimiter);
 }
 
 /** Tab-separated UTF-8 of any size, in which a quote is an ordinary character. */

@@ -31,6 +31,12 @@ export const personStore = perDatabase((db: Db) => {
     /** The best known first. */
     namesakes: (folded: string) => byName.all({ folded }),
 
+    namesOutside: (kind: string) =>
+      db.$client
+        .query("select folded from people where instr(identified_by, json_quote(?)) = 0")
+        .values(kind)
+        .map(([folded]) => String(folded)),
+
     save: (person: Omit<typeof people.$inferInsert, "stale">) => put({ ...person, stale: true }),
 
     saveAlias: rowWriter(db, personAliases),

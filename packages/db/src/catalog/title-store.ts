@@ -114,14 +114,23 @@ export const titleStore = perDatabase((db: Db) => {
         .map(({ imdb }) => imdb)
         .filter((id) => IMDB_ID.test(id)),
 
+    namesOutside: (source: string) =>
+      sqlite
+        .query(
+          "select folded from title_names n where not exists (select 1 from title_sources s where s.title_key = n.title_key and source = ?)",
+        )
+        .values(source)
+        .map(([folded]) => String(folded)),
+
     /** Titles of the type that share a name, within a year, and that `source` has not given yet. */
     namesakeKeys(
       title: Pick<StoredTitle, "name" | "altNames" | "type" | "year">,
       source: string,
+      mayExist: (folded: string) => boolean,
     ): number[] {
-      const rows = [...foldedNames(title)].flatMap((name) =>
-        byName.all(name, title.type, title.year, source),
-      );
+      const rows = [...foldedNames(title)]
+        .filter(mayExist)
+        .flatMap((name) => byName.all(name, title.type, title.year, source));
       return [...new Set(rows.map((row) => row.key))];
     },
 

@@ -7,6 +7,7 @@ import { filesAt, type InputFile } from "@tracker/catalog/read/input-file";
 import { feedsOf } from "@tracker/catalog/read/recognise";
 import { titleStore } from "@tracker/db/catalog/title-store";
 import { findTitleKey, summaryByKey } from "@tracker/db/catalog/titles";
+import { tuneForLoading } from "@tracker/db/open";
 
 import type { Context } from "../../context";
 import { fromCaller, isAddress } from "../../locations";
@@ -34,6 +35,7 @@ export async function loadFiles(
     ...listener
   }: LoadListener & { minVotes?: number } = {},
 ) {
+  tuneForLoading(context.catalog);
   const downloads = mkdtempSync(join(tmpdir(), "tracker-download-"));
   try {
     const files: InputFile[] = [];

@@ -1,10 +1,14 @@
 import type { Db } from "@tracker/db/open";
 
+import type { NameFilter } from "./name-filter";
+
 /** One transaction of a load. */
 export interface Step {
   db: Db;
   source: string;
   revision: number;
+  /** Names of the titles that the source has not given, and of the people to whom it has given no id. */
+  others: { titles: NameFilter; people: NameFilter };
 }
 
 export type Outcome = "added" | "updated" | "unchanged";

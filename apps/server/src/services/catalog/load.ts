@@ -2,6 +2,7 @@ import { scaleByStanding } from "@tracker/catalog/popularity";
 import type { Entry, Feed, TitleRecord } from "@tracker/catalog/records";
 import { kindOf } from "@tracker/catalog/sources";
 import { inRevision, writeMark } from "@tracker/db/catalog/marks";
+import { personStore } from "@tracker/db/catalog/person-store";
 import {
   countStale,
   publishPeople,
@@ -10,9 +11,11 @@ import {
   savePopularities,
 } from "@tracker/db/catalog/publish";
 import { compactSearchIndex } from "@tracker/db/catalog/search-index";
+import { titleStore } from "@tracker/db/catalog/title-store";
 
 import type { Context } from "../../context";
 import type { Outcome, Refusal, Step } from "./load-step";
+import { nameFilter } from "./name-filter";
 import { placeDoubtful, placeTitle } from "./place-title";
 import { storePerson } from "./store-people";
 import { applyOverlay } from "./store-title";
@@ -45,8 +48,12 @@ async function storeFeed(
   { onFault }: LoadListener,
 ) {
   const { source, label } = feed;
+  const others = {
+    titles: nameFilter(() => titleStore(db).namesOutside(source)),
+    people: nameFilter(() => personStore(db).namesOutside(kindOf(source))),
+  };
   const inStep = (work: (step: Step) => void) =>
-    inRevision(db, clock(), (revision) => work({ db, source, revision }));
+    inRevision(db, clock(), (revision) => work({ db, source, revision, others }));
   const skip = (reason: string, count = 1) =>
     report.skipped.set(reason, (report.skipped.get(reason) ?? 0) + count);
   const seen = new Set<string>();
@@ -71,7 +78,7 @@ async function storeFeed(
     for (const outcome of placeDoubtful(step, doubtful.splice(0))) report[outcome] += 1;
   }
 
-  function storeBatch(step: Step, entries: Entry[]) {
+  function storeBatch(step: Step, entries: Iterable<Entry>) {
     for (const entry of entries) {
       if (entry.kind === "left-out") {
         skip(entry.reason, entry.count);

@@ -18,7 +18,7 @@ function mayBe({ db, source }: Step, titleKey: number, given: TitleRecord): bool
 function namesakePairs(step: Step, given: TitleRecord) {
   const store = titleStore(step.db);
   return store
-    .namesakeKeys(given, step.source)
+    .namesakeKeys(given, step.source, step.others.titles.mayHave)
     .filter((held) => mayBe(step, held, given))
     .map((held) => {
       const namesake = { ...store.get(held).title, credits: store.credits(held) };

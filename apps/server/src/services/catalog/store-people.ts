@@ -8,17 +8,21 @@ import type { Outcome, Step } from "./load-step";
 
 /** The namesake who is this person. One whom the same source knows by another id is someone else. */
 function findNamesake(
-  { db, source }: Step,
-  { id, name }: PersonRecord,
-  colleagues: ReadonlySet<number>,
+  { db, source, others }: Step,
+  id: string | undefined,
+  folded: string,
+  colleagues?: ReadonlySet<number>,
 ) {
+  if (id && !others.people.mayHave(folded)) return undefined;
   const namesakes = personStore(db)
-    .namesakes(foldText(name) || name)
+    .namesakes(folded)
     .filter(({ identifiedBy }) => !id || !identifiedBy.includes(kindOf(source)));
-  const onTitle = namesakes.find(({ key }) => colleagues.has(key));
+  const onTitle = namesakes.find(({ key }) => colleagues?.has(key));
   if (onTitle || !id || namesakes.length === 1) return onTitle ?? namesakes[0];
   return namesakes.find(({ identifiedBy }) => !identifiedBy.length);
 }
+
+const idFromName = (folded: string) => `person-${folded.replaceAll(" ", "-").slice(0, 150)}`;
 
 function update({ db, revision }: Step, held: HeldPerson, changes: Partial<HeldPerson>): Outcome {
   const person = { ...held, ...changes };
@@ -43,23 +47,15 @@ export function storePerson(step: Step, given: PersonRecord, colleagues?: Readon
 
   const folded = foldText(name) || name;
   const identifiedBy = id ? [kindOf(step.source)] : [];
-  const madeUpId = `person-${folded.replaceAll(" ", "-").slice(0, 150)}`;
-  const held =
-    known === undefined
-      ? (findNamesake(step, given, colleagues ?? new Set()) ??
-        store.get((!id && findPersonKey(step.db, madeUpId)) || 0))
-      : store.get(known);
+  const namesake = known === undefined ? findNamesake(step, id, folded, colleagues) : undefined;
+  // Someone renamed since keeps the id that their earlier name made.
+  const heldKey =
+    known ?? (namesake || id ? undefined : findPersonKey(step.db, idFromName(folded)));
+  const held = heldKey === undefined ? namesake : store.get(heldKey);
   if (!held) {
-    const key = store.save({
-      id: id ?? madeUpId,
-      name,
-      folded,
-      photoUrl,
-      bio,
-      identifiedBy,
-      popularity: 0,
-    });
-    return { key, outcome: "added" as const };
+    if (!id) step.others.people.add(folded);
+    const person = { id: id ?? idFromName(folded), name, folded, photoUrl, bio, identifiedBy };
+    return { key: store.save({ ...person, popularity: 0 }), outcome: "added" as const };
   }
 
   if (id && known === undefined) store.saveAlias({ id, personKey: held.key });

@@ -9,6 +9,8 @@ import { chooseTitles, type ImdbOptions, readRatings, TYPES } from "./choose";
 import { idNumber, type ImdbTable, ImdbTables } from "./tables";
 
 const TITLES_A_BUCKET = 2500;
+/** Storing a batch rewrites most pages of every index, so there must be few. */
+const TITLES_A_BATCH = 20 * TITLES_A_BUCKET;
 /** A long show's crew row lists everyone who made one episode, which makes none of them its author. */
 const MAX_CREW = 4;
 const BILLING = { director: -1, writer: 1000 };
@@ -116,7 +118,7 @@ export async function* readImdb(
   files: ImdbTable[],
   options: ImdbOptions,
   progress: ImdbProgress = {},
-): AsyncGenerator<Entry[]> {
+): AsyncGenerator<Iterable<Entry>> {
   const tables = new ImdbTables(files, progress.onRead);
   const ratingOf = await readRatings(tables);
   const ranks = await chooseTitles(tables, ratingOf, options);
@@ -139,13 +141,15 @@ export async function* readImdb(
   for (const id of options.heldIds()) if (ratingOf(id)) file(["rated", id]);
   yield tables.skipped();
 
-  for (let bucket = 0; bucket * TITLES_A_BUCKET < ranks.size; bucket++) {
-    const titles = assembleTitles(buckets.take(bucket), {
-      ratingOf,
-      names,
-      heldTitle: options.heldTitle,
-    });
-    yield titles.map((title): Entry => ({ kind: "title", place: title.id, title }));
-    progress.onAssembled?.(Math.min(ranks.size, (bucket + 1) * TITLES_A_BUCKET), ranks.size);
+  const lookups = { ratingOf, names, heldTitle: options.heldTitle };
+  function* entriesFrom(first: number): Generator<Entry> {
+    const end = Math.min(ranks.size, first + TITLES_A_BATCH);
+    for (let rank = first; rank < end; rank += TITLES_A_BUCKET) {
+      for (const title of assembleTitles(buckets.take(rank / TITLES_A_BUCKET), lookups)) {
+        yield { kind: "title", place: title.id, title };
+      }
+      progress.onAssembled?.(Math.min(end, rank + TITLES_A_BUCKET), ranks.size);
+    }
   }
+  for (let first = 0; first < ranks.size; first += TITLES_A_BATCH) yield entriesFrom(first);
 }
