@@ -165,11 +165,12 @@ export function createLibrary({
 
   const open = () => (opened ??= readAll().catch(() => report("failed", 0)));
 
-  /** Reads one title ahead of its turn. */
-  async function readTitle(id: string) {
-    if (opening.state !== "reading" || recordOf(id)) return;
+  /** Reads a title, or a few, ahead of their turn. */
+  async function readTitle(...ids: string[]) {
+    const unread = ids.filter((id) => !recordOf(id));
+    if (opening.state !== "reading" || unread.length === 0) return;
     // Storage that cannot be read fails the opening too, which reports it.
-    await vault.load([TITLE_RECORDS + id]).catch(() => {});
+    await vault.load(unread.map((id) => TITLE_RECORDS + id)).catch(() => {});
   }
 
   return {

@@ -53,9 +53,9 @@ export function useVisitFor(stories: Story[] | undefined): Visit | undefined {
   useEffect(() => {
     if (visit || !stories) return;
     const ids = new Set(stories.flatMap(({ titles }) => titles.map(({ id }) => id)));
-    void Promise.all([...ids].map((id) => library.readTitle(id))).then(() =>
-      setEarly({ stories, visit: getDefaultStore().get(viewerAtom) }),
-    );
+    void library
+      .readTitle(...ids)
+      .then(() => setEarly({ stories, visit: getDefaultStore().get(viewerAtom) }));
   }, [visit, stories]);
   return visit ?? (early?.stories === stories ? early?.visit : undefined);
 }
