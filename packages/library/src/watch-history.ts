@@ -1,4 +1,4 @@
-import { dateOfDay, dayNumber } from "./stats/calendar-days";
+import { dateOfDay, dayCounter } from "./stats/calendar-days";
 import type { TrackedTitle } from "./title-view";
 import type { Watch } from "./watches";
 
@@ -22,9 +22,10 @@ const latestFirst = ({ view: a, watch: x }: HistoryEntry, { view: b, watch: y }:
 /** Every watch by day, newest first, with the undated ones last. */
 export function historyOf(library: readonly TrackedTitle[]): HistoryDay[] {
   const byDay = new Map<number, HistoryEntry[]>();
+  const dayOf = dayCounter();
   for (const view of library)
     for (const watch of view.watches) {
-      const day = watch.at === null ? -Infinity : dayNumber(watch.at);
+      const day = watch.at === null ? -Infinity : dayOf(watch.at);
       const entries = byDay.get(day);
       if (entries) entries.push({ view, watch });
       else byDay.set(day, [{ view, watch }]);

@@ -1,5 +1,5 @@
 import type { TrackedTitle } from "../title-view";
-import { dayNumber } from "./calendar-days";
+import { dayCounter } from "./calendar-days";
 
 export interface Sums {
   minutes: number;
@@ -55,11 +55,12 @@ export function tallyWatches(
   const byDay = new Map<number, DaySums>();
   const undated = noSums(0);
   const titles: TitleSums[] = [];
+  const dayOf = dayCounter();
   let untimed = 0;
 
   const sumsAt = (at: number | null) => {
     if (at === null) return undated;
-    const day = dayNumber(at);
+    const day = dayOf(at);
     let sums = byDay.get(day);
     if (!sums) byDay.set(day, (sums = noSums(day)));
     return sums;

@@ -28,6 +28,8 @@ import { naturalSort, SortButton } from "./sort-button";
 import { titleCount } from "./title-count";
 
 const SORTS = ["added", "watched", "title", "year", "rating", "runtime"] as const;
+/** Drawn in one pass. By default the list adds two rows at a time and measures after each. */
+const FIRST_SCREENFUL = { initialDrawBatchSize: 8 };
 const NO_FILTER: BrowseFilter = {};
 
 interface Props<Item> {
@@ -70,6 +72,7 @@ export function TitleBrowser<Item extends BrowseItem>(props: Props<Item>) {
     <FlashList
       testID="title-browser"
       data={shown}
+      overrideProps={FIRST_SCREENFUL}
       numColumns={asGrid ? grid.columns : 1}
       keyExtractor={({ title }) => title.id}
       renderItem={({ item, index }) =>

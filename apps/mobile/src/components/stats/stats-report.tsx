@@ -3,6 +3,7 @@ import { useLingui } from "@lingui/react/macro";
 import IconCalendarStats from "@tabler/icons-react-native/IconCalendarStats";
 import IconDna2 from "@tabler/icons-react-native/IconDna2";
 import { router } from "expo-router";
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { ScreenScroll } from "@/components/shell/screen";
@@ -87,6 +88,8 @@ function Dna({ dna }: Pick<Stats, "dna">) {
 
 export function StatsReport() {
   const stats = useFocusedAtom(statsAtom);
+  // The score and achievements lie below the first screenful, so they follow its paint.
+  const painted = useDeferredValue(true, false);
   return (
     <ScreenScroll tabIndex={0}>
       <View>
@@ -95,8 +98,8 @@ export function StatsReport() {
       </View>
       <RecapYears years={stats.years} />
       <Dna dna={stats.dna} />
-      <ScoreCard counts={stats.scoreCounts} />
-      <AchievementGrid achievements={stats.achievements} />
+      {painted && <ScoreCard counts={stats.scoreCounts} />}
+      {painted && <AchievementGrid achievements={stats.achievements} />}
     </ScreenScroll>
   );
 }
