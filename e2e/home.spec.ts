@@ -79,8 +79,8 @@ test("a followed person gets a shelf, and their stories are in For you", async (
   const credits = [{ name: "Al Pacino", role: "cast" }];
   await server.load([{ id: "encore", type: "movie", name: "Encore", year: 2027, credits }]);
   await page.goto("/person/person-al-pacino");
-  await button(page, /^Follow/).click();
-  await expect(button(page, /^(Following|Unfollow)/)).toBeVisible();
+  await button(page, "Follow").click();
+  await expect(button(page, "Following")).toBeVisible();
   await page.goto("/");
   await expect(section(page, "From people you follow")).toContainText("Al Pacino · 2027");
   await button(page, "See all: Buzz").click();

@@ -2,13 +2,17 @@ import { useQuery } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 
+import { MAX_FOLLOWED_PEOPLE } from "@tracker/contract/shelves";
+
 import { api, queries } from "../api";
+import { followedPeopleAtom } from "../followed-people";
 import { libraryReadAtom } from "../library/atoms";
-import { followedPeopleAtom } from "./visit";
 
 /** Every shelf that the server ranks, in one request. */
 export function useCatalogShelves() {
-  const people = useAtomValue(followedPeopleAtom);
+  const people = useAtomValue(followedPeopleAtom)
+    .slice(0, MAX_FOLLOWED_PEOPLE)
+    .map(({ id }) => id);
   const enabled = useAtomValue(libraryReadAtom);
   const askedFor = people.join();
   const query = useQuery({

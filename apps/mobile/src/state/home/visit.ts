@@ -1,18 +1,10 @@
 import { atom } from "jotai";
 
-import { MAX_FOLLOWED_PEOPLE } from "@tracker/contract/shelves";
-
 import { readStoriesAtom } from "../buzz/reading";
-import { dismissedAtom, followsAtom, libraryReadAtom, trackedTitlesAtom } from "../library/atoms";
+import { followedPeopleAtom } from "../followed-people";
+import { dismissedAtom, libraryReadAtom, trackedTitlesAtom } from "../library/atoms";
 
-export const followedPeopleAtom = atom((get) =>
-  get(followsAtom)
-    .filter(({ targetType }) => targetType === "person")
-    .slice(0, MAX_FOLLOWED_PEOPLE)
-    .map(({ targetId }) => targetId),
-);
-
-const idsOf = (titles: readonly { id: string }[]) => new Set(titles.map(({ id }) => id));
+const idsOf = (items: readonly { id: string }[]) => new Set(items.map(({ id }) => id));
 
 export const viewerAtom = atom((get) => {
   const titles = get(trackedTitlesAtom);
@@ -23,7 +15,7 @@ export const viewerAtom = atom((get) => {
     unwanted: idsOf([...dropped, ...get(dismissedAtom)]),
     interests: {
       titleIds: idsOf(titles.filter(({ status }) => status !== "dropped")),
-      personIds: new Set(get(followedPeopleAtom)),
+      personIds: idsOf(get(followedPeopleAtom)),
     },
     readStories: new Set(get(readStoriesAtom)),
   };
