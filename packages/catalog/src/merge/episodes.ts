@@ -28,9 +28,8 @@ function distinct(given: Episode[]): Episode[] {
 
 /** By id, else by season and number; by running order where only one side numbers seasons by year. */
 function pair(held: StoredEpisode[], given: Episode[]): Map<StoredEpisode, Episode> {
-  const byId = new Map(
-    held.flatMap((each) => [each.id, ...(each.aliases ?? [])].map((id) => [id, each])),
-  );
+  const byId = new Map(held.map((each) => [each.id, each]));
+  const byAlias = new Map(held.flatMap((each) => (each.aliases ?? []).map((id) => [id, each])));
   const bySlot = new Map(held.map((each) => [slotOf(each), each]));
   if (isByYear(held) !== isByYear(given)) {
     const ours = regular(held);
@@ -40,7 +39,9 @@ function pair(held: StoredEpisode[], given: Episode[]): Map<StoredEpisode, Episo
   const pairs = new Map<StoredEpisode, Episode>();
   const take = (match: StoredEpisode | undefined, episode: Episode) =>
     match !== undefined && !pairs.has(match) && pairs.set(match, episode);
-  const withoutId = given.filter((each) => !take(byId.get(each.id), each));
+  const withoutId = given
+    .filter((each) => !take(byId.get(each.id), each))
+    .filter((each) => !take(byAlias.get(each.id), each));
   for (const each of withoutId) take(bySlot.get(slotOf(each)), each);
   return pairs;
 }

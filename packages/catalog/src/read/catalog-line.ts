@@ -6,12 +6,12 @@ import { spellGenres } from "../genres";
 import { type Entry, episodeIdOf, type TitleRecord, unnamedEpisode } from "../records";
 import * as field from "./fields";
 
-const { optional, listOf } = field;
+const { optional, listOf, numeric, word } = field;
 
 const episodeLine = z.object({
   id: optional(field.id),
-  season: z.int().min(0).max(9999),
-  number: z.int().min(0).max(1_000_000),
+  season: numeric(z.int().min(0).max(9999)),
+  number: numeric(z.int().min(0).max(1_000_000)),
   name: optional(field.name),
   airDate: optional(field.dateOrYear),
   airsAt: optional(field.instant),
@@ -30,7 +30,7 @@ const seasonLine = z.object({
 
 const titleLine = z.object({
   id: field.id,
-  type: titleTypeSchema,
+  type: word(titleTypeSchema),
   name: field.name,
   year: field.year,
   altNames: listOf(field.name, 500),
@@ -43,14 +43,14 @@ const titleLine = z.object({
   posterUrl: optional(field.link),
   backdropUrl: optional(field.link),
   trailerUrl: optional(field.link),
-  popularity: optional(z.number().min(0)),
-  score: optional(z.number().min(0).max(10)),
+  popularity: optional(numeric(z.number().min(0))),
+  score: optional(numeric(z.number().min(0).max(10))),
   externalIds: field.externalIds,
   credits: listOf(
     z.object({
       id: optional(field.id),
       name: field.name,
-      role: creditRoleSchema,
+      role: word(creditRoleSchema),
       character: optional(field.name),
     }),
     2000,
@@ -70,7 +70,7 @@ const personLine = z.object({
 
 const overlayLine = z.object({
   id: optional(field.id),
-  type: optional(titleTypeSchema),
+  type: optional(word(titleTypeSchema)),
   externalIds: field.externalIds,
   providers: optional(field.providers),
   trailerUrl: optional(field.link),

@@ -20,10 +20,20 @@ export const id = z.preprocess(
   text(200),
 );
 
-export const year = z.int().min(1800).max(2200);
+/** Exports from spreadsheets write numbers as text, and words in any case. */
+export const numeric = <T extends z.ZodType>(schema: T) =>
+  z.preprocess(
+    (value) => (typeof value === "string" && /^\d+(?:\.\d+)?$/.test(value) ? Number(value) : value),
+    schema,
+  );
+
+export const word = <T extends z.ZodType>(schema: T) =>
+  z.preprocess((value) => (typeof value === "string" ? value.trim().toLowerCase() : value), schema);
+
+export const year = numeric(z.int().min(1800).max(2200));
 
 /** Sources write 0 for a length that they do not know. */
-export const minutes = optional(z.number().min(0).max(100_000)).transform(
+export const minutes = optional(numeric(z.number().min(0).max(100_000))).transform(
   (value) => Math.round(value ?? 0) || undefined,
 );
 

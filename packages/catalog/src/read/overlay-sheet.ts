@@ -30,7 +30,7 @@ function rowEntry(row: string[], columns: string[], place: string): Entry {
     const cell = row[columns.findIndex((column) => names.includes(column))];
     return [field, cell?.trim() || undefined] as const;
   });
-  const { region, providers, type, ...line } = Object.fromEntries(cells);
+  const { region, providers, ...line } = Object.fromEntries(cells);
   if (providers && !region) return { kind: "fault", place, reason: "providers need a region" };
   if (row.slice(columns.length).some((cell) => cell.trim())) {
     return {
@@ -45,7 +45,7 @@ function rowEntry(row: string[], columns: string[], place: string): Entry {
   return overlayEntry(
     {
       ...line,
-      type: type?.toLowerCase(),
+
       providers: listsProviders ? { [region]: names } : undefined,
     },
     place,

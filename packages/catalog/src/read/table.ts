@@ -17,6 +17,8 @@ export interface TableLayout {
   columns: string[];
   /** The header's line number. */
   headerLine: number;
+  /** A spreadsheet has put quotes around its cells. */
+  isQuoted: boolean;
 }
 
 /** Letter case, spaces and punctuation make no difference to a column's name. */
@@ -43,7 +45,8 @@ export function findHeader(
   for (const [at, line] of text.split(/\r\n?|\n/, MAX_ROWS_ABOVE_HEADER).entries()) {
     for (const delimiter of DELIMITERS) {
       const columns = parseRows(line, delimiter)[0]?.map(columnName) ?? [];
-      if (isHeader(columns)) return { delimiter, columns, headerLine: at + 1 };
+      if (isHeader(columns))
+        return { delimiter, columns, headerLine: at + 1, isQuoted: line.includes('"') };
     }
   }
   return undefined;

@@ -9,14 +9,16 @@ export const MAX_RESULTS = 30;
 /** With fewer results than this, the query may hold a typo. */
 const FEW = 5;
 const MAX_WORDS = 16;
-const MAX_CORRECTIONS = 40;
+
 const YEAR = /^(?:18|19|20|21)\d\d$/;
 
-export interface SearchIndex<Hit> {
+/** Picks those of the spellings that some name contains. */
+type Known = (spellings: string[]) => string[];
+
+interface SearchIndex<Hit> {
   /** What matches, the most popular first. */
   find(match: Match): Hit[];
-  /** Those of the spellings that some name contains. */
-  known: (spellings: string[]) => string[];
+  known: Known;
   idOf(hit: Hit): string;
 }
 
@@ -48,39 +50,36 @@ const allWords = ({ words, year }: Reading): Match => [
   ...year,
 ];
 
-function* forgiving(
-  { words, year }: Reading,
-  known: SearchIndex<unknown>["known"],
-): Generator<Match> {
-  // One slip turns a short word into too many others, unless more words narrow it down.
-  const shortest = words.length > 1 ? 2 : 3;
-  const corrections = words
-    .slice(0, MAX_WORDS)
-    .map((word) =>
-      word.length < shortest || word.length > 30
-        ? []
-        : known(oneSlipFrom(word)).slice(0, MAX_CORRECTIONS),
-    );
+/** Whole names with one word corrected; then, if `broadly`, any name with the words or their corrections. */
+function* forgiving({ words, year }: Reading, known: Known, broadly: boolean): Generator<Match> {
+  // One slip turns a short word into too many others, unless a longer one narrows it down.
+  const isTelling = words.some((word) => word.length >= 4);
+  const corrections = words.slice(0, MAX_WORDS).map((word) => {
+    const isCorrectable = word.length >= (isTelling ? 2 : 3) && word.length <= 30;
+    return isCorrectable ? known(oneSlipFrom(word)) : [];
+  });
   if (corrections.every((options) => !options.length)) return;
 
   const corrected = corrections.flatMap((options, at) =>
     options.map((option) => words.map((word, place) => (place === at ? option : word))),
   );
   yield [corrected.map((name) => wholeNameTerm(wordsOf(foldName(name.join(" "))))), ...year];
+  if (!broadly || !isTelling) return;
   yield [...asTyped(words).map((word, at) => [word, ...(corrections[at] ?? [])]), ...year];
 }
 
 function* looseMatches(
   [plain, dated]: Reading[],
-  known: SearchIndex<unknown>["known"],
+  known: Known,
+  broadly: boolean,
 ): Generator<Match> {
   if (dated) {
     // The year may be misremembered.
     yield wholeName({ ...dated, year: [] });
-    yield* forgiving(dated, known);
+    yield* forgiving(dated, known, broadly);
   }
-  if (plain) yield* forgiving(plain, known);
-  if (dated) yield allWords({ ...dated, year: [] });
+  if (plain) yield* forgiving(plain, known, broadly);
+  if (dated && broadly) yield allWords({ ...dated, year: [] });
 }
 
 /**
@@ -97,6 +96,6 @@ export function runSearch<Hit>(query: string, index: SearchIndex<Hit>): Hit[] {
     }
   }
   collect([...readings.map(wholeName), ...readings.map(allWords)]);
-  if (found.size < FEW) collect(looseMatches(readings, index.known));
+  if (found.size < FEW) collect(looseMatches(readings, index.known, found.size === 0));
   return [...found.values()].slice(0, MAX_RESULTS);
 }

@@ -31,6 +31,7 @@ function FilmographyHeading({ work }: { work: Work }) {
 /** A person's titles under their years, newest first, below `header`. */
 export function Filmography({ work, header }: { work: Work; header: ReactElement }) {
   const { bottom } = useSafeAreaInsets();
+  const rolesVary = new Set(work.flatMap(({ roles }) => roles)).size > 1;
   return (
     <FlashList
       data={work}
@@ -48,7 +49,10 @@ export function Filmography({ work, header }: { work: Work; header: ReactElement
               {title.year}
             </Text>
           )}
-          <TitleRow title={title} caption={roles.map(roleLabel).join(", ")} />
+          <TitleRow
+            title={title}
+            caption={rolesVary ? roles.map(roleLabel).join(", ") : undefined}
+          />
         </>
       )}
       contentContainerStyle={{ paddingBottom: bottom + 32 }}

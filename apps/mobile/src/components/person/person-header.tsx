@@ -17,7 +17,7 @@ function rolesOf({ filmography }: PersonDetail) {
 
 export function PersonHeader({ person }: { person: PersonDetail }) {
   return (
-    <View className="gap-4 pt-2 pb-4">
+    <View className="gap-6 pt-2 pb-4">
       <View className="items-center gap-1 px-4">
         <Avatar name={person.name} photoUrl={person.photoUrl} size={120} />
         <Text role="heading" aria-level={2} variant="display" className="mt-3 text-center">

@@ -1,14 +1,25 @@
-import { createWriteStream, mkdtempSync } from "node:fs";
+import { createWriteStream, mkdirSync, mkdtempSync, readdirSync, rmSync, statSync } from "node:fs";
 import { basename, join } from "node:path";
 import { pipeline } from "node:stream/promises";
 
 const MAX_BYTES = 4 * 1024 ** 3;
+const DAY_MS = 24 * 60 * 60_000;
 const TIMEOUT_MS = 60 * 60_000;
 
 /** An address without the password or key that it may hold. */
 export function addressLabel(address: string) {
   const { origin, pathname } = new URL(address);
   return origin + pathname;
+}
+
+/** A folder for one load's downloads. It also clears out what killed loads left a day ago. */
+export function downloadFolder(dataDir: string) {
+  const all = join(dataDir, "downloads");
+  mkdirSync(all, { recursive: true });
+  for (const earlier of readdirSync(all).map((name) => join(all, name))) {
+    if (Date.now() - statSync(earlier).mtimeMs > DAY_MS) rmSync(earlier, { recursive: true });
+  }
+  return mkdtempSync(join(all, "load-"));
 }
 
 /** Saves what an address serves below `folder`, since readers go through a file more than once. */

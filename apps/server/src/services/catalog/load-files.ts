@@ -1,6 +1,4 @@
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { rmSync } from "node:fs";
 
 import type { ImdbOptions } from "@tracker/catalog/read/imdb/choose";
 import { filesAt, type InputFile } from "@tracker/catalog/read/input-file";
@@ -11,8 +9,23 @@ import { tuneForLoading } from "@tracker/db/open";
 
 import type { Context } from "../../context";
 import { fromCaller, isAddress } from "../../locations";
-import { addressLabel, download } from "./download";
+import { addressLabel, download, downloadFolder } from "./download";
 import { loadFeeds, type LoadListener } from "./load";
+
+const COLLECT_EVERY_MS = 500;
+
+/** Left alone, Bun lets garbage grow with the machine's memory, to several times what a load needs. */
+function collectingGarbage(
+  onProgress: LoadListener["onProgress"],
+): NonNullable<LoadListener["onProgress"]> {
+  let collectedAt = performance.now();
+  return (stage, done, total) => {
+    onProgress?.(stage, done, total);
+    if (performance.now() - collectedAt < COLLECT_EVERY_MS) return;
+    Bun.gc(true);
+    collectedAt = performance.now();
+  };
+}
 
 function imdbOptions({ catalog, clock }: Context, minVotes: number): ImdbOptions {
   return {
@@ -36,7 +49,7 @@ export async function loadFiles(
   }: LoadListener & { minVotes?: number } = {},
 ) {
   tuneForLoading(context.catalog);
-  const downloads = mkdtempSync(join(tmpdir(), "tracker-download-"));
+  let downloads: string | undefined;
   try {
     const files: InputFile[] = [];
     const missing: string[] = [];
@@ -45,7 +58,7 @@ export async function loadFiles(
         isAddress(location) && URL.canParse(location) ? addressLabel(location) : location;
       try {
         const path = isAddress(location)
-          ? await download(location, downloads)
+          ? await download(location, (downloads ??= downloadFolder(context.settings.DATA_DIR)))
           : fromCaller(location);
         files.push(...filesAt(path, label));
       } catch (error) {
@@ -54,17 +67,18 @@ export async function loadFiles(
     }
 
     const total = files.reduce((sum, { size }) => sum + size, 0);
+    const onProgress = collectingGarbage(listener.onProgress);
     let read = 0;
     const { feeds, unreadable } = await feedsOf(files, imdbOptions(context, minVotes), {
-      onRead: (bytes) => listener.onProgress?.("Reading", (read += bytes), total),
-      onAssembled: (done, titles) => listener.onProgress?.("Storing", done, titles),
+      onRead: (bytes) => onProgress("Reading", (read += bytes), total),
+      onAssembled: (done, titles) => onProgress("Storing", done, titles),
     });
     const failures = [...missing, ...unreadable];
     for (const message of failures) listener.onFault?.(message);
 
-    const report = await loadFeeds(context, feeds, listener);
+    const report = await loadFeeds(context, feeds, { ...listener, onProgress });
     return { ...report, failed: report.failed + failures.length };
   } finally {
-    rmSync(downloads, { recursive: true, force: true });
+    if (downloads) rmSync(downloads, { recursive: true, force: true });
   }
 }

@@ -67,7 +67,8 @@ async function storeFeed(
     if (entry.kind === "overlay") return applyOverlay(step, entry.overlay);
     if (entry.kind === "person") return storePerson(step, entry.person).outcome;
     if (seen.has(entry.title.id)) return { refused: "its id was already given in this file" };
-    seen.add(entry.title.id);
+    // IMDb's reader gives each title once, and so many ids would fill the memory.
+    if (source !== "imdb") seen.add(entry.title.id);
     const result = placeTitle(step, entry.title);
     if (result !== "doubtful") return result;
     doubtful.push(entry.title);

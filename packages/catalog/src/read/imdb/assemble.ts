@@ -4,7 +4,7 @@ import type { CreditRole, Episode, TitleType } from "@tracker/contract/titles";
 import { spellGenres } from "../../genres";
 import { type CreditRecord, type TitleRecord, unnamedEpisode } from "../../records";
 import type { ImdbOptions, Ratings } from "./choose";
-import { idNumber } from "./tables";
+import type { PersonNames } from "./person-names";
 
 const MAX_OTHER_NAMES = 60;
 
@@ -28,7 +28,7 @@ export type Piece =
 
 interface Lookups extends Pick<ImdbOptions, "heldTitle"> {
   ratingOf: Ratings;
-  names: ReadonlyMap<number, string>;
+  names: PersonNames;
 }
 
 interface Draft {
@@ -70,7 +70,7 @@ function draftsOf(pieces: Piece[], { ratingOf, names }: Lookups) {
       draft.names.push(piece[2]);
     } else if (piece[0] === "credit") {
       const [, , id, role, billing, character] = piece;
-      const name = names.get(idNumber(id));
+      const name = names.get(id);
       if (name) draft.credits.push({ id, name, role, billing, character: character || undefined });
     } else if (piece[0] === "episode") {
       const [, , id, season, number] = piece;

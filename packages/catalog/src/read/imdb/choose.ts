@@ -1,6 +1,7 @@
 import type { TitleType } from "@tracker/contract/titles";
 
-import { idNumber, type ImdbTables } from "./tables";
+import { IdMap } from "./id-map";
+import type { ImdbTables } from "./tables";
 
 export const TYPES = new Map<string, TitleType>([
   ["movie", "movie"],
@@ -13,6 +14,9 @@ export const TYPES = new Map<string, TitleType>([
   ["tvminiseries", "show"],
 ]);
 
+/** What fits beside a score in 31 bits, and five times what any title has. */
+const MOST_VOTES = 2 ** 24 - 1;
+
 export interface ImdbOptions {
   minVotes: number;
   thisYear: number;
@@ -23,16 +27,16 @@ export interface ImdbOptions {
 
 /** Votes and score by id, packed into one number each. */
 export async function readRatings(tables: ImdbTables) {
-  const packed = new Map<number, number>();
+  const packed = new IdMap();
   await tables.scan("ratings", ([id, rating, votes]) => {
     const score = Number(rating.replace(",", "."));
     if (!/^\d+$/.test(votes)) return "numVotes is not a whole number";
     if (!rating || !(score >= 0 && score <= 10)) return "averageRating is not from 0 to 10";
-    packed.set(idNumber(id), Number(votes) * 128 + Math.round(score * 10));
+    packed.set(id, Math.min(Number(votes), MOST_VOTES) * 128 + Math.round(score * 10));
     return undefined;
   });
   return (id: string) => {
-    const both = packed.get(idNumber(id));
+    const both = packed.get(id);
     return both === undefined
       ? undefined
       : { rawPopularity: Math.floor(both / 128), score: (both % 128) / 10 };
@@ -41,30 +45,39 @@ export async function readRatings(tables: ImdbTables) {
 
 export type Ratings = Awaited<ReturnType<typeof readRatings>>;
 
-/** The titles to load, by id number, each with its place in the order of votes. */
+/** Counts the titles to load, and gives the place of each in the order of votes. */
 export async function chooseTitles(tables: ImdbTables, ratingOf: Ratings, options: ImdbOptions) {
   const votesOf = (id: string) => ratingOf(id)?.rawPopularity ?? 0;
-  const votes = new Map<number, number>();
-  for (const id of options.heldIds()) votes.set(idNumber(id), votesOf(id));
+  const chosen = new IdMap();
+  const allVotes: number[] = [];
+  const choose = (id: string) => chosen.set(id, allVotes.push(votesOf(id)) - 1);
+  for (const id of options.heldIds()) choose(id);
   const minVotes = tables.has("ratings") ? options.minVotes : 0;
 
   await tables.scan("basics", ([id, kind, name, , isAdult, year, , , genres]) => {
     if (/^tvepisode$/i.test(kind)) return undefined;
     if (!name) return "primaryTitle is missing";
     if (year && !/^\d{4}$/.test(year)) return "startYear is not a year";
-    if (votes.has(idNumber(id))) return undefined;
+    if (chosen.get(id) !== undefined) return undefined;
     // What is yet to come out cannot have votes.
     const isAwaited =
       !ratingOf(id) && Number(year) >= options.thisYear && /^(?:movie|tv\w*series)$/i.test(kind);
 
-    if (/^(?:1|true)$/i.test(isAdult) || genres.includes("Adult")) tables.leaveOut("adult");
+    if (Number(isAdult) || /^true$/i.test(isAdult) || genres.includes("Adult"))
+      tables.leaveOut("adult");
     else if (!TYPES.has(kind.toLowerCase())) tables.leaveOut("neither a movie nor a show");
     else if (!year) tables.leaveOut("no year");
     else if (votesOf(id) < minVotes && !isAwaited) tables.leaveOut(`fewer than ${minVotes} votes`);
-    else votes.set(idNumber(id), votesOf(id));
+    else choose(id);
     return undefined;
   });
 
-  const ranked = [...votes.keys()].sort((a, b) => (votes.get(b) ?? 0) - (votes.get(a) ?? 0));
-  return new Map(ranked.map((id, rank) => [id, rank]));
+  const ranks = new Int32Array(allVotes.length);
+  const byVotes = [...allVotes.keys()].sort((a, b) => (allVotes[b] ?? 0) - (allVotes[a] ?? 0));
+  byVotes.forEach((title, rank) => (ranks[title] = rank));
+  function rankOf(id: string) {
+    const title = chosen.get(id);
+    return title === undefined ? undefined : ranks[title];
+  }
+  return { count: ranks.length, rankOf };
 }

@@ -6,11 +6,13 @@ import { parseJson } from "../json-lines";
 import { assembleTitles, type Piece } from "./assemble";
 import { Buckets } from "./buckets";
 import { chooseTitles, type ImdbOptions, readRatings, TYPES } from "./choose";
-import { idNumber, type ImdbTable, ImdbTables } from "./tables";
+import { IdMap } from "./id-map";
+import { PersonNames } from "./person-names";
+import { type ImdbTable, ImdbTables } from "./tables";
 
-const TITLES_A_BUCKET = 2500;
+const TITLES_A_BUCKET = 500;
 /** Storing a batch rewrites most pages of every index, so there must be few. */
-const TITLES_A_BATCH = 20 * TITLES_A_BUCKET;
+const TITLES_A_BATCH = 100 * TITLES_A_BUCKET;
 /** A long show's crew row lists everyone who made one episode, which makes none of them its author. */
 const MAX_CREW = 4;
 const BILLING = { director: -1, writer: 1000 };
@@ -29,7 +31,7 @@ type FilePiece = (piece: Piece) => number | undefined;
 const minutesOf = (cell: string) => (/^\d{1,5}$/.test(cell) ? Number(cell) : 0);
 
 async function fileEpisodes(tables: ImdbTables, file: FilePiece) {
-  const bucketOfEpisode = new Map<number, number>();
+  const bucketOfEpisode = new IdMap();
   await tables.scan("episodes", ([id, show, season, number]) => {
     if (!season || !number) return tables.leaveOut("episode without a number");
     if (!/^\d+ \d+$/.test(`${season} ${number}`))
@@ -39,7 +41,7 @@ async function fileEpisodes(tables: ImdbTables, file: FilePiece) {
       number === "0" ? [0, Number(season)] : [Number(season), Number(number)];
     const bucket = file(["episode", show, id, inSeason, asNumber]);
     if (bucket === undefined) tables.leaveOut("episode of a show that is not loaded");
-    else bucketOfEpisode.set(idNumber(id), bucket);
+    else bucketOfEpisode.set(id, bucket);
     return undefined;
   });
   return bucketOfEpisode;
@@ -54,7 +56,7 @@ async function fileBasics(
   const bucketOfEpisode = await fileEpisodes(tables, file);
   await tables.scan("basics", ([id, kind, name, original, , year, endYear, minutes, genres]) => {
     const isYear = /^\d{4}$/.test(year);
-    const bucket = bucketOfEpisode.get(idNumber(id));
+    const bucket = bucketOfEpisode.get(id);
     if (bucket !== undefined)
       buckets.add(bucket, ["about-episode", id, name, isYear ? year : "", minutesOf(minutes)]);
 
@@ -71,10 +73,9 @@ async function fileBasics(
 
 /** Files the credits, and gives the names of the people in them. */
 async function fileCredits(tables: ImdbTables, file: FilePiece) {
-  const names = new Map<number, string>();
+  const names = new PersonNames();
   function credit(id: string, person: string, role: CreditRole, billing: number, character = "") {
-    if (file(["credit", id, person, role, billing, character]) !== undefined)
-      names.set(idNumber(person), "");
+    if (file(["credit", id, person, role, billing, character]) !== undefined) names.want(person);
   }
 
   await tables.scan("principals", ([id, person, ordering, category, job, characters]) => {
@@ -101,10 +102,7 @@ async function fileCredits(tables: ImdbTables, file: FilePiece) {
         for (const person of people) credit(id, person, role, BILLING[role]);
     }
   });
-  await tables.scan("names", ([id, name]) => {
-    // A copy, since a slice of text would keep its whole chunk of the file in memory.
-    if (names.has(idNumber(id))) names.set(idNumber(id), Buffer.from(name).toString());
-  });
+  await tables.scan("names", ([id, name]) => names.offer(id, name));
   return names;
 }
 
@@ -121,10 +119,10 @@ export async function* readImdb(
 ): AsyncGenerator<Iterable<Entry>> {
   const tables = new ImdbTables(files, progress.onRead);
   const ratingOf = await readRatings(tables);
-  const ranks = await chooseTitles(tables, ratingOf, options);
+  const { count, rankOf } = await chooseTitles(tables, ratingOf, options);
   using buckets = new Buckets<Piece>();
   const bucketOf = (id: string) => {
-    const rank = ranks.get(idNumber(id));
+    const rank = rankOf(id);
     return rank === undefined ? undefined : Math.floor(rank / TITLES_A_BUCKET);
   };
   const file: FilePiece = (piece) => {
@@ -143,13 +141,13 @@ export async function* readImdb(
 
   const lookups = { ratingOf, names, heldTitle: options.heldTitle };
   function* entriesFrom(first: number): Generator<Entry> {
-    const end = Math.min(ranks.size, first + TITLES_A_BATCH);
+    const end = Math.min(count, first + TITLES_A_BATCH);
     for (let rank = first; rank < end; rank += TITLES_A_BUCKET) {
       for (const title of assembleTitles(buckets.take(rank / TITLES_A_BUCKET), lookups)) {
         yield { kind: "title", place: title.id, title };
       }
-      progress.onAssembled?.(Math.min(end, rank + TITLES_A_BUCKET), ranks.size);
+      progress.onAssembled?.(Math.min(end, rank + TITLES_A_BUCKET), count);
     }
   }
-  for (let first = 0; first < ranks.size; first += TITLES_A_BATCH) yield entriesFrom(first);
+  for (let first = 0; first < count; first += TITLES_A_BATCH) yield entriesFrom(first);
 }

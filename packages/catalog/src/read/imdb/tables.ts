@@ -44,14 +44,6 @@ export const imdbKindOf = (columns: string[]) =>
     COLUMNS[kind].every((name) => columns.includes(name)),
   );
 
-/** Ids as numbers keep the maps of millions of them small. */
-export function idNumber(id: string): number {
-  let number = 0;
-  // Digit by digit: `Number` of a slice takes ten times as long, and this runs for every row.
-  for (let at = 2; at < id.length; at++) number = (number * 10 + id.charCodeAt(at) - 48) | 0;
-  return number;
-}
-
 /** Scans a data set's files, and gathers what was wrong with them or left out. */
 export class ImdbTables {
   private readonly faults: Entry[] = [];
@@ -103,7 +95,7 @@ export class ImdbTables {
 
     let line = 0;
     const batches =
-      layout.delimiter === "\t"
+      layout.delimiter === "\t" && !layout.isQuoted
         ? readTabSeparated(file, onRead)
         : [await readSheet(file, layout, onRead)];
     for await (const rows of batches) {

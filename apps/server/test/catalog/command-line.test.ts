@@ -1,0 +1,88 @@
+import { Database } from "bun:sqlite";
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+
+import { expect, onTestFinished, test } from "vitest";
+
+import { runCli, serveCli } from "../command-line";
+import { clientFor } from "../stand-in";
+import { folderWith, jsonLines } from "./workbench";
+
+const ZORBLAT = jsonLines({ id: "z", type: "movie", name: "Zorblat", year: 2020 });
+
+async function serve(env) {
+  const server = await serveCli(env);
+  onTestFinished(server.stop);
+  const search = async (q) =>
+    (await clientFor(server.url).catalog.search({ q })).items.map(({ id }) => id);
+  return { ...server, search };
+}
+
+test("a running server has the starter, sees a load without a restart, and stops cleanly", async () => {
+  const folder = folderWith({ "mine.jsonl": `${ZORBLAT}\nnonsense` });
+  const env = { DATA_DIR: join(folder, "data") };
+  const server = await serve(env);
+  expect(await server.search("breaking bad")).toContain("breaking-bad-2008");
+
+  // As under `npm run cli`, which moves to the package's root and says where it was called.
+  const load = await runCli(["catalog", "load", "mine.jsonl"], {
+    ...env,
+    INIT_CWD: folder,
+    npm_lifecycle_event: "cli",
+  });
+  expect(load).toMatchObject({
+    status: 0,
+    stdout: "1 added, 0 updated, 0 unchanged, 1 skipped\n  1 skipped: not valid JSON\n",
+  });
+  expect(load.stderr).toContain("mine.jsonl, line 2: not valid JSON");
+  expect(await server.search("zorblat")).toEqual(["z"]);
+  expect(await server.stop()).toBe(0);
+});
+
+test("CATALOG_SOURCES are read by the server, and one that fails does not stop the others", async () => {
+  const files = Bun.serve({
+    hostname: "127.0.0.1",
+    port: 0,
+    fetch: ({ url }) =>
+      url.endsWith("/all.jsonl") ? new Response(ZORBLAT) : new Response(null, { status: 404 }),
+  });
+  onTestFinished(() => files.stop(true));
+  const server = await serve({
+    DATA_DIR: folderWith(),
+    CATALOG_SOURCES: `${files.url}gone, ${files.url}all.jsonl`,
+  });
+  await expect.poll(() => server.search("zorblat"), { timeout: 30_000 }).toEqual(["z"]);
+});
+
+test("a missing file fails the load by name", async () => {
+  const { status, stderr } = await runCli(["catalog", "load", "nowhere.jsonl"], {
+    DATA_DIR: folderWith(),
+  });
+  expect([status, stderr]).toEqual([
+    1,
+    expect.stringContaining("nowhere.jsonl: there is no such file"),
+  ]);
+});
+
+test.for([
+  ["PORT", "eighty"],
+  ["PUBLIC_URL", "example.com"],
+  ["CATALOG_SOURCES", "ftp://example.com/a"],
+])("a bad %s stops the start with its name", async ([name, value]) => {
+  const { status, stderr } = await runCli(["serve"], { DATA_DIR: folderWith(), [name]: value });
+  expect([status, stderr]).toEqual([1, expect.stringContaining(`Bad setting. ${name}:`)]);
+});
+
+test("a catalog from a newer version is refused and left untouched", async () => {
+  const folder = folderWith();
+  const file = join(folder, "catalog.db");
+  const newer = new Database(file);
+  newer.run(
+    "create table __drizzle_migrations (created_at); insert into __drizzle_migrations values (9e15)",
+  );
+  newer.close();
+  const before = readFileSync(file);
+  const { status, stderr } = await runCli(["serve"], { DATA_DIR: folder });
+  expect([status, stderr]).toEqual([1, expect.stringContaining("newer version")]);
+  expect(readFileSync(file)).toEqual(before);
+});
