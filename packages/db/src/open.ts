@@ -51,9 +51,11 @@ export function openDatabase(name: keyof Databases, file: string, migrationsRoot
   return db;
 }
 
-/** A load writes all over the indexes, and is several times slower unless they fit in the cache. */
+/** A load writes all over the indexes, and is several times slower unless they fit in the cache. It also waits out another load. */
 export function tuneForLoading(catalog: Db) {
-  catalog.$client.run("pragma cache_size = -262144; pragma wal_autocheckpoint = 20000");
+  catalog.$client.run(
+    "pragma cache_size = -262144; pragma wal_autocheckpoint = 20000; pragma busy_timeout = 600000",
+  );
 }
 
 export const databaseFile = (dataDir: string, name: keyof Databases) =>

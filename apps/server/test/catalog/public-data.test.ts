@@ -215,3 +215,24 @@ test("the starter, IMDb and TVmaze become one show and one person, and reloading
   ]);
   expect(attributions).toHaveLength(2);
 });
+
+test("a load large enough to take the bulk path merges as a small one does, and keeps its indexes", async () => {
+  const bench = await workbench();
+  const credits = [{ name: "Ann Lee", role: "cast" }];
+  await bench.starter({ id: "ours", type: "movie", name: "Film 21999", year: 2000, credits });
+  const indexes = bench.indexes();
+  const ids = Array.from({ length: 22_000 }, (_, at) => at);
+  const rows = (like, row) => [like.split("\n")[0], ...ids.map(row)].join("\n");
+  const report = await bench.load({
+    basics: rows(IMDB.basics, (at) => `tt${at}\tmovie\tFilm ${at}\t\t0\t2000\t\t\tDrama`),
+    principals: rows(IMDB.principals, (at) => `tt${at}\t1\tnm${at}\tactor\t\t`),
+    names: rows(IMDB.names, (at) => `nm${at}\t${at === 21_999 ? "Ann Lee" : `Extra ${at}`}`),
+  });
+  expect(report).toMatchObject({ added: 21_999, updated: 1, messages: [] });
+  expect(await bench.title("tt21999")).toMatchObject({
+    id: "ours",
+    credits: [{ id: "person-ann-lee" }],
+  });
+  expect((await bench.title("tt12345")).credits).toMatchObject([{ name: "Extra 12345" }]);
+  expect(bench.indexes()).toEqual(indexes);
+});

@@ -31,6 +31,10 @@ export async function workbench() {
       return { ...report, skipped: Object.fromEntries(report.skipped), messages };
     },
     starter: (...lines) => mergeStarter(context, folderWith({ "all.jsonl": jsonLines(...lines) })),
+    indexes: () =>
+      context.catalog.$client
+        .query("select name from sqlite_master where type = 'index' order by name")
+        .values(),
     title: (id) => client.catalog.title({ id }),
     search: async (q, type?) =>
       (await client.catalog.search({ q, type })).items.map(({ id }) => id),

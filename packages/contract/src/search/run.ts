@@ -95,7 +95,10 @@ export function runSearch<Hit>(query: string, index: SearchIndex<Hit>): Hit[] {
       if (found.size >= MAX_RESULTS) return;
     }
   }
-  collect([...readings.map(wholeName), ...readings.map(allWords)]);
-  if (found.size < FEW) collect(looseMatches(readings, index.known, found.size === 0));
+  collect(readings.map(wholeName));
+  // A name and a year that both fit leave no doubt.
+  const isSure = readings.length > 1 && found.size > 0;
+  collect(readings.map(allWords));
+  if (found.size < FEW && !isSure) collect(looseMatches(readings, index.known, found.size === 0));
   return [...found.values()].slice(0, MAX_RESULTS);
 }

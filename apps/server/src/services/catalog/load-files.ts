@@ -12,7 +12,7 @@ import { fromCaller, isAddress } from "../../locations";
 import { addressLabel, download, downloadFolder } from "./download";
 import { loadFeeds, type LoadListener } from "./load";
 
-const COLLECT_EVERY_MS = 500;
+const COLLECT_EVERY_MS = 700;
 
 /** Left alone, Bun lets garbage grow with the machine's memory, to several times what a load needs. */
 function collectingGarbage(

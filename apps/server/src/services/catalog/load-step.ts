@@ -1,3 +1,4 @@
+import type { IdMap } from "@tracker/catalog/read/imdb/id-map";
 import type { Db } from "@tracker/db/open";
 
 import type { NameFilter } from "./name-filter";
@@ -7,6 +8,8 @@ export interface Step {
   db: Db;
   source: string;
   revision: number;
+  /** The people met so far, by the source's id. */
+  personKeys: Pick<IdMap, "get" | "set">;
   /** Names of the titles that the source has not given, and of the people to whom it has given no id. */
   others: { titles: NameFilter; people: NameFilter };
 }

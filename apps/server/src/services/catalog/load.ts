@@ -1,6 +1,8 @@
 import { scaleByStanding } from "@tracker/catalog/popularity";
+import { IdMap } from "@tracker/catalog/read/imdb/id-map";
 import type { Entry, Feed, TitleRecord } from "@tracker/catalog/records";
 import { kindOf } from "@tracker/catalog/sources";
+import { suspendIndexes } from "@tracker/db/catalog/bulk";
 import { inRevision, writeMark } from "@tracker/db/catalog/marks";
 import { personStore } from "@tracker/db/catalog/person-store";
 import {
@@ -22,6 +24,8 @@ import { applyOverlay } from "./store-title";
 
 /** Bounds the memory that doubtful records take while they wait. */
 const MAX_DOUBTFUL = 20_000;
+/** After adding this many titles in one transaction, building indexes afresh is the cheaper way. */
+const BULK_FROM = 20_000;
 /** A change to this many titles and people leaves the search index in pieces. */
 const COMPACT_FROM = 5000;
 
@@ -53,7 +57,15 @@ async function storeFeed(
     people: nameFilter(() => personStore(db).namesOutside(kindOf(source))),
   };
   const inStep = (work: (step: Step) => void) =>
-    inRevision(db, clock(), (revision) => work({ db, source, revision, others }));
+    inRevision(db, clock(), (revision) =>
+      work({
+        db,
+        source,
+        revision,
+        others,
+        personKeys: source === "imdb" ? new IdMap() : new Map(),
+      }),
+    );
   const skip = (reason: string, count = 1) =>
     report.skipped.set(reason, (report.skipped.get(reason) ?? 0) + count);
   const seen = new Set<string>();
@@ -80,7 +92,10 @@ async function storeFeed(
   }
 
   function storeBatch(step: Step, entries: Iterable<Entry>) {
+    const bulkFrom = report.added + BULK_FROM;
+    let restoreIndexes: (() => void) | undefined;
     for (const entry of entries) {
+      if (source === "imdb" && report.added >= bulkFrom) restoreIndexes ??= suspendIndexes(db);
       if (entry.kind === "left-out") {
         skip(entry.reason, entry.count);
         continue;
@@ -95,6 +110,7 @@ async function storeFeed(
         onFault?.(`${label}, ${entry.place}: ${result.refused}`);
       }
     }
+    restoreIndexes?.();
   }
 
   try {

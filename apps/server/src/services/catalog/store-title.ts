@@ -14,7 +14,10 @@ const NOBODY = new Set<number>();
 
 function storeCredits(step: Step, given: CreditRecord[], colleagues = NOBODY) {
   return given.map((credit) => {
-    const { key } = storePerson(step, credit, colleagues);
+    const { id } = credit;
+    const met = id && !credit.photoUrl ? step.personKeys.get(id) : undefined;
+    const key = met ?? storePerson(step, credit, colleagues).key;
+    if (id && met === undefined) step.personKeys.set(id, key);
     return { personKey: key, role: credit.role, character: credit.character };
   });
 }

@@ -11,8 +11,7 @@ import { PersonNames } from "./person-names";
 import { type ImdbTable, ImdbTables } from "./tables";
 
 const TITLES_A_BUCKET = 500;
-/** Storing a batch rewrites most pages of every index, so there must be few. */
-const TITLES_A_BATCH = 100 * TITLES_A_BUCKET;
+
 /** A long show's crew row lists everyone who made one episode, which makes none of them its author. */
 const MAX_CREW = 4;
 const BILLING = { director: -1, writer: 1000 };
@@ -140,14 +139,14 @@ export async function* readImdb(
   yield tables.skipped();
 
   const lookups = { ratingOf, names, heldTitle: options.heldTitle };
-  function* entriesFrom(first: number): Generator<Entry> {
-    const end = Math.min(count, first + TITLES_A_BATCH);
-    for (let rank = first; rank < end; rank += TITLES_A_BUCKET) {
+  function* titles(): Generator<Entry> {
+    for (let rank = 0; rank < count; rank += TITLES_A_BUCKET) {
       for (const title of assembleTitles(buckets.take(rank / TITLES_A_BUCKET), lookups)) {
         yield { kind: "title", place: title.id, title };
       }
-      progress.onAssembled?.(Math.min(end, rank + TITLES_A_BUCKET), count);
+      progress.onAssembled?.(Math.min(count, rank + TITLES_A_BUCKET), count);
     }
   }
-  for (let first = 0; first < count; first += TITLES_A_BATCH) yield entriesFrom(first);
+  // One batch, since each commit would rewrite most pages of every index.
+  yield titles();
 }
