@@ -15,7 +15,9 @@ const project = (platform) => ({
   },
   transform: { "\\.mjs$": "babel-jest" },
   // Many dependencies ship only ES modules or JSX. These large ones need no transform.
-  transformIgnorePatterns: ["/node_modules/(react|react-test-renderer|zod|@babel|@formatjs)/.*\\.c?js$"],
+  transformIgnorePatterns: [
+    "/node_modules/(react|react-test-renderer|zod|@babel|@formatjs)/.*\\.c?js$",
+  ],
 });
 
 module.exports = { projects: [project("ios"), project("android")], testTimeout: 240_000 };

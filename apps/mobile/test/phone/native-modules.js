@@ -3,7 +3,9 @@ require("react-native-gesture-handler/jestSetup");
 
 // MMKV keeps its values in memory under Jest, but still imports Nitro.
 jest.mock("react-native-nitro-modules", () => ({ NitroModules: {} }));
-jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-network", () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),

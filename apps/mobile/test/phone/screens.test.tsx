@@ -22,8 +22,10 @@ beforeAll(async () => {
 afterAll(() => server.kill());
 
 const open = (link) => act(() => router.navigate(link));
-const sees = async (text) => expect((await screen.findAllByText(text, {}, PATIENCE))[0]).toBeOnTheScreen();
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }, PATIENCE));
+const sees = async (text) =>
+  expect((await screen.findAllByText(text, {}, PATIENCE))[0]).toBeOnTheScreen();
+const press = async (name) =>
+  fireEvent.press(await screen.findByRole("button", { name }, PATIENCE));
 
 test("a show is tracked from its page to the queue, and every main screen draws", async () => {
   // Not `renderRouter`, which would replace the timers and Reanimated.

@@ -3,6 +3,7 @@ import IconHeart from "@tabler/icons-react-native/IconHeart";
 import IconHeartFilled from "@tabler/icons-react-native/IconHeartFilled";
 import IconStar from "@tabler/icons-react-native/IconStar";
 import IconStarFilled from "@tabler/icons-react-native/IconStarFilled";
+import { useState } from "react";
 import { View } from "react-native";
 
 import { AddToList } from "@/components/lists/add-to-list";
@@ -62,27 +63,33 @@ function Rewatches({ title, view }: Props) {
   const { t } = useLingui();
   const can = titleActions(title);
   const latest = view.watches.at(-1);
+  const watched = view.status === "completed" || view.seriesRewatchCount > 0;
+  // Once shown it stays, so that unmarking is seen to reset the count and nothing moves under the finger.
+  const [shown, setShown] = useState(watched);
+  if (watched && !shown) setShown(true);
+  if (!shown) return null;
   if (title.type === "movie") {
     return (
-      latest && (
-        <Stepper
-          label={t`Rewatches`}
-          hint={watchLabel(latest)}
-          value={view.watches.length - 1}
-          less={can.removeRewatch}
-          more={can.addRewatch}
-        />
-      )
+      <Stepper
+        label={t`Rewatches`}
+        hint={latest ? watchLabel(latest) : t`Not watched`}
+        value={Math.max(0, view.watches.length - 1)}
+        less={can.removeRewatch}
+        more={{ ...can.addRewatch, disabled: !latest }}
+      />
     );
   }
-  if (view.status !== "completed" && view.seriesRewatchCount === 0) return null;
   return (
     <Stepper
       label={t`Series rewatches`}
       hint={view.rewatching ? t`Following in your queue` : undefined}
       value={view.seriesRewatchCount}
       less={can.removeSeriesRewatch}
-      more={{ ...can.rewatchSeries, label: t`Add a series rewatch` }}
+      more={{
+        ...can.rewatchSeries,
+        label: t`Add a series rewatch`,
+        disabled: view.status !== "completed",
+      }}
     />
   );
 }

@@ -8,6 +8,7 @@ import { Text } from "./text";
 
 interface Step {
   label: string;
+  disabled?: boolean;
   onPress: () => void;
 }
 
