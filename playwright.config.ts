@@ -6,6 +6,7 @@ export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
   forbidOnly: true,
+  workers: 2,
   reporter: "list",
   timeout: 90_000,
   expect: { timeout: 15_000 },

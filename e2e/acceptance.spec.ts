@@ -5,9 +5,7 @@ import { expect, test } from "./support/test";
 
 async function findAndOpen(page: Page, name: string, kind: "Movies" | "Shows") {
   await page.goto("/");
-  await button(page, /^Search/)
-    .first()
-    .click();
+  await openTab(page, "Search");
   await page.getByRole("searchbox").fill(name);
   await page.getByRole("tab", { name: kind, exact: true }).click();
   await button(page, new RegExp(`^${name}, `))

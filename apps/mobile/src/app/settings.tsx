@@ -27,8 +27,6 @@ export default function SettingsRoute() {
 
         <DeviceSection />
 
-        {/* widgets */}
-
         <TransferSection />
 
         <DataSection />

@@ -5,7 +5,7 @@ export interface Dice {
 
 /** The same seed rolls the same numbers on every device, so a title keeps its cover. */
 export function seededDice(seed: string): Dice {
-  let state = 0;
+  let state = 0x811c9dc5;
   for (const letter of seed) state = Math.imul(state ^ letter.charCodeAt(0), 0x01000193);
   const between = (low: number, high: number) => {
     state = Math.imul(state ^ (state >>> 15), 0x2c1b3c6d) + 0x6d2b79f5;

@@ -68,7 +68,6 @@ export function EpisodePage({ detail, position }: { detail: TitleDetail; positio
         {synopsis && <Synopsis key={episode.id} text={synopsis} watched={watches.length > 0} />}
       </View>
       <EpisodeWatches title={detail} episode={episode} watches={watches} />
-      {/* discussion */}
       <View className="flex-row gap-2 px-4">
         <Button
           small

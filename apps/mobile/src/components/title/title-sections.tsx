@@ -27,8 +27,6 @@ export function TitleSections({ detail, view }: { detail: TitleDetail; view: Tit
 
       {inCatalog && <TitleNews titleId={detail.id} />}
 
-      {/* discussion */}
-
       {detail.attributions.map((credit) => (
         <Text key={credit} variant="meta" tone="quiet" className="px-4">
           {credit}

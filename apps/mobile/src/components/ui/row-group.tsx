@@ -50,12 +50,11 @@ export function Row({ label, hint, value, icon, destructive, end, ...props }: Ro
       className={clsx(
         "min-h-13 flex-row items-center gap-3 border-t border-edge px-4 py-3",
         props.onPress && "active:bg-raised",
-        props.disabled && "opacity-50",
       )}
     >
       {icon && <Icon icon={icon} size={18} tone={destructive ? "danger" : "quiet"} />}
       <View className="flex-1 gap-0.5">
-        <Text variant="row" tone={destructive ? "danger" : "ink"}>
+        <Text variant="row" tone={props.disabled ? "quiet" : destructive ? "danger" : "ink"}>
           {label}
         </Text>
         {hint && (
