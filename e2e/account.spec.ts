@@ -18,9 +18,9 @@ test("a member signs up, stays signed in over a restart, and signs out", async (
 
 test("an action that needs an account leads to sign-in and then happens", async ({ page }) => {
   await page.goto("/settings");
-  const leaderboard = page.getByRole("switch", { name: "Leaderboard" });
-  await signInFrom(leaderboard, ada);
-  await expect(leaderboard).toBeChecked();
+  const cloud = page.getByRole("switch", { name: "Cloud AI" });
+  await signInFrom(cloud, ada);
+  await expect(cloud).toBeChecked();
 });
 
 test("a new password signs other devices out", async ({ page, newDevice }) => {

@@ -1,6 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
 import IconSparkles from "@tabler/icons-react-native/IconSparkles";
-import IconTrophy from "@tabler/icons-react-native/IconTrophy";
 import { useAtomValue } from "jotai";
 import { type ComponentProps, useState } from "react";
 
@@ -36,12 +35,6 @@ export function OptInSection() {
         icon={IconSparkles}
         label={t`Cloud AI`}
         hint={t`Lets the Assistant use this server's engine.`}
-      />
-      <OptInRow
-        name="leaderboardOptIn"
-        icon={IconTrophy}
-        label={t`Leaderboard`}
-        hint={t`Shows your display name and score in the Community.`}
       />
     </RowGroup>
   );

@@ -5,8 +5,7 @@ import { formatDay } from "@tracker/i18n/format";
 import { airDay } from "@tracker/library/aired";
 import type { TrackedTitle } from "@tracker/library/title-view";
 
-export const typeLabel = ({ type }: Pick<TitleSummary, "type">) =>
-  type === "movie" ? t`Movie` : t`Show`;
+const typeLabel = ({ type }: Pick<TitleSummary, "type">) => (type === "movie" ? t`Movie` : t`Show`);
 
 export function statusLabel({ status, caughtUp }: Pick<TrackedTitle, "status" | "caughtUp">) {
   if (caughtUp) return t`Caught up`;
