@@ -37,6 +37,11 @@ test("a show is tracked from its page to the queue, and every main screen draws"
   const screens = {
     "/title/breaking-bad-2008/episode/1/2": "Cat's in the Bag...",
     "/ready": /S1E2/,
+    "/": "Buzz",
+    "/library?tab=watching": "Plan to Watch",
+    "/assistant": "Local picks",
+    "/search": "Popular movies",
+    "/stats": "Viewing DNA",
     "/settings": address,
   };
   for (const [link, text] of Object.entries(screens)) {
