@@ -110,6 +110,17 @@ describe("text", () => {
       }
     },
   );
+
+  it.each([
+    ["utf-16le", "Amélie"],
+    ["utf-16be", "Amélie"],
+    ["windows-1251", "Москва слезам не верит"],
+    ["cp932", "千と千尋の神隠し①"],
+  ])("reads %s, with or without a byte order mark", (encoding, name) => {
+    const text = lines("Title,Date", `${name},2020-01-01`);
+    for (const addBOM of [true, false])
+      expect(decodeText(encode(text, encoding, { addBOM }))).toBe(text);
+  });
 });
 
 describe("dates", () => {

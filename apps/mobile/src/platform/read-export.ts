@@ -11,8 +11,8 @@ export const prepareReading = () => () => {};
 
 /** Reads another tracker's files, in slices between which the screen draws. */
 export async function readExport(files: SourceFile[], options: ExportReading): Promise<History> {
-  // Expo's TextDecoder knows only UTF-8, and the encoding detector asks it for others.
-  const { TextDecoder } = await import("@exodus/bytes/encoding-lite.js");
+  // Expo's TextDecoder knows only UTF-8.
+  const { TextDecoder } = await import("@exodus/bytes/encoding.js");
   Object.assign(globalThis, { TextDecoder });
   const { readHistory } = await import("@tracker/importers/read-history");
   return readHistory(files, options);

@@ -1,4 +1,4 @@
-import { detect } from "chardet";
+import { decodeText, OF_PROSE } from "@tracker/importers/files/text";
 
 import { clip } from "../clip";
 import { pictureAddress, webAddress } from "./addresses";
@@ -58,8 +58,7 @@ function cleanEntry(entry: Entry, feedName: string, base?: string): FeedStory | 
 /** A feed's stories in plain text, and how many entries were left out for each cause. */
 export function readFeed(bytes: Uint8Array, address?: string) {
   // The bytes decide, since feeds often declare an encoding that they do not use.
-  const text = new TextDecoder((detect(bytes) ?? "utf-8") as Bun.Encoding).decode(bytes);
-  const { name, site, entries } = parseAnyFeed(text);
+  const { name, site, entries } = parseAnyFeed(decodeText(bytes, OF_PROSE) ?? "");
   const feedName = clip(withoutItalics(oneLine(name)), LENGTHS.source);
   const base = address ?? webAddress(site);
   const stories: FeedStory[] = [];
