@@ -1,16 +1,17 @@
-import { isContractProcedure } from "@orpc/contract";
 import { afterEach, beforeEach, expect, test } from "vitest";
 
 import { contract } from "@tracker/contract/contract";
 import { accountData } from "@tracker/db/members/account-export";
 
-import { addMember, PASSWORD, watchOn } from "./members";
+import { callsOf, invoke } from "./calls";
+import { listCopy, newComment, post, publish } from "./community/support";
+import { addMember, addPasswordlessMember, PASSWORD, watchOn } from "./members";
 import { type StandIn, startStandIn } from "./stand-in";
 
 const SECRET = "known-only-to-ada";
 
 /**
- * What another member sends to each call that knows who is asking. A call that is added to the
+ * What another member, a moderator even, sends to each call that knows who is asking. A call that is added to the
  * contract fails here until it has a line, or proves to answer every caller alike.
  */
 const MEMBERS_CALLS = {
@@ -31,24 +32,26 @@ const MEMBERS_CALLS = {
     region: "US",
     today: "2027-03-10",
   }),
+  "community.lists.followed": () => undefined,
+  "community.lists.follow": () => publish(addPasswordlessMember(server)),
+  "community.lists.unfollow": () => ({ id: "any" }),
+  "community.lists.own": () => undefined,
+  "community.lists.publish": () => listCopy({ name: "Changed" }),
+  "community.lists.unpublish": (bob) => publish(bob).then(() => ({ listId: listCopy().listId })),
+  "community.discussions.post": () => newComment(),
+  "community.discussions.delete": (bob) => post(bob),
+  "community.leaderboard.submit": () => ({ movies: 1, episodes: 1, ratings: 1, achievements: 1 }),
+  "community.moderation.report": async () => ({ ...(await othersComment()), reason: "abuse" }),
+  "community.moderation.queue": () => ({}),
+  "community.moderation.decide": async () => ({ ...(await othersComment()), decision: "hide" }),
+  "community.moderation.blocked": () => undefined,
+  "community.moderation.block": () => ({ id: addPasswordlessMember(server).id }),
+  "community.moderation.unblock": () => ({ id: "any" }),
 };
 
-const callsOf = (node, path = []) =>
-  isContractProcedure(node)
-    ? [path.join(".")]
-    : Object.entries(node).flatMap(([name, child]) => callsOf(child, [...path, name]));
-
-const invoke = (client, call, input) =>
-  call
-    .split(".")
-    .reduce(
-      (node, name) => node[name],
-      client,
-    )(input)
-    .then(
-      (answer) => ({ status: 200, answer }),
-      ({ status, message }) => ({ status, answer: message }),
-    );
+async function othersComment() {
+  return { kind: "comment", id: (await post(addPasswordlessMember(server))).id };
+}
 
 let server: StandIn;
 let ada;
@@ -56,6 +59,8 @@ beforeEach(async () => {
   server = await startStandIn();
   ada = await addMember(server, { email: `${SECRET}@example.com`, cloudAiOptIn: true });
   await watchOn(ada, ["heat-1995", SECRET], { rating: 9 });
+  await publish(ada);
+  await post(ada);
 });
 afterEach(() => server.stop());
 
@@ -67,8 +72,9 @@ const everything = () => {
 const rowsOf = ({ id }) => everything().filter((row) => Object.values(row).includes(id));
 
 test.each(callsOf(contract))("%s neither reads nor changes another account", async (call) => {
-  const bob = await addMember(server, { cloudAiOptIn: true });
-  const input = { ...MEMBERS_CALLS[call]?.(ada), memberId: ada.id, userId: ada.id };
+  const choices = { cloudAiOptIn: true, leaderboardOptIn: true, role: "moderator" };
+  const bob = await addMember(server, choices);
+  const input = { ...(await MEMBERS_CALLS[call]?.(bob)), memberId: ada.id, userId: ada.id };
   const before = rowsOf(ada);
 
   const visitor = await invoke(server.client, call, input);

@@ -2,6 +2,10 @@ import { z } from "zod";
 
 import { accountContract } from "./account";
 import { catalogContract } from "./catalog";
+import { discussionsContract } from "./community/discussions";
+import { leaderboardContract } from "./community/leaderboard";
+import { listsContract } from "./community/lists";
+import { moderationContract } from "./community/moderation";
 import { call } from "./errors";
 import { matchingContract } from "./matching";
 import { newsContract } from "./news";
@@ -22,4 +26,10 @@ export const contract = {
   account: accountContract,
   sync: syncContract,
   matching: matchingContract,
+  community: {
+    lists: listsContract,
+    discussions: discussionsContract,
+    leaderboard: leaderboardContract,
+    moderation: moderationContract,
+  },
 };

@@ -9,7 +9,7 @@ export const MAX_SEASONS = 200;
 export const MAX_SEASON_EPISODES = 2000;
 
 /** Time, counter and device, in an order that plain string comparison follows. */
-const stampSchema = z.string().regex(/^[0-9a-z]{21}$/);
+export const stampSchema = z.string().regex(/^[0-9a-z]{21}$/);
 export type Stamp = string;
 
 /** A value and when it was written. `null` is a value that was taken away. */

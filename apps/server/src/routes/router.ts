@@ -1,6 +1,7 @@
 import { accountRoutes } from "./account";
 import { api } from "./base";
 import { catalogRoutes } from "./catalog";
+import { communityRoutes } from "./community";
 import { matchingRoutes } from "./matching";
 import { newsRoute } from "./news";
 import { picksRoutes } from "./picks";
@@ -16,4 +17,5 @@ export const router = api.router({
   account: accountRoutes,
   sync: syncRoutes,
   matching: matchingRoutes,
+  community: communityRoutes,
 });

@@ -5,7 +5,7 @@ import type { Context } from "../context";
 import { perServer } from "../per-server";
 
 /** Allows each key so many acts in so many minutes. */
-export function rateLimit(most: number, minutes: number) {
+export function rateLimit(most: number, minutes: number, acts = "attempts") {
   const countsOf = perServer(() => {
     const counts = new MemoryStore();
     // Of a middleware's options, the store reads only this one.
@@ -19,7 +19,7 @@ export function rateLimit(most: number, minutes: number) {
       if (totalHits <= most) return;
       const wait = Math.max(1, Math.ceil((resetTime.getTime() - Date.now()) / 60_000));
       throw new ORPCError("TOO_MANY_REQUESTS", {
-        message: `Too many attempts. Try again in ${wait} ${wait === 1 ? "minute" : "minutes"}.`,
+        message: `Too many ${acts}. Try again in ${wait} ${wait === 1 ? "minute" : "minutes"}.`,
       });
     },
     refund: (context: Context, key: string) => countsOf(context).decrement(key),

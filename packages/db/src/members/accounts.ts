@@ -5,6 +5,7 @@ import type { Profile, ProfileChanges } from "@tracker/contract/account";
 import type { Db } from "../open";
 import { perDatabase } from "../prepared";
 import { members, sessions } from "./schema/accounts";
+import { scores } from "./schema/community";
 
 const profileColumns = {
   id: members.id,
@@ -47,18 +48,22 @@ export function deleteExpiredSessions(db: Db, now: Date) {
 export const findMemberByEmail = (db: Db, email: string): Profile | undefined =>
   db.select(profileColumns).from(members).where(eq(members.email, email.toLowerCase())).get();
 
+/** Opting out of the leaderboard erases the score with it. */
 export function updateMember(
   db: Db,
   id: string,
   { displayName, ...changes }: ProfileChanges & { role?: Profile["role"] },
   now: number,
 ): Profile {
-  return db
-    .update(members)
-    .set({ ...changes, name: displayName, updatedAt: new Date(now) })
-    .where(eq(members.id, id))
-    .returning(profileColumns)
-    .get();
+  return db.transaction(() => {
+    if (changes.leaderboardOptIn === false) db.delete(scores).where(eq(scores.memberId, id)).run();
+    return db
+      .update(members)
+      .set({ ...changes, name: displayName, updatedAt: new Date(now) })
+      .where(eq(members.id, id))
+      .returning(profileColumns)
+      .get();
+  });
 }
 
 /** Cascading keys take all that was theirs. */
