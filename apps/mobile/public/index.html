@@ -24,9 +24,18 @@
       #root {
         display: flex;
       }
-      :focus-visible {
-        outline: 2px solid #fba952;
+      /* Light on dark, so that it shows on amber buttons too. */
+      :focus-visible:not(input, textarea) {
+        outline: 2px solid #ede7dd;
         outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px #000;
+      }
+      /* A mouse cannot swipe a shelf. */
+      @media (pointer: fine) {
+        div {
+          scrollbar-width: thin !important;
+          scrollbar-color: #ffffff40 transparent;
+        }
       }
     </style>
   </head>

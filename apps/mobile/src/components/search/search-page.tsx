@@ -3,9 +3,9 @@ import IconSearch from "@tabler/icons-react-native/IconSearch";
 import IconX from "@tabler/icons-react-native/IconX";
 import { useSetAtom } from "jotai";
 import { useRef, useState } from "react";
-import { ActivityIndicator, type TextInput, View } from "react-native";
+import { ActivityIndicator, type TextInput } from "react-native";
 
-import { Chip } from "@/components/ui/chip";
+import { Chip, ChipStrip } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
 import { TextField } from "@/components/ui/text-field";
 import { useSearch } from "@/hooks/use-search";
@@ -64,7 +64,7 @@ export function SearchPage(start: { text: string; tab?: SearchTab }) {
           <IconButton label={t`Clear search`} icon={IconX} tone="quiet" onPress={clear} />
         )}
       </TextField>
-      <View role="tablist" className="flex-row flex-wrap gap-x-2 px-4">
+      <ChipStrip role="tablist">
         {SEARCH_TABS.map((each) => (
           <Chip
             key={each}
@@ -76,7 +76,7 @@ export function SearchPage(start: { text: string; tab?: SearchTab }) {
             onPress={() => setChosen({ tab: each, query: typed })}
           />
         ))}
-      </View>
+      </ChipStrip>
       {!isSearching && <SearchStart tab={tab} onSearch={setText} />}
       {isSearching && !shown && <RowsSkeleton />}
       {shown && (

@@ -20,10 +20,12 @@ export function OfflineBanner() {
       className="mx-4 mb-2 min-h-11 flex-row items-center gap-2 rounded-xl border border-accent/25 bg-chip pl-3"
     >
       <Icon icon={IconCloudOff} size={16} tone="accent" />
-      <Text variant="label" tone="accent">{t`Offline`}</Text>
-      <Text variant="meta" tone="quiet" className="flex-1 py-1">
-        {hasNetwork ? t`The server isn't answering.` : t`Tracking still works.`}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 py-1">
+        <Text variant="label" tone="accent">{t`Offline`}</Text>
+        <Text variant="meta" tone="quiet" className="max-w-full">
+          {hasNetwork ? t`The server isn't answering.` : t`Tracking still works.`}
+        </Text>
+      </View>
       {hasNetwork && <Button small variant="ghost" label={t`Retry`} onPress={recheckServer} />}
     </View>
   );

@@ -41,7 +41,7 @@ export function Screen({ title, tab, actions, children }: Props) {
           role="heading"
           aria-level={1}
           variant={tab ? "display" : "heading"}
-          numberOfLines={1}
+          numberOfLines={2}
           className={tab ? "flex-1 pl-2" : "flex-1"}
         >
           {title}

@@ -9,6 +9,7 @@ import { Artwork, Cover } from "@/components/art/cover";
 import { coverPalette } from "@/components/art/cover-design";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useTextWidth } from "@/hooks/use-text-width";
 import { openLink } from "@/platform/open-link";
 import { todayAtom } from "@/state/clock";
 import { useContentWidth } from "@/theme/layout";
@@ -55,11 +56,12 @@ function useFacts({ title, detail }: Props) {
     title.runtimeMin && formatDuration(title.runtimeMin),
     title.ended && t`Ended`,
     title.score && `★ ${title.score.toFixed(1)}`,
-  ].filter(Boolean);
+  ].flatMap((fact) => (fact ? fact.replaceAll(" ", "\u00a0") : []));
 }
 
 export function TitleHero({ title, detail }: Props) {
   const width = useContentWidth();
+  const nameWidth = useTextWidth(150);
   const { glow, haze } = coverPalette(title);
   const facts = useFacts({ title, detail });
   return (
@@ -77,11 +79,12 @@ export function TitleHero({ title, detail }: Props) {
           style={StyleSheet.absoluteFill}
         />
       </View>
-      <View className="flex-row items-end gap-4 px-4 pt-44">
+      <View className="flex-row flex-wrap items-end gap-4 px-4 pt-44">
         <View className="rounded-xl" style={{ boxShadow: `0 8px 32px -6px ${haze}` }}>
           <Cover title={title} width={100} />
         </View>
-        <View className="-mb-1.5 flex-1 gap-1">
+        {/* Goes under the cover where large text would break its words. */}
+        <View className="-mb-1.5 max-w-full grow gap-1" style={{ flexBasis: nameWidth }}>
           <Text variant="caps" style={{ color: glow }}>
             {typeAndYear(title)}
           </Text>

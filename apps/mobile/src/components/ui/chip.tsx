@@ -33,7 +33,7 @@ export function Chip({ label, count, selected, icon, endIcon, onPress, ...props 
         onPress();
       }}
       className={clsx(
-        "min-h-11 min-w-11 justify-center rounded-full active:opacity-70",
+        "min-h-11 min-w-11 justify-center rounded-full py-1 active:opacity-70",
         props.disabled && "opacity-40",
         props.className,
       )}

@@ -54,20 +54,26 @@ export function Row({ label, hint, value, icon, destructive, end, ...props }: Ro
     >
       {icon && <Icon icon={icon} size={18} tone={destructive ? "danger" : "quiet"} />}
       <View className="flex-1 gap-0.5">
-        <Text variant="row" tone={props.disabled ? "quiet" : destructive ? "danger" : "ink"}>
-          {label}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text
+            variant="row"
+            tone={props.disabled ? "quiet" : destructive ? "danger" : "ink"}
+            className="max-w-full"
+          >
+            {label}
+          </Text>
+          {value && (
+            <Text tone="quiet" numberOfLines={1} className="max-w-full">
+              {value}
+            </Text>
+          )}
+        </View>
         {hint && (
           <Text variant="meta" tone="quiet">
             {hint}
           </Text>
         )}
       </View>
-      {value && (
-        <Text tone="quiet" numberOfLines={1} className="max-w-[45%]">
-          {value}
-        </Text>
-      )}
       {end === undefined && props.onPress && !destructive ? (
         <Icon icon={IconChevronRight} size={16} tone="quiet" />
       ) : (

@@ -15,10 +15,18 @@ export function SectionHeader({ title, icon, onSeeAll, children }: Props) {
   return (
     <View className="mb-1 min-h-11 flex-row items-center gap-2 px-4">
       {icon && <Icon icon={icon} tone="accent" />}
-      <Text role="heading" aria-level={2} variant="heading" numberOfLines={2} className="flex-1">
-        {title}
-      </Text>
-      {children}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          numberOfLines={2}
+          className="max-w-full"
+        >
+          {title}
+        </Text>
+        {children}
+      </View>
       {onSeeAll && (
         <Button
           small

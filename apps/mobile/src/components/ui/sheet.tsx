@@ -1,13 +1,14 @@
 import { useLingui } from "@lingui/react/macro";
 import IconX from "@tabler/icons-react-native/IconX";
 import type { PropsWithChildren, ReactNode } from "react";
-import { Modal, Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+import { Modal, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AboveKeyboard } from "@/platform/keyboard";
 
 import { IconButton } from "./icon-button";
 import { Reveal } from "./motion";
+import { Scrim } from "./scrim";
 import { Text } from "./text";
 
 interface Props extends PropsWithChildren {
@@ -32,7 +33,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
     >
       <AboveKeyboard>
         <View className="flex-1 justify-end bg-black/60" style={{ paddingTop: insets.top }}>
-          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+          <Scrim onPress={onClose} />
           <Reveal className="w-full max-w-130 shrink self-center">
             <View
               onAccessibilityEscape={onClose}
@@ -40,7 +41,13 @@ export function Sheet({ title, onClose, footer, children }: Props) {
               style={{ maxHeight: height * 0.85, paddingBottom: insets.bottom + 12 }}
             >
               <View className="flex-row items-center gap-2 py-2 pr-2 pl-4">
-                <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+                <Text
+                  role="heading"
+                  aria-level={2}
+                  variant="heading"
+                  numberOfLines={3}
+                  className="flex-1"
+                >
                   {title}
                 </Text>
                 <IconButton label={t`Close`} icon={IconX} variant="plain" onPress={onClose} />

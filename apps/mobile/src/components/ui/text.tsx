@@ -5,8 +5,8 @@ import type { Tone } from "@/theme/colors";
 import { MAX_TEXT_SCALE } from "@/theme/layout";
 
 const VARIANTS = {
-  display: "font-display text-3xl",
-  hero: "font-display text-2xl",
+  display: "font-display text-[30px] leading-[36px]",
+  hero: "font-display text-2xl web:text-[length:min(1.5rem,30px)]",
   heading: "font-display text-xl",
   row: "font-medium text-base",
   label: "font-medium text-sm",
@@ -15,6 +15,9 @@ const VARIANTS = {
   badge: "font-medium text-xs",
   caps: "font-strong text-[0.6875rem] uppercase tracking-wider",
 };
+
+/** Text that is large already stops at 30 points, where it still fits a narrow phone. */
+const MOST_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = { display: 1, hero: 1.25 };
 
 const TONES: Record<Tone, string> = {
   ink: "text-ink",
@@ -35,7 +38,7 @@ interface Props extends TextProps {
 export function Text({ variant = "body", tone = "ink", className, ...props }: Props) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={MOST_GROWTH[variant] ?? MAX_TEXT_SCALE}
       className={clsx(VARIANTS[variant], TONES[tone], className)}
       {...props}
     />
