@@ -2,18 +2,17 @@ import type { Page } from "@playwright/test";
 
 import type { TitleAction } from "@tracker/library/actions/title-action";
 import { momentAt } from "@tracker/library/aired";
+import type { Edit } from "@tracker/library/edit";
 import { createLibrary } from "@tracker/library/store/library";
 import { memoryStorage } from "@tracker/library/store/storage";
 
 import { putInBrowser } from "../../bench/support/libraries";
 import { NOW } from "./server";
 
-/** Gives the page a library in which these actions were done, the first most recently, and opens `path` if given. */
-export async function seedLibrary(
-  page: Page,
-  steps: [titleId: string, ...TitleAction[]][],
-  path?: string,
-) {
+type Steps = [titleId: string, ...TitleAction[]][];
+
+/** What a store writes when these actions are done, the first most recently, and then these edits. */
+export async function storedLibrary(page: Page, steps: Steps, edits: Edit[] = []) {
   const stored = new Map<string, string>();
   let now = Date.parse(NOW) - 60_000;
   const library = createLibrary({
@@ -27,7 +26,13 @@ export async function seedLibrary(
     for (const action of actions) await library.change(title, action);
     now -= 60_000;
   }
-  await putInBrowser(page, stored);
+  if (edits.length > 0) await library.apply(edits);
+  return stored;
+}
+
+/** Gives the page a library in which these actions were done, and opens `path` if given. */
+export async function seedLibrary(page: Page, steps: Steps, path?: string) {
+  await putInBrowser(page, await storedLibrary(page, steps));
   if (path) await page.goto(path);
 }
 
