@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 
-import { addMembers, MOVIE, newComment, post, SHOW, statusOf, useCommunity } from "./support";
+import { addMembers, MOVIE, newComment, post, SHOW, statusOf, freshCommunity } from "./support";
 
-const world = useCommunity();
+const world = freshCommunity();
 const discussions = ({ client }) => client.community.discussions;
 const bodiesOn = async (caller, titleId = MOVIE) =>
   (await discussions(caller).comments({ titleId })).items.map(({ body }) => body);

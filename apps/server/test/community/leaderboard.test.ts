@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 
-import { addMembers, statusOf, useCommunity } from "./support";
+import { addMembers, statusOf, freshCommunity } from "./support";
 
-const world = useCommunity();
+const world = freshCommunity();
 const NONE = { movies: 0, episodes: 0, ratings: 0, achievements: 0 };
 const read = ({ client }) => client.community.leaderboard.read();
 

@@ -4,9 +4,17 @@ import { MAX_PUBLIC_LIST_TITLES } from "@tracker/contract/community/lists";
 import { deleteMember } from "@tracker/db/members/accounts";
 import { stampEdit } from "@tracker/library/edit";
 
-import { addMembers, listCopy, MOVIE, publish, statusOf, useCommunity, versionAt } from "./support";
+import {
+  addMembers,
+  listCopy,
+  MOVIE,
+  publish,
+  statusOf,
+  freshCommunity,
+  versionAt,
+} from "./support";
 
-const world = useCommunity();
+const world = freshCommunity();
 const lists = ({ client }) => client.community.lists;
 const namesIn = ({ items }) => items.map(({ name }) => name);
 

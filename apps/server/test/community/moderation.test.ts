@@ -2,9 +2,9 @@ import { describe, expect, test } from "vitest";
 
 import { deleteMember } from "@tracker/db/members/accounts";
 
-import { addMembers, MOVIE, post, publish, statusOf, useCommunity, versionAt } from "./support";
+import { addMembers, MOVIE, post, publish, statusOf, freshCommunity, versionAt } from "./support";
 
-const world = useCommunity();
+const world = freshCommunity();
 const moderation = ({ client }) => client.community.moderation;
 const queue = async (view = "open") => (await moderation(world.moderator).queue({ view })).items;
 

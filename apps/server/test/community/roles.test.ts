@@ -3,9 +3,9 @@ import { expect, test } from "vitest";
 import { contract } from "@tracker/contract/contract";
 
 import { callsOf, invoke } from "../calls";
-import { listCopy, MOVIE, newComment, post, publish, useCommunity, versionAt } from "./support";
+import { listCopy, MOVIE, newComment, post, publish, freshCommunity, versionAt } from "./support";
 
-const world = useCommunity();
+const world = freshCommunity();
 const ROLES = ["visitor", "member", "owner", "moderator"] as const;
 const COUNTS = { movies: 1, episodes: 0, ratings: 0, achievements: 0 };
 

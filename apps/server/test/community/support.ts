@@ -9,7 +9,7 @@ export const MOVIE = "heat-1995";
 export const SHOW = "breaking-bad-2008";
 
 /** A fresh server for each test, with two members and a moderator. */
-export function useCommunity() {
+export function freshCommunity() {
   const world = {} as { server: StandIn; ada: Member; bob: Member; moderator: Member };
   beforeEach(async () => {
     const server = await startStandIn();
