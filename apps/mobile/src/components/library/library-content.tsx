@@ -3,11 +3,11 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useAtom } from "jotai";
 
 import { ListsTab } from "@/components/lists/lists-tab";
+import { TabStrip } from "@/components/ui/tab-strip";
 import { useFocusedAtom } from "@/hooks/use-focused-atom";
 import { libraryTabAtom, libraryTabSchema, titleGroupsAtom } from "@/state/collection/browsing";
 import { customListsAtom } from "@/state/library/atoms";
 
-import { LibraryTabs } from "./library-tabs";
 import { TitlesTab } from "./titles-tab";
 
 export function LibraryContent() {
@@ -36,7 +36,7 @@ export function LibraryContent() {
 
   return (
     <>
-      <LibraryTabs
+      <TabStrip
         tabs={tabs}
         selected={selected}
         onSelect={(tab) => {

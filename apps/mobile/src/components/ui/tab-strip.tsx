@@ -2,23 +2,24 @@ import { clsx } from "clsx";
 import { useEffect, useRef, useState } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 
-import { Text } from "@/components/ui/text";
 import { haptics } from "@/platform/haptics";
-import type { LibraryTab } from "@/state/collection/browsing";
 import { formatNumber } from "@tracker/i18n/format";
+
+import { Text } from "./text";
 
 /** How much of the tab before the selected one stays in view. */
 const PEEK = 96;
 
-interface Props {
-  tabs: { tab: LibraryTab; label: string; count: number }[];
-  selected: LibraryTab;
-  onSelect: (tab: LibraryTab) => void;
+interface Props<Tab> {
+  tabs: { tab: Tab; label: string; count?: number }[];
+  selected: Tab;
+  onSelect: (tab: Tab) => void;
 }
 
-export function LibraryTabs({ tabs, selected, onSelect }: Props) {
+/** A screen's own tabs, underlined. They scroll sideways where they do not fit. */
+export function TabStrip<Tab extends string>({ tabs, selected, onSelect }: Props<Tab>) {
   const strip = useRef<ScrollView>(null);
-  const [starts, setStarts] = useState<Partial<Record<LibraryTab, number>>>({});
+  const [starts, setStarts] = useState<Partial<Record<Tab, number>>>({});
   const start = starts[selected] ?? 0;
   useEffect(() => strip.current?.scrollTo({ x: Math.max(0, start - PEEK) }), [start]);
   return (
@@ -50,9 +51,11 @@ export function LibraryTabs({ tabs, selected, onSelect }: Props) {
               <Text variant="label" tone={tab === selected ? "accent" : "ink"}>
                 {label}
               </Text>
-              <Text variant="badge" tone="quiet">
-                {formatNumber(count)}
-              </Text>
+              {count !== undefined && (
+                <Text variant="badge" tone="quiet">
+                  {formatNumber(count)}
+                </Text>
+              )}
             </Pressable>
           ))}
         </View>
