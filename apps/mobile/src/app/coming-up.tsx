@@ -1,5 +1,4 @@
 import { useLingui } from "@lingui/react/macro";
-import { FlashList } from "@shopify/flash-list";
 import IconCalendarEvent from "@tabler/icons-react-native/IconCalendarEvent";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
@@ -8,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { arrivalKey, ArrivalRow } from "@/components/queue/arrival-row";
 import { Screen } from "@/components/shell/screen";
 import { EmptyState } from "@/components/ui/empty-state";
+import { LongList } from "@/components/ui/long-list";
 import { libraryReadAtom } from "@/state/library/atoms";
 import { comingUpAtom } from "@/state/library/queue-view";
 
@@ -26,7 +26,7 @@ export default function ComingUpRoute() {
           action={{ label: t`Search for a title`, onPress: () => router.navigate("/search") }}
         />
       ) : (
-        <FlashList
+        <LongList
           data={arrivals}
           keyExtractor={arrivalKey}
           renderItem={({ item, index }) => (

@@ -1,5 +1,4 @@
 import { useLingui } from "@lingui/react/macro";
-import { FlashList } from "@shopify/flash-list";
 import IconThumbDown from "@tabler/icons-react-native/IconThumbDown";
 import { useAtomValue } from "jotai";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TitleRow } from "@/components/title/title-row";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { LongList } from "@/components/ui/long-list";
 import { dismissedAtom, libraryReadAtom } from "@/state/library/atoms";
 import { editLibrary } from "@/state/library/perform";
 import type { TitleSummary } from "@tracker/contract/titles";
@@ -47,7 +47,7 @@ export function NotInterested() {
     );
   }
   return (
-    <FlashList
+    <LongList
       data={titles}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <DismissedRow title={item} />}

@@ -1,5 +1,4 @@
 import { useLingui } from "@lingui/react/macro";
-import { FlashList } from "@shopify/flash-list";
 import IconNews from "@tabler/icons-react-native/IconNews";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
@@ -9,6 +8,7 @@ import { type RefreshControlProps, View } from "react-native";
 import { PagingFoot } from "@/components/discover/paging-foot";
 import { LoadFailure } from "@/components/shell/load-failure";
 import { EmptyState } from "@/components/ui/empty-state";
+import { LongList } from "@/components/ui/long-list";
 import { PullToRefresh } from "@/components/ui/pull-to-refresh";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useStoryPages, useUnmuted } from "@/state/buzz/stories";
@@ -64,7 +64,7 @@ export function BuzzList({ forYou, refresh }: { forYou: boolean; refresh: Refres
     );
   const allMuted = unmuted?.length === 0 && all?.length !== 0;
   return (
-    <FlashList
+    <LongList
       key={String(forYou)}
       data={stories}
       keyExtractor={({ id }) => id}
@@ -78,7 +78,6 @@ export function BuzzList({ forYou, refresh }: { forYou: boolean; refresh: Refres
           <StoryRow story={item} />
         )
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => canLoadMore && fetchNextPage()}
       refreshControl={<PullToRefresh {...refresh} />}
       ListEmptyComponent={

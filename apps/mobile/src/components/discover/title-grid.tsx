@@ -1,11 +1,11 @@
 import { useLingui } from "@lingui/react/macro";
-import { FlashList } from "@shopify/flash-list";
 import IconMovieOff from "@tabler/icons-react-native/IconMovieOff";
 import { useAtomValue } from "jotai";
 import { View } from "react-native";
 
-import { TitleCard } from "@/components/title/title-card";
+import { TitleCard, titleCardHeight } from "@/components/title/title-card";
 import { EmptyState } from "@/components/ui/empty-state";
+import { LongList } from "@/components/ui/long-list";
 import { Bone, Skeleton } from "@/components/ui/skeleton";
 import { todayAtom } from "@/state/clock";
 import { GUTTER, useContentWidth } from "@/theme/layout";
@@ -57,9 +57,10 @@ export function TitleGrid({ titles, filter, pages }: Props) {
       </Skeleton>
     );
   return (
-    <FlashList
+    <LongList
       key={`${filter.type} ${filter.genre}`}
       data={titles}
+      rowHeight={titleCardHeight(width)}
       numColumns={columns}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (

@@ -1,5 +1,4 @@
 import { useLingui } from "@lingui/react/macro";
-import { FlashList } from "@shopify/flash-list";
 import IconHistory from "@tabler/icons-react-native/IconHistory";
 import { useAtomValue } from "jotai";
 import { useDeferredValue, useState } from "react";
@@ -8,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { NameFilter } from "@/components/library/name-filter";
 import { EmptyState } from "@/components/ui/empty-state";
+import { LongList } from "@/components/ui/long-list";
 import { Text } from "@/components/ui/text";
 import { useFocusedAtom } from "@/hooks/use-focused-atom";
 import { todayAtom } from "@/state/clock";
@@ -66,17 +66,16 @@ export function HistoryList({ titleId }: { titleId?: string }) {
           <NameFilter text={typed} onChange={setTyped} />
         </View>
       )}
-      <FlashList
+      <LongList
         key={text}
         data={lines}
+        rowHeight={60}
         keyExtractor={keyOf}
         getItemType={(line) => ("watch" in line ? "watch" : "day")}
         renderItem={({ item }) =>
           "watch" in item ? <HistoryRow {...item} /> : <DayHeading {...item} />
         }
         onEndReached={() => lines.length === count && setCount(count + ROWS_AT_A_TIME)}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom: bottom + 24 }}
         ListEmptyComponent={

@@ -1,5 +1,4 @@
 import { useLingui } from "@lingui/react/macro";
-import { FlashList } from "@shopify/flash-list";
 import IconFilterOff from "@tabler/icons-react-native/IconFilterOff";
 import IconLayoutGrid from "@tabler/icons-react-native/IconLayoutGrid";
 import IconList from "@tabler/icons-react-native/IconList";
@@ -9,9 +8,11 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ScreenScroll } from "@/components/shell/screen";
+import { titleCardHeight } from "@/components/title/title-card";
 import { ChipStrip } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
+import { LongList } from "@/components/ui/long-list";
 import { filtersAtom, layoutAtom, sortsAtom } from "@/state/collection/browsing";
 import {
   type BrowseFilter,
@@ -28,8 +29,6 @@ import { naturalSort, SortButton } from "./sort-button";
 import { titleCount } from "./title-count";
 
 const SORTS = ["added", "watched", "title", "year", "rating", "runtime"] as const;
-/** Drawn in one pass. By default the list adds two rows at a time and measures after each. */
-const FIRST_SCREENFUL = { initialDrawBatchSize: 8 };
 const NO_FILTER: BrowseFilter = {};
 
 interface Props<Item> {
@@ -69,10 +68,10 @@ export function TitleBrowser<Item extends BrowseItem>(props: Props<Item>) {
   }
   const hidden = titleCount(items.length);
   return (
-    <FlashList
+    <LongList
       testID="title-browser"
       data={shown}
-      overrideProps={FIRST_SCREENFUL}
+      rowHeight={asGrid ? titleCardHeight(grid.cardWidth) : undefined}
       numColumns={asGrid ? grid.columns : 1}
       keyExtractor={({ title }) => title.id}
       renderItem={({ item, index }) =>
@@ -82,8 +81,6 @@ export function TitleBrowser<Item extends BrowseItem>(props: Props<Item>) {
           <RowCell item={item} details={detailsOf(item)} />
         )
       }
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom: insets.bottom + 24 }}
       ListHeaderComponent={

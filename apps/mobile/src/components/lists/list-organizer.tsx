@@ -1,5 +1,4 @@
 import { useLingui } from "@lingui/react/macro";
-import { FlashList } from "@shopify/flash-list";
 import IconArrowDown from "@tabler/icons-react-native/IconArrowDown";
 import IconArrowUp from "@tabler/icons-react-native/IconArrowUp";
 import IconDots from "@tabler/icons-react-native/IconDots";
@@ -7,6 +6,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/icon-button";
+import { LongList } from "@/components/ui/long-list";
 import { Text } from "@/components/ui/text";
 import { moveActions, removeFromListAction } from "@/state/collection/list-actions";
 import { editLibrary } from "@/state/library/perform";
@@ -53,11 +53,10 @@ function Place({ list, title, index }: { list: CustomList; title: TitleSummary; 
 export function ListOrganizer({ list }: { list: CustomList }) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <FlashList
+    <LongList
       data={list.items}
       keyExtractor={({ title }) => title.id}
       renderItem={({ item, index }) => <Place list={list} title={item.title} index={index} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottom + 24 }}
     />
   );

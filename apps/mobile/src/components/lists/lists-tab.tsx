@@ -1,5 +1,4 @@
 import { useLingui } from "@lingui/react/macro";
-import { FlashList } from "@shopify/flash-list";
 import IconDots from "@tabler/icons-react-native/IconDots";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
 import IconPlaylist from "@tabler/icons-react-native/IconPlaylist";
@@ -11,6 +10,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
+import { LongList } from "@/components/ui/long-list";
 import { deleteListAction, moveActions } from "@/state/collection/list-actions";
 import { command } from "@/state/library/command";
 import { editLibrary } from "@/state/library/perform";
@@ -50,11 +50,10 @@ export function ListsTab({ lists }: { lists: CustomList[] }) {
 
   return (
     <>
-      <FlashList
+      <LongList
         data={lists}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => renderList(item, index)}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: 24 }}
         ListHeaderComponent={
           lists.length > 0 ? (

@@ -1,5 +1,4 @@
 import { useLingui } from "@lingui/react/macro";
-import { FlashList } from "@shopify/flash-list";
 import IconMovie from "@tabler/icons-react-native/IconMovie";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { TitleRow } from "@/components/title/title-row";
 import { roleLabel } from "@/components/title/wording";
+import { LongList } from "@/components/ui/long-list";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 import { trackedTitlesAtom } from "@/state/library/atoms";
@@ -33,7 +33,7 @@ export function Filmography({ work, header }: { work: Work; header: ReactElement
   const { bottom } = useSafeAreaInsets();
   const rolesVary = new Set(work.flatMap(({ roles }) => roles)).size > 1;
   return (
-    <FlashList
+    <LongList
       data={work}
       keyExtractor={({ title }) => title.id}
       ListHeaderComponent={

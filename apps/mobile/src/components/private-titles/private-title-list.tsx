@@ -1,6 +1,5 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { FlashList } from "@shopify/flash-list";
 import IconCircleCheck from "@tabler/icons-react-native/IconCircleCheck";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
@@ -11,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TitleRow } from "@/components/title/title-row";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { LongList } from "@/components/ui/long-list";
 import { Text } from "@/components/ui/text";
 import { libraryReadAtom } from "@/state/library/atoms";
 import { matchAgain, privateTitlesAtom } from "@/state/transfer/private-titles";
@@ -84,9 +84,8 @@ export function PrivateTitleList() {
   }
   return (
     <>
-      <FlashList
+      <LongList
         data={rows}
-        extraData={offered}
         renderItem={renderItem}
         keyExtractor={(item) => (typeof item === "string" ? item : item.id)}
         getItemType={(item) => typeof item}

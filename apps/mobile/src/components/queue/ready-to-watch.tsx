@@ -1,11 +1,11 @@
 import { useLingui } from "@lingui/react/macro";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import IconFilterOff from "@tabler/icons-react-native/IconFilterOff";
 import { atom, useAtomValue, useSetAtom, useStore } from "jotai";
 import { useDeferredValue, useEffect, useRef } from "react";
 import { View } from "react-native";
 
 import { EmptyState } from "@/components/ui/empty-state";
+import { LongList, type LongListHandle } from "@/components/ui/long-list";
 import { Bone, Skeleton } from "@/components/ui/skeleton";
 import { libraryReadAtom, queueAtom } from "@/state/library/atoms";
 import { queueSortAtom } from "@/state/library/library";
@@ -23,8 +23,7 @@ import { useSteadyOrder } from "./use-steady-order";
 const queueIsEmptyAtom = atom((get) => get(queueAtom).length === 0);
 const arrangementAtom = atom((get) => JSON.stringify([get(queueSortAtom), get(queueFiltersAtom)]));
 
-/** The list would otherwise scroll after a row that moves to the front. */
-const STAY_AT_OFFSET = { disabled: true };
+const ROW_HEIGHT = 126;
 
 function NoRows() {
   const { t } = useLingui();
@@ -64,17 +63,11 @@ export function ReadyToWatch() {
   const arrangement = useAtomValue(arrangementAtom);
   const queueIsEmpty = useAtomValue(queueIsEmptyAtom);
   const { ids, hold } = useSteadyOrder(useAtomValue(filteredQueueAtom), arrangement);
-  const list = useRef<FlashListRef<string>>(null);
+  const list = useRef<LongListHandle>(null);
   // The list is drawn just after the screen, so that opening it is not one long task.
   const settled = useDeferredValue(true, false);
   const atoms = useStore();
-  useEffect(
-    () =>
-      atoms.sub(arrangementAtom, () =>
-        list.current?.scrollToOffset({ offset: 0, animated: false }),
-      ),
-    [atoms],
-  );
+  useEffect(() => atoms.sub(arrangementAtom, () => list.current?.scrollToTop()), [atoms]);
   return (
     <>
       {(ids.length > 0 || !queueIsEmpty) && (
@@ -84,14 +77,14 @@ export function ReadyToWatch() {
         </>
       )}
       {settled && (
-        <FlashList
+        <LongList
           ref={list}
           data={ids}
+          rowHeight={ROW_HEIGHT}
           keyExtractor={String}
           renderItem={({ item }) => <QueueRow titleId={item} hold={hold} />}
-          maintainVisibleContentPosition={STAY_AT_OFFSET}
-          ListEmptyComponent={NoRows}
-          ListFooterComponent={Footer}
+          ListEmptyComponent={<NoRows />}
+          ListFooterComponent={<Footer />}
         />
       )}
     </>

@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 
 import { PersonRow } from "@/components/person/person-row";
 import { TitleRow } from "@/components/title/title-row";
+import { LongList } from "@/components/ui/long-list";
 import { library } from "@/state/library/library";
 import { titleActions } from "@/state/library/title-actions";
 import { showTitleMenu } from "@/state/library/title-menu";
@@ -40,16 +40,14 @@ function FoundRow({ item, onChoose }: { item: Found; onChoose?: () => void }) {
 /** Titles and people. A long-press adds a title to Plan to Watch, or opens its menu if it is tracked. */
 export function FoundList({ items, header, footer, empty, onChoose }: Props) {
   return (
-    <FlashList
+    <LongList
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <FoundRow item={item} onChoose={onChoose} />}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingTop: 4, paddingBottom: 24 }}
     />
   );

@@ -18,6 +18,9 @@ import { spokenTitle, typeAndYear } from "./wording";
 
 const SHELF_CARD_WIDTH = 140;
 
+/** About how high a row of cards is, with their words and the gap below. */
+export const titleCardHeight = (width: number) => width * 1.5 + 60;
+
 interface Props {
   title: TitleSummary;
   width?: number;
