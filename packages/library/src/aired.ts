@@ -29,11 +29,14 @@ export const isFullDate = (date: string | undefined): date is string => date?.le
 /** The first date on which something dated `YYYY-MM-DD`, or only `YYYY`, is known to be out. */
 export const dueDate = (date: string) => (isFullDate(date) ? date : `${Number(date) + 1}-01-01`);
 
+type Airing = Pick<Episode, "airDate" | "airsAt" | "released">;
+
 /** The day to show for an episode: an instant's day in the viewer's zone, else the date as given. */
-export const airDay = (episode: Episode) =>
+export const airDay = (episode: Airing) =>
   episode.airsAt ? localDate(Date.parse(episode.airsAt)) : episode.airDate;
 
-function airedByItself(episode: Episode, { now, today }: Moment): boolean {
+/** Whether its own dates say that an episode is out, whatever the rest of its show says. */
+export function airedByItself(episode: Airing, { now, today }: Moment): boolean {
   if (episode.airsAt) return Date.parse(episode.airsAt) <= now;
   if (isFullDate(episode.airDate)) return episode.airDate <= today;
   return !!episode.released || (!!episode.airDate && dueDate(episode.airDate) <= today);
