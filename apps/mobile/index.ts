@@ -1,2 +1,3 @@
 import "./src/platform/intl-polyfills";
+import "./src/platform/schema-setup";
 import "expo-router/entry";

@@ -25,9 +25,11 @@
         display: flex;
       }
       /* Light on dark, so that it shows on amber buttons too. */
-      :focus-visible:not(input, textarea) {
+      :focus-visible {
         outline: 2px solid #ede7dd;
         outline-offset: -2px;
+      }
+      :focus-visible:not(input, textarea) {
         box-shadow: inset 0 0 0 4px #000;
       }
       /* A mouse cannot swipe a shelf. */

@@ -4,7 +4,6 @@ import Toast from "react-native-toast-message";
 export interface ToastContent {
   message: string;
   tone?: "plain" | "error";
-
   actions?: { label: string; onPress: () => void }[];
 }
 
@@ -23,17 +22,33 @@ const fingerIsLow = () =>
   performance.now() - lastTouch.at < RECENT_TOUCH_MS &&
   lastTouch.y > Dimensions.get("window").height - TOAST_REACH;
 
+let screensWithField = 0;
+let showing: ToastContent | undefined;
+
+function present(content: ToastContent) {
+  const lingers = content.tone === "error" || content.actions !== undefined;
+  showing = content;
+  Toast.show({
+    type: "app",
+    props: content,
+    position: screensWithField > 0 || fingerIsLow() ? "top" : "bottom",
+    visibilityTime: lingers ? 7000 : 4000,
+    onHide: () => (showing = undefined),
+  });
+}
+
+/** Moves toasts, the one now showing included, to the top until the returned function is called. */
+export function keepToastsOnTop() {
+  screensWithField++;
+  if (showing) present(showing);
+  return () => void screensWithField--;
+}
+
 /**
  * Shows one message, in place of any earlier one. It goes at the foot of the screen, unless that is
  * under the finger, where it would turn the next tap into Undo.
  */
 export function showToast(content: ToastContent) {
-  const lingers = content.tone === "error" || content.actions !== undefined;
-  Toast.show({
-    type: "app",
-    props: content,
-    position: fingerIsLow() ? "top" : "bottom",
-    visibilityTime: lingers ? 7000 : 4000,
-  });
+  present(content);
   AccessibilityInfo.announceForAccessibility(content.message);
 }

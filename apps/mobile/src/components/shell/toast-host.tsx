@@ -8,8 +8,28 @@ import { Text } from "@/components/ui/text";
 import type { ToastContent } from "@/state/toast";
 
 const ABOVE_TABS = 68;
-/** Longer actions go under the message. */
+/** Actions that are longer than this together go under the message, but for the last. */
 const MOST_LETTERS_BESIDE = 14;
+
+function Actions({ actions }: Required<Pick<ToastContent, "actions">>) {
+  return (
+    <View className="flex-row flex-wrap px-1">
+      {actions.map(({ label, onPress }) => (
+        <Button
+          key={label}
+          small
+          variant="ghost"
+          label={label}
+          className="max-w-full"
+          onPress={() => {
+            Toast.hide();
+            onPress();
+          }}
+        />
+      ))}
+    </View>
+  );
+}
 
 function ToastCard({ message, tone, actions = [] }: ToastContent) {
   const stacked = actions.map(({ label }) => label).join("").length > MOST_LETTERS_BESIDE;
@@ -18,28 +38,17 @@ function ToastCard({ message, tone, actions = [] }: ToastContent) {
       <View
         role={tone === "error" ? "alert" : "status"}
         className={clsx(
-          "min-h-12 rounded-xl border bg-raised",
+          "rounded-xl border bg-raised",
           tone === "error" ? "border-danger" : "border-divider",
-          !stacked && "flex-row items-center",
         )}
       >
-        <Text variant="label" className={clsx("px-4", stacked ? "pt-3" : "flex-1 py-3")}>
-          {message}
-        </Text>
-        <View className="flex-row flex-wrap justify-end px-1">
-          {actions.map(({ label, onPress }) => (
-            <Button
-              key={label}
-              small
-              variant="ghost"
-              label={label}
-              onPress={() => {
-                Toast.hide();
-                onPress();
-              }}
-            />
-          ))}
+        <View className="min-h-12 flex-row items-center">
+          <Text variant="label" className="flex-1 py-3 pl-4">
+            {message}
+          </Text>
+          <Actions actions={stacked ? actions.slice(-1) : actions} />
         </View>
+        {stacked && <Actions actions={actions.slice(0, -1)} />}
       </View>
     </View>
   );
