@@ -1,5 +1,6 @@
 import {
   measureElement,
+  observeElementOffset,
   observeElementRect,
   useVirtualizer,
   type VirtualizerOptions,
@@ -25,6 +26,11 @@ const USUAL_ROW_HEIGHT = 82;
 const HELD_WHILE_HIDDEN = {
   observeElementRect: (list, report) =>
     observeElementRect(list, (rect) => rect.height > 0 && report(rect)),
+  observeElementOffset: (list, report) =>
+    observeElementOffset(
+      list,
+      (offset, scrolling) => list.scrollElement?.clientHeight && report(offset, scrolling),
+    ),
   measureElement: (row, entry, list) =>
     measureElement(row, entry, list) ||
     (list.measurementsCache[list.indexFromElement(row)]?.size ?? 0),
