@@ -45,6 +45,25 @@ describe("a feed's entries", () => {
     });
   });
 
+  test("survive a neighbour that is not well-formed, and a feed that is cut short", () => {
+    const item = (name: string, text = "") =>
+      `<item><title>${name}</title><link>https://news.example/${name}</link><description>${text}</description></item>`;
+    const stray = item("b").replace(
+      "</item>",
+      "<content:encoded><img alt='Its star's hat'></item>",
+    );
+    const cut = item("d", "It ends here").slice(0, -25);
+    expect(
+      read(`<rss version="2.0"><channel><title>Reel</title>${item("a")}${stray}${item("c")}${cut}`),
+    ).toMatchObject({
+      stories: [
+        { source: "Reel", title: "a" },
+        { source: "Reel", title: "c" },
+      ],
+      skipped: { "not well-formed": 2 },
+    });
+  });
+
   test("are decoded by their bytes, whatever the feed declares", () => {
     const feed = (title: string) =>
       rss("Reel", [

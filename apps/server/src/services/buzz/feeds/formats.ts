@@ -1,4 +1,8 @@
-import { type AtomFeed, type JsonFeed, parseFeed, type RssFeed } from "feedsmith";
+import { type AtomFeed, type JsonFeed, MalformedError, parseFeed, type RssFeed } from "feedsmith";
+
+export const MAX_ENTRIES = 1000;
+const MAX_HEAD_LENGTH = 20_000;
+const ENTRY_START = /(?=<(?:item|entry)[\s>])/;
 
 type Text = string | undefined;
 
@@ -68,8 +72,7 @@ const fromJson = (item: JsonFeed.Item<string>): Entry => ({
   images: [item.image, item.banner_image],
 });
 
-/** Reads RSS, RDF, Atom or JSON Feed. Throws on anything else. */
-export function parseAnyFeed(text: string): Feed {
+function parseWhole(text: string): Feed {
   const { format, feed } = parseFeed(text);
   if (format === "atom")
     return {
@@ -84,4 +87,30 @@ export function parseAnyFeed(text: string): Feed {
       entries: (feed.items ?? []).map(fromJson),
     };
   return { name: feed.title, site: feed.link, entries: (feed.items ?? []).map(fromRss) };
+}
+
+/** Each entry as a feed of its own, so that one stray quotation mark costs one story. */
+function parseApart(text: string): (Feed | undefined)[] {
+  const [head = "", ...entries] = text.split(ENTRY_START, MAX_ENTRIES);
+  if (head.length > MAX_HEAD_LENGTH) return [];
+  return entries.map((entry) => {
+    try {
+      return parseWhole(head + entry);
+    } catch {
+      return undefined;
+    }
+  });
+}
+
+/** Reads RSS, RDF, Atom or JSON Feed, and counts the entries that are not well-formed. Throws on anything else. */
+export function parseAnyFeed(text: string): Feed & { malformed: number } {
+  try {
+    return { ...parseWhole(text), malformed: 0 };
+  } catch (error) {
+    const parts = error instanceof MalformedError ? parseApart(text) : [];
+    const sound = parts.filter((part) => part !== undefined);
+    if (!sound[0]) throw error;
+    const entries = sound.flatMap((part) => part.entries);
+    return { ...sound[0], entries, malformed: parts.length - sound.length };
+  }
 }

@@ -3,10 +3,9 @@ import { decodeText, OF_PROSE } from "@tracker/importers/files/text";
 import { clip } from "../clip";
 import { pictureAddress, webAddress } from "./addresses";
 import { readDate } from "./dates";
-import { type Entry, parseAnyFeed } from "./formats";
+import { type Entry, MAX_ENTRIES, parseAnyFeed } from "./formats";
 import { readMarkup, withoutItalics } from "./markup";
 
-const MAX_ENTRIES = 1000;
 const LENGTHS = { source: 60, headline: 200, summary: 280, wording: 700, shortestOpening: 40 };
 /** What blog software appends to every summary. */
 const SIGN_OFF = /\s*(?:The post .* appeared first on .*|(?:Continue reading|Read more)\W*)$/;
@@ -58,11 +57,11 @@ function cleanEntry(entry: Entry, feedName: string, base?: string): FeedStory | 
 /** A feed's stories in plain text, and how many entries were left out for each cause. */
 export function readFeed(bytes: Uint8Array, address?: string) {
   // The bytes decide, since feeds often declare an encoding that they do not use.
-  const { name, site, entries } = parseAnyFeed(decodeText(bytes, OF_PROSE) ?? "");
+  const { name, site, entries, malformed } = parseAnyFeed(decodeText(bytes, OF_PROSE) ?? "");
   const feedName = clip(withoutItalics(oneLine(name)), LENGTHS.source);
   const base = address ?? webAddress(site);
   const stories: FeedStory[] = [];
-  const skipped: Record<string, number> = {};
+  const skipped: Record<string, number> = malformed ? { "not well-formed": malformed } : {};
   for (const entry of entries.slice(0, MAX_ENTRIES)) {
     const cleaned = cleanEntry(entry, feedName, base);
     if (typeof cleaned === "string") skipped[cleaned] = (skipped[cleaned] ?? 0) + 1;
