@@ -3,7 +3,7 @@ import { compress } from "hono/compress";
 
 import type { Context } from "./context";
 import { apiRoutes, type HttpEnv } from "./routes/api";
-import { limitRate, limitSize } from "./routes/limits";
+import { limitCalls, limitFiles, limitSize } from "./routes/limits";
 import { securityHeaders } from "./routes/security-headers";
 import { signInRoutes } from "./routes/sign-in/routes";
 import { storyPages } from "./routes/story-pages";
@@ -17,12 +17,13 @@ export function createApp(context: Context) {
   });
 
   app.use(securityHeaders);
-  app.use("/api/*", limitRate(context.settings.RATE_LIMIT), limitSize, compress());
+  app.use("/api/*", limitCalls(context), limitSize, compress());
 
   app.route("/", signInRoutes(context));
   app.route("/", storyPages(context));
   app.route("/", apiRoutes(context));
   // Last, since it answers every path.
+  app.use(limitFiles());
   app.route("/", webRoutes());
   return app;
 }

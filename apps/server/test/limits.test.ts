@@ -1,5 +1,6 @@
 import { afterEach, expect, test } from "vitest";
 
+import { addMember } from "./members";
 import { startStandIn } from "./stand-in";
 
 let server;
@@ -35,6 +36,34 @@ test.each([17, 100_000])("a body nested %i levels deep is refused", async (level
   const response = await post(`{"held":[],"extra":${"[".repeat(levels)}${"]".repeat(levels)}}`);
   expect(response.status).toBe(400);
   expect((await post('{"held":[]}')).status).toBe(200);
+});
+
+test("a very long list and a large form are refused before they are looked at", async () => {
+  server = await startStandIn();
+  const list = await post(JSON.stringify({ held: Array(50_001).fill(0) }));
+  expect([list.status, (await list.json()).message]).toEqual([
+    400,
+    "A list may hold at most 50000 items.",
+  ]);
+  const form = await fetch(`${server.url}/api/titles/refresh`, {
+    method: "POST",
+    body: new URLSearchParams({ padding: "x".repeat(17_000) }),
+  });
+  expect([form.status, (await form.json()).message]).toEqual([
+    413,
+    expect.stringContaining("16 kB"),
+  ]);
+});
+
+test("sync counts by session, and a made-up token counts against its address", async () => {
+  server = await startStandIn({ env: { RATE_LIMIT: "1" } });
+  const { token } = await addMember(server);
+  const answers = [];
+  for (const each of ["one", "two", token, token]) {
+    const headers = { authorization: `Bearer ${each}` };
+    answers.push((await fetch(`${server.url}/api/sync`, { headers })).status);
+  }
+  expect(answers).toEqual([401, 429, 200, 429]);
 });
 
 test("requests past the rate are refused, whatever address the client claims", async () => {

@@ -9,7 +9,8 @@ import { z } from "zod";
 import { contract } from "@tracker/contract/contract";
 
 import type { Context } from "../context";
-import { limitDepth } from "./limits";
+import { stackOf } from "../errors";
+import { limitShape } from "./limits";
 import { router } from "./router";
 
 export interface HttpEnv {
@@ -41,13 +42,11 @@ export function apiRoutes(context: Context) {
   const handler = new OpenAPIHandler(router, {
     plugins: [new SmartCoercionPlugin({ schemaConverters })],
     clientInterceptors: [
-      onStart(({ input }) => limitDepth(input)),
+      onStart(({ input }) => limitShape(input)),
       onError((error, { path }) => {
         explainBadInput(error);
         if (error instanceof ORPCError && error.status < 500) return;
-        // Only the stack: an error's other fields may hold what the member sent.
-        const stack = error instanceof Error ? error.stack : String(error);
-        context.log.error({ call: path.join("."), stack }, "A call failed");
+        context.log.error({ call: path.join("."), stack: stackOf(error) }, "A call failed");
       }),
     ],
   });

@@ -15,8 +15,8 @@ export const catalogRoutes = {
     return title;
   }),
 
-  refresh: api.catalog.refresh.handler(({ context, input }) => ({
-    items: changedTitles(context.catalog, input.held),
+  refresh: api.catalog.refresh.handler(async ({ context, input }) => ({
+    items: await changedTitles(context.catalog, input.held),
   })),
 
   person: api.catalog.person.handler(({ context, input, errors }) => {

@@ -1,11 +1,16 @@
 import { ORPCError } from "@orpc/server";
 
+import type { Context } from "../context";
 import { sessionOf } from "../services/accounts/sessions";
 import { api, type CallContext } from "./base";
 
+export function sessionOfRequest(context: Context, { headers }: Request) {
+  const token = /^Bearer (\S+)$/i.exec(headers.get("authorization") ?? "")?.[1];
+  return token ? sessionOf(context, token) : undefined;
+}
+
 function requireSession(context: CallContext) {
-  const token = /^Bearer (\S+)$/i.exec(context.request.headers.get("authorization") ?? "")?.[1];
-  const session = token && sessionOf(context, token);
+  const session = sessionOfRequest(context, context.request);
   if (!session) throw new ORPCError("UNAUTHORIZED", { message: "Sign in to do that." });
   return session;
 }

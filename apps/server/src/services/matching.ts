@@ -11,6 +11,8 @@ import {
 import { findTitleKey } from "@tracker/db/catalog/titles";
 import type { Db } from "@tracker/db/open";
 
+import { mapInSlices } from "./in-slices";
+
 /** From the id that least often changes or repeats. */
 const SOURCES = ["imdb", "tmdb", "tvdb", "tvmaze"] as const;
 
@@ -63,4 +65,4 @@ function matchTitle(db: Db, query: MatchQuery): Match | null {
 }
 
 export const matchTitles = (db: Db, queries: readonly MatchQuery[]) =>
-  queries.map((query) => matchTitle(db, query));
+  mapInSlices(queries, (query) => matchTitle(db, query));

@@ -50,7 +50,7 @@ export async function previewImport(
     library,
     moment,
     newId,
-    matcher: async (queries) => matchTitles(catalog, queries),
+    matcher: (queries) => matchTitles(catalog, queries),
     pause: () => {},
   });
   await library.apply(edits, { titles });

@@ -3,6 +3,8 @@ import type { TitleDetail } from "@tracker/contract/titles";
 import { findTitle, findTitleHeading } from "@tracker/db/catalog/titles";
 import type { Db } from "@tracker/db/open";
 
+import { mapInSlices } from "../in-slices";
+
 export function titleDetail(catalog: Db, id: string): TitleDetail | undefined {
   const found = findTitle(catalog, id);
   if (!found) return undefined;
@@ -11,9 +13,13 @@ export function titleDetail(catalog: Db, id: string): TitleDetail | undefined {
 }
 
 /** Of the titles that a device holds, those that the catalog has in another revision. */
-export function changedTitles(catalog: Db, held: readonly { id: string; revision: number }[]) {
-  return held.flatMap(({ id, revision }) => {
+export async function changedTitles(
+  catalog: Db,
+  held: readonly { id: string; revision: number }[],
+) {
+  const changed = await mapInSlices(held, ({ id, revision }) => {
     const current = findTitleHeading(catalog, id);
-    return current && current.revision !== revision ? (titleDetail(catalog, id) ?? []) : [];
+    return current && current.revision !== revision ? titleDetail(catalog, id) : undefined;
   });
+  return changed.filter((title) => title !== undefined);
 }
