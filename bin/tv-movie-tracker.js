@@ -18,5 +18,9 @@ const bun = unmoved.find(existsSync) ?? join(dirname(bunManifest), "bin", "bun.e
 
 const program = fileURLToPath(new URL("../apps/server/dist/main.js", import.meta.url));
 const child = spawn(bun, [program, ...process.argv.slice(2)], { stdio: "inherit" });
-for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => child.kill(signal));
+for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => child.kill(signal));
+child.on("error", ({ message }) => {
+  console.error(`Bun could not be started. Install the package again. (${message})`);
+  process.exit(1);
+});
 child.on("exit", (code) => process.exit(code ?? 1));

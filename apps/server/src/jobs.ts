@@ -1,6 +1,7 @@
 import { Cron } from "croner";
 
 import type { Context } from "./context";
+import { stackOf } from "./errors";
 import { expireSessionsJob } from "./services/accounts/sessions";
 import { buzzJob } from "./services/buzz/job";
 import { catalogSourcesJob } from "./services/catalog/sources-job";
@@ -17,7 +18,8 @@ export interface Job {
 const JOBS: Job[] = [trainAudienceJob, catalogSourcesJob, buzzJob, expireSessionsJob];
 
 /** Starts the background jobs, and gives the function that stops them. */
-export function startJobs(context: Context) {
+export function startJobs(context: Context, extra: Job[]) {
+  const jobs = [...JOBS, ...extra];
   const stopping = new AbortController();
   const running = new Map<Job, Promise<void>>();
 
@@ -26,7 +28,7 @@ export function startJobs(context: Context) {
       await job.run(context, stopping.signal);
     } catch (error) {
       if (!stopping.signal.aborted)
-        context.log.error({ job: job.name, err: error }, "A job failed");
+        context.log.error({ job: job.name, stack: stackOf(error) }, "A job failed");
     }
   }
 
@@ -38,8 +40,8 @@ export function startJobs(context: Context) {
     );
   }
 
-  const timers = JOBS.map((job) => new Cron(job.schedule, () => start(job)));
-  JOBS.forEach(start);
+  const timers = jobs.map((job) => new Cron(job.schedule, () => start(job)));
+  jobs.forEach(start);
 
   return async () => {
     for (const timer of timers) timer.stop();

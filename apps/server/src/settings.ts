@@ -5,6 +5,8 @@ import { IN_MEMORY } from "@tracker/db/open";
 
 import { fromCaller, isAddress, resolveLocation } from "./locations";
 
+const USER_FOLDER = envPaths("tv-movie-tracker", { suffix: "" }).data;
+
 const PORT_RULE = "must be a whole number from 0 to 65535";
 const RATE_RULE = "must be a whole number of requests a minute";
 
@@ -41,7 +43,7 @@ const settingsSchema = z
     DATA_DIR: z
       .string()
       .transform((folder) => (folder === IN_MEMORY ? folder : fromCaller(folder)))
-      .default(envPaths("tv-movie-tracker", { suffix: "" }).data),
+      .default(USER_FOLDER),
     CATALOG_SOURCES: locations,
     CATALOG_MIN_VOTES: z
       .string()
@@ -63,6 +65,27 @@ const settingsSchema = z
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type Environment = Record<string, string | undefined>;
+
+const MEANINGS: Record<keyof Settings, string> = {
+  PORT: "port to listen on (3000)",
+  HOST: "address to listen on (127.0.0.1); 0.0.0.0 lets other devices in",
+  PUBLIC_URL: "the address that viewers open",
+  TRUST_PROXY: "take the client's address from X-Forwarded-For (false)",
+  DATA_DIR: `folder for all data (${USER_FOLDER})`,
+  CATALOG_SOURCES: "paths or addresses of catalog files, separated by commas",
+  CATALOG_MIN_VOTES: "leave out IMDb titles with fewer votes (100)",
+  NEWS_FEEDS: "paths or addresses of news feeds, separated by commas",
+  MODEL_URL: "address of an OpenAI-compatible language model",
+  MODEL_NAME: "that model's name",
+  MODEL_KEY: "sent to that model as a bearer token",
+  RATE_LIMIT: "requests a minute for each client (6000)",
+  LOG_LEVEL: "debug, info, warn, error or silent (info)",
+};
+
+export const describeSettings = () =>
+  Object.entries(MEANINGS)
+    .map(([name, meaning]) => `  ${name.padEnd(19)}${meaning}`)
+    .join("\n");
 
 /** An empty variable counts as unset. A bad one throws an error that names it. */
 export function readSettings(environment: Environment): Settings {

@@ -92,7 +92,7 @@ export async function startStandIn({ catalog = "fixture", env }: Options = {}) {
     })
     .route("/", createApp(context));
 
-  const server = startServer(context, app);
+  const server = startServer(context, { app });
   const stop = () => {
     stopped.resolve();
     return server.stop();

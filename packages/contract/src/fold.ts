@@ -14,10 +14,13 @@ const PLAIN: Record<string, string> = {
 const UNPLAIN = /[ßæœøłđðþı]/g;
 const APOSTROPHES = /['’`´]/g;
 const SEPARATORS = /[^\p{L}\p{N}\p{M}]+/gu;
+const PLAIN_WORDS = /^[a-z\d]+(?: [a-z\d]+)*$/i;
 const LEADING_ARTICLE = /^(?:the|an?) (?=.)/;
 
 /** Lower-case words with single spaces, without accents or punctuation: how text is compared everywhere. */
 export function foldText(text: string): string {
+  // Most names, and a catalog's load folds millions.
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase();
   return text
     .normalize("NFKD")
     .replace(ACCENTS, "")

@@ -1,5 +1,7 @@
-import { Database, SQLiteError } from "bun:sqlite";
+import { Database } from "bun:sqlite";
 import { existsSync } from "node:fs";
+
+import { isBusy, WAIT_FOR_LOCKS } from "./open";
 
 function withFile<Result>(file: string, work: (sqlite: Database) => Result): Result {
   const sqlite = new Database(file, { readwrite: true, create: false });
@@ -13,7 +15,7 @@ function withFile<Result>(file: string, work: (sqlite: Database) => Result): Res
 /** Copies a database as it stands at one instant, while others go on writing to it. */
 export const snapshotDatabase = (file: string, target: string) =>
   withFile(file, (sqlite) => {
-    sqlite.run("pragma busy_timeout = 30000");
+    sqlite.run(WAIT_FOR_LOCKS);
     sqlite.run("vacuum into ?", [target]);
   });
 
@@ -36,6 +38,6 @@ export function isInUse(file: string): boolean {
     return false;
   } catch (error) {
     // Any other fault is damage, which is just what a restore is for.
-    return error instanceof SQLiteError && !!error.code?.startsWith("SQLITE_BUSY");
+    return isBusy(error);
   }
 }

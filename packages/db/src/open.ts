@@ -1,5 +1,5 @@
-import { Database } from "bun:sqlite";
-import { mkdirSync } from "node:fs";
+import { Database, SQLiteError } from "bun:sqlite";
+import { existsSync, mkdirSync } from "node:fs";
 import { join } from "node:path";
 
 import { type BunSQLiteDatabase, drizzle } from "drizzle-orm/bun-sqlite";
@@ -16,9 +16,14 @@ export interface Databases {
 
 export const IN_MEMORY = ":memory:";
 
+export const DATABASE_NAMES = ["members", "catalog"] as const;
+
+export const WAIT_FOR_LOCKS = "pragma busy_timeout = 30000";
+
 const PRAGMAS = {
   // The catalog can be loaded again, whereas a member's acknowledged write must survive a power cut.
-  catalog: "pragma synchronous = normal; pragma cache_size = -65536; pragma temp_store = memory",
+  catalog:
+    "pragma page_size = 16384; pragma synchronous = normal; pragma cache_size = -65536; pragma temp_store = memory",
   members: "pragma synchronous = full",
 };
 
@@ -31,19 +36,21 @@ function lastMigrationApplied(sqlite: Database): number {
   return last.get()?.at ?? 0;
 }
 
-/** Opens a database file and brings it up to date. One from a newer release is left untouched. */
-export function openDatabase(name: keyof Databases, file: string, migrationsRoot: string): Db {
-  const migrationsFolder = join(migrationsRoot, name);
-  const sqlite = new Database(file, { create: true, strict: true });
-  sqlite.run("pragma busy_timeout = 30000");
+export class NewerDataError extends Error {}
 
+function refuseNewer(file: string, migrationsFolder: string) {
+  if (!existsSync(file)) return;
+  using sqlite = new Database(file);
+  sqlite.run(WAIT_FOR_LOCKS);
   const lastKnown = readMigrationFiles({ migrationsFolder }).at(-1)?.folderMillis ?? 0;
-  if (lastMigrationApplied(sqlite) > lastKnown) {
-    sqlite.close();
-    throw new Error(`${file} was written by a newer version. Upgrade to open it.`);
-  }
+  if (lastMigrationApplied(sqlite) > lastKnown)
+    throw new NewerDataError(`${file} was written by a newer version. Upgrade to open it.`);
+}
 
-  sqlite.run(`pragma journal_mode = wal; pragma journal_size_limit = 67108864; ${PRAGMAS[name]}`);
+function openDatabase(name: keyof Databases, file: string, migrationsFolder: string): Db {
+  const sqlite = new Database(file, { create: true, strict: true });
+  sqlite.run(WAIT_FOR_LOCKS);
+  sqlite.run(`${PRAGMAS[name]}; pragma journal_mode = wal; pragma journal_size_limit = 67108864`);
   const db = drizzle(sqlite);
   migrate(db, { migrationsFolder });
   // After migrating, since rebuilding a table would otherwise cascade deletes to its children.
@@ -54,17 +61,36 @@ export function openDatabase(name: keyof Databases, file: string, migrationsRoot
 /** A load writes all over the indexes, and is several times slower unless they fit in the cache. It also waits out another load. */
 export function tuneForLoading(catalog: Db) {
   catalog.$client.run(
-    "pragma cache_size = -262144; pragma wal_autocheckpoint = 20000; pragma busy_timeout = 600000",
+    "pragma cache_size = -262144; pragma wal_autocheckpoint = 10000; pragma busy_timeout = 600000",
   );
+}
+
+export const isBusy = (error: unknown) =>
+  error instanceof SQLiteError && !!error.code?.startsWith("SQLITE_BUSY");
+
+/** Whether another process holds the write lock right now. */
+export function isBeingWritten({ $client: sqlite }: Db): boolean {
+  try {
+    sqlite.run("pragma busy_timeout = 0; begin immediate; commit");
+    return false;
+  } catch (error) {
+    if (isBusy(error)) return true;
+    throw error;
+  } finally {
+    sqlite.run(WAIT_FOR_LOCKS);
+  }
 }
 
 export const databaseFile = (dataDir: string, name: keyof Databases) =>
   dataDir === IN_MEMORY ? IN_MEMORY : join(dataDir, `${name}.db`);
 
+/** Opens both and brings them up to date. If either is from a newer release, neither is touched. */
 export function openDatabases(dataDir: string, migrationsRoot: string): Databases {
   if (dataDir !== IN_MEMORY) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  for (const name of DATABASE_NAMES)
+    refuseNewer(databaseFile(dataDir, name), join(migrationsRoot, name));
   const open = (name: keyof Databases) =>
-    openDatabase(name, databaseFile(dataDir, name), migrationsRoot);
+    openDatabase(name, databaseFile(dataDir, name), join(migrationsRoot, name));
   return { members: open("members"), catalog: open("catalog") };
 }
 

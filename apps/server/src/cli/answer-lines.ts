@@ -1,5 +1,7 @@
 import { createInterface } from "node:readline";
 
+import { messageOf } from "../errors";
+
 /** Prints one line for each line of standard input that holds something, also when it fails. */
 export async function answerLines(
   answer: (line: string) => string | Promise<string>,
@@ -12,7 +14,7 @@ export async function answerLines(
     try {
       console.log(await answer(line.trim()));
     } catch (error) {
-      const message = error instanceof Error ? error.message : String(error);
+      const message = messageOf(error);
       console.error(`line ${number}: ${message}`);
       console.log(failure(message));
       process.exitCode = 1;

@@ -1,5 +1,7 @@
 import { Command } from "commander";
 
+import manifest from "../../../../package.json";
+import { messageOf } from "../errors";
 import { askCommand } from "./ask";
 import { backupCommand, restoreCommand } from "./backup";
 import { catalogCommand } from "./catalog";
@@ -11,19 +13,21 @@ import { userCommand } from "./user";
 
 const program = new Command("tv-movie-tracker")
   .description("Runs and looks after a TV and movie tracker's server.")
-  .addCommand(previewCommand)
+  .version(manifest.version)
   .addCommand(serveCommand)
-  .addCommand(userCommand)
-  .addCommand(backupCommand)
-  .addCommand(restoreCommand)
   .addCommand(catalogCommand)
   .addCommand(ratingsCommand)
   .addCommand(askCommand)
-  .addCommand(similarityCommand);
+  .addCommand(similarityCommand)
+  .addCommand(previewCommand)
+  .addCommand(userCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
+  .addHelpText("after", '\nSettings are environment variables: "serve --help" lists them.');
 
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof Error ? error.message : error);
+  console.error(messageOf(error));
   process.exitCode = 1;
 }

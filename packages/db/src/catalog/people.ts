@@ -5,26 +5,18 @@ import type { CreditRole } from "@tracker/contract/titles";
 
 import type { Db } from "../open";
 import { perDatabase, withoutNulls } from "../prepared";
-import { credits, people, personAliases, titles } from "./schema";
+import { credits, people, titles } from "./schema";
 import { summaryColumns, toSummary } from "./titles";
 
 const KNOWN_FOR = 3;
 
 const key = sql.placeholder("key");
-const id = sql.placeholder("id");
 
 const statements = perDatabase((db) => ({
-  keyById: db
-    .select({ key: people.key })
-    .from(people)
-    .where(eq(people.id, id))
-    .unionAll(
-      db
-        .select({ key: personAliases.personKey })
-        .from(personAliases)
-        .where(eq(personAliases.id, id)),
-    )
-    .prepare(),
+  // Plain SQL, since a load asks this for every person.
+  keyById: db.$client.prepare<{ key: number }, [string]>(
+    "select key from people where id = ?1 union all select person_key from person_aliases where id = ?1",
+  ),
   person: db
     .select({ id: people.id, name: people.name, photoUrl: people.photoUrl, bio: people.bio })
     .from(people)
@@ -53,8 +45,7 @@ const statements = perDatabase((db) => ({
 }));
 
 /** Finds a person by their own id, or by one that a later source gave them. */
-export const findPersonKey = (db: Db, anyId: string) =>
-  statements(db).keyById.get({ id: anyId })?.key;
+export const findPersonKey = (db: Db, anyId: string) => statements(db).keyById.get(anyId)?.key;
 
 export function personByKey(
   db: Db,

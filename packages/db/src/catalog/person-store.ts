@@ -23,7 +23,7 @@ export const personStore = perDatabase((db: Db) => {
   const touchTitles = db.$client.prepare(
     "update titles set revision = ? where key in (select title_key from credits where person_key = ?)",
   );
-  const put = rowWriter(db, people);
+  const put = { person: rowWriter(db, people), changedPerson: rowWriter(db, people, "replace") };
 
   return {
     get: (key: number) => byKey.get({ key }),
@@ -37,7 +37,8 @@ export const personStore = perDatabase((db: Db) => {
         .values(kind)
         .map(([folded]) => String(folded)),
 
-    save: (person: Omit<typeof people.$inferInsert, "stale">) => put({ ...person, stale: true }),
+    save: (person: Omit<typeof people.$inferInsert, "stale">) =>
+      (person.key ? put.changedPerson : put.person)({ ...person, stale: true }),
 
     saveAlias: rowWriter(db, personAliases),
 

@@ -5,6 +5,7 @@ import type { Db } from "../open";
 import { searchRowOf, writeSearchEntries } from "./search-index";
 
 const BATCH = 25_000;
+const IN_BATCH = "in (select value from json_each(?))";
 
 interface StaleRow {
   key: number;
@@ -51,49 +52,59 @@ export function savePopularities(
 
 export const countStale = (db: Db) =>
   db.$client
-    .query<{ count: number }, []>(
-      "select (select count(*) from titles where stale = 1) + (select count(*) from people where stale = 1) as count",
+    .query<{ titles: number; people: number }, []>(
+      "select (select count(*) from titles where stale = 1) as titles, (select count(*) from people where stale = 1) as people",
     )
-    .get()?.count ?? 0;
+    .get() ?? { titles: 0, people: 0 };
 
-/** Brings popularity, genre lists and search up to date for a batch of changed titles, and counts them. */
-export function publishTitles(db: Db, revision: number): number {
+export const isAnyStale = (db: Db) =>
+  !!db.$client
+    .query("select 1 from titles where stale = 1 union all select 1 from people where stale = 1")
+    .get();
+
+export function markAllPeopleStale(db: Db) {
+  db.$client.run("update people set stale = 1 where stale = 0");
+}
+
+export function markPeopleStale(db: Db, titleKeys: number[]) {
+  db.$client
+    .query(
+      `update people set stale = 1 where stale = 0 and key in (select person_key from credits where title_key ${IN_BATCH})`,
+    )
+    .run(JSON.stringify(titleKeys));
+}
+
+/** Brings popularity, genre lists and search up to date for a batch of changed titles, and gives their keys. */
+export function publishTitles(db: Db, revision: number): number[] {
   const sqlite = db.$client;
   // A title is as popular as the source that knows it best says, since each covers only part of the field.
   const rows = sqlite
-    .query<StaleRow & { type: TitleType; year: number; altNames: string }, []>(
-      `select key, type, name, year, alt_names as altNames, search_row as previousRow,
+    .query<StaleRow & { type: TitleType; year: number; altNames: string; held: number }, []>(
+      `select key, type, name, year, alt_names as altNames, search_row as previousRow, popularity as held,
          coalesce((select max(popularity) from title_sources where title_key = key), 0) as popularity
        from titles where stale = 1 limit ${BATCH}`,
     )
     .all();
-  const settle = sqlite.query("update titles set stale = 0, search_row = ? where key = ?");
-  const rescale = sqlite.query(
-    "update titles set popularity = ?1, revision = ?2 where key = ?3 and popularity <> ?1",
-  );
-  const entries = rows.map(({ key, type, name, year, altNames, popularity, previousRow }) => {
+  const settle = sqlite.query("update or fail titles set stale = 0, search_row = ? where key = ?");
+  const rescale = sqlite.query("update titles set popularity = ?, revision = ? where key = ?");
+  const entries = rows.map(({ key, type, name, year, altNames, popularity, held, previousRow }) => {
     const row = searchRowOf(type, popularity, key);
     settle.run(row, key);
-    rescale.run(popularity, revision, key);
+    if (popularity !== held) rescale.run(popularity, revision, key);
     return { row, previousRow, ...indexTerms([name, ...JSON.parse(altNames)], year) };
   });
   writeSearchEntries(db, entries);
 
-  const keys = JSON.stringify(rows.map(({ key }) => key));
-  const inBatch = "in (select value from json_each(?))";
-  sqlite.query(`delete from title_genres where title_key ${inBatch}`).run(keys);
+  const keys = rows.map(({ key }) => key);
+  const batch = JSON.stringify(keys);
+  sqlite.query(`delete from title_genres where title_key ${IN_BATCH}`).run(batch);
   sqlite
     .query(
-      `insert into title_genres select t.key, genre.value, t.type, t.popularity
-       from titles t, json_each(t.genres) genre where t.key ${inBatch}`,
+      `insert or fail into title_genres select t.key, genre.value, t.type, t.popularity
+       from titles t, json_each(t.genres) genre where t.key ${IN_BATCH}`,
     )
-    .run(keys);
-  sqlite
-    .query(
-      `update people set stale = 1 where stale = 0 and key in (select person_key from credits where title_key ${inBatch})`,
-    )
-    .run(keys);
-  return rows.length;
+    .run(batch);
+  return keys;
 }
 
 /** The same for people, who are as well known as their best title, and a little more for each other one. */
@@ -107,7 +118,7 @@ export function publishPeople(db: Db): number {
     )
     .all();
   const settle = db.$client.query(
-    "update people set stale = 0, search_row = ?, popularity = ? where key = ?",
+    "update or fail people set stale = 0, search_row = ?, popularity = ? where key = ?",
   );
   const entries = rows.map(({ key, name, popularity, previousRow }) => {
     const row = searchRowOf("person", popularity, key);

@@ -81,7 +81,8 @@ export function unreleasedTitles(db: Db, today: string, limit: number) {
     .select({ key: titles.key })
     .from(titles)
     .where(gte(titles.releaseDate, today))
-    .union(
+    // A plain union would read the whole table twice, to have the keys in order.
+    .unionAll(
       db
         .select({ key: titles.key })
         .from(titles)

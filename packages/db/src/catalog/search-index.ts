@@ -65,7 +65,14 @@ export function writeSearchEntries(db: Db, entries: SearchEntry[]) {
     .run(JSON.stringify([...words]));
 }
 
+const mergeSegmentsFrom = (db: Db, count: number) =>
+  db.$client.run(`insert into search (search, rank) values ('automerge', ${count})`);
+
+/** Until `compactSearchIndex`. By default FTS5 would rewrite a large change several times on its way in. */
+export const deferSearchMerges = (db: Db) => void mergeSegmentsFrom(db, 16);
+
 /** Merges the index into one segment, which makes every look-up one seek. */
 export function compactSearchIndex(db: Db) {
   db.$client.run("insert into search (search) values ('optimize')");
+  mergeSegmentsFrom(db, 4);
 }

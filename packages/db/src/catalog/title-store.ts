@@ -55,11 +55,11 @@ export const titleStore = perDatabase((db: Db) => {
     .prepare();
   const dropCredits = db.delete(credits).where(eq(credits.titleKey, key)).prepare();
   const dropEpisodes = db.delete(episodes).where(eq(episodes.titleKey, key)).prepare();
-  const byExternalId = sqlite.prepare<{ key: number }, Record<string, string | null>>(`
-    select key from titles where imdb = $imdb and type = coalesce($type, type)
-    union all select key from titles where tvmaze = $tvmaze
-    union all select key from titles where tmdb = $tmdb and +type = coalesce($type, type)
-    union all select key from titles where tvdb = $tvdb and +type = coalesce($type, type)`);
+  const byExternalId = sqlite.prepare<{ key: number }, (string | null)[]>(`
+    select key from titles where imdb = ?1 and type = coalesce(?5, type)
+    union all select key from titles where tvmaze = ?4
+    union all select key from titles where tmdb = ?2 and +type = coalesce(?5, type)
+    union all select key from titles where tvdb = ?3 and +type = coalesce(?5, type)`);
   const byName = sqlite.prepare<{ key: number }, [string, string, number, string]>(`
     select key from title_names cross join titles on key = title_key
     where folded = ?1 and type = ?2 and abs(year - ?3) <= 1
@@ -67,8 +67,8 @@ export const titleStore = perDatabase((db: Db) => {
   const markStale = sqlite.prepare("update titles set stale = 1 where key = ? and stale = 0");
   const put = {
     title: rowWriter(db, titles),
+    changedTitle: rowWriter(db, titles, "replace"),
     name: rowWriter(db, titleNames),
-    source: rowWriter(db, titleSources),
     credit: rowWriter(db, credits),
     episode: rowWriter(db, episodes),
   };
@@ -98,13 +98,10 @@ export const titleStore = perDatabase((db: Db) => {
         .map(({ titleKey: _key, imdb: _imdb, ...row }) => withoutNulls(row)),
 
     keysByExternalId({ imdb, tmdb, tvdb, tvmaze }: ExternalIds, type?: TitleType): number[] {
-      const ids = {
-        imdb: imdb ?? null,
-        tmdb: tmdb ?? null,
-        tvdb: tvdb ?? null,
-        tvmaze: tvmaze ?? null,
-      };
-      return [...new Set(byExternalId.all({ ...ids, type: type ?? null }).map((row) => row.key))];
+      const rows = byExternalId.all(
+        ...[imdb, tmdb, tvdb, tvmaze, type].map((each) => each ?? null),
+      );
+      return [...new Set(rows.map((row) => row.key))];
     },
 
     imdbIds: () =>
@@ -142,7 +139,7 @@ export const titleStore = perDatabase((db: Db) => {
       popularity = held?.popularity ?? 0,
     ): number {
       const { key: heldKey, searchRow } = held ?? {};
-      const titleKey = put.title({
+      const titleKey = (held ? put.changedTitle : put.title)({
         ...title,
         ...title.externalIds,
         key: heldKey,
@@ -158,7 +155,9 @@ export const titleStore = perDatabase((db: Db) => {
       return titleKey;
     },
 
-    saveSource: put.source,
+    addSource: rowWriter(db, titleSources),
+
+    saveSource: rowWriter(db, titleSources, "replace"),
 
     markStale: (titleKey: number) => void markStale.run(titleKey),
 

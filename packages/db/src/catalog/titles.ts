@@ -33,18 +33,13 @@ export function toSummary({ imdb, tmdb, tvdb, tvmaze, ...row }: SummaryRow): Tit
 }
 
 const key = sql.placeholder("key");
-const id = sql.placeholder("id");
 
 const statements = perDatabase((db) => ({
-  keyById: db
-    .select({ key: titles.key })
-    .from(titles)
-    .where(eq(titles.id, id))
-    .unionAll(
-      db.select({ key: titleSources.titleKey }).from(titleSources).where(eq(titleSources.id, id)),
-    )
-    .unionAll(db.select({ key: titles.key }).from(titles).where(eq(titles.imdb, id)))
-    .prepare(),
+  // Plain SQL, since a load asks this for every title.
+  keyById: db.$client.prepare<{ key: number }, [string]>(`
+    select key from titles where id = ?1
+    union all select title_key from title_sources where id = ?1
+    union all select key from titles where imdb = ?1`),
   summaries: db
     .select(summaryColumns)
     .from(titles)
@@ -106,14 +101,21 @@ const statements = perDatabase((db) => ({
 }));
 
 /** Finds a title by its own id, by the id that any source gave it, or by its IMDb id. */
-export const findTitleKey = (db: Db, anyId: string) =>
-  statements(db).keyById.get({ id: anyId })?.key;
+export const findTitleKey = (db: Db, anyId: string) => statements(db).keyById.get(anyId)?.key;
 
 /** The id that the catalog serves, and the revision, for any id that `findTitleKey` takes. */
 export function findTitleHeading(db: Db, anyId: string) {
   const found = findTitleKey(db, anyId);
   return found === undefined ? undefined : statements(db).heading.get({ key: found });
 }
+
+/** Stops counting at `most`, so it is quick at any size. */
+export const countTitles = (db: Db, most: number) =>
+  db.$client
+    .query<{ count: number }, [number]>(
+      "select count(*) as count from (select 1 from titles limit ?)",
+    )
+    .get(most)?.count ?? 0;
 
 export function summaryByKey(db: Db, titleKey: number): TitleSummary | undefined {
   const row = statements(db).summary.get({ key: titleKey });

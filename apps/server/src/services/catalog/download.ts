@@ -2,15 +2,10 @@ import { createWriteStream, mkdirSync, mkdtempSync, readdirSync, rmSync, statSyn
 import { basename, join } from "node:path";
 import { pipeline } from "node:stream/promises";
 
-const MAX_BYTES = 4 * 1024 ** 3;
-const DAY_MS = 24 * 60 * 60_000;
-const TIMEOUT_MS = 60 * 60_000;
+import { DAY_MS } from "../days";
 
-/** An address without the password or key that it may hold. */
-export function addressLabel(address: string) {
-  const { origin, pathname } = new URL(address);
-  return origin + pathname;
-}
+const MAX_BYTES = 4 * 1024 ** 3;
+const TIMEOUT_MS = 60 * 60_000;
 
 /** A folder for one load's downloads. It also clears out what killed loads left a day ago. */
 export function downloadFolder(dataDir: string) {

@@ -8,8 +8,9 @@ import { findTitleKey, summaryByKey } from "@tracker/db/catalog/titles";
 import { tuneForLoading } from "@tracker/db/open";
 
 import type { Context } from "../../context";
-import { fromCaller, isAddress } from "../../locations";
-import { addressLabel, download, downloadFolder } from "./download";
+import { messageOf } from "../../errors";
+import { fromCaller, isAddress, locationLabel } from "../../locations";
+import { download, downloadFolder } from "./download";
 import { loadFeeds, type LoadListener } from "./load";
 
 const COLLECT_EVERY_MS = 700;
@@ -54,15 +55,14 @@ export async function loadFiles(
     const files: InputFile[] = [];
     const missing: string[] = [];
     for (const location of locations) {
-      const label =
-        isAddress(location) && URL.canParse(location) ? addressLabel(location) : location;
+      const label = locationLabel(location);
       try {
         const path = isAddress(location)
           ? await download(location, (downloads ??= downloadFolder(context.settings.DATA_DIR)))
           : fromCaller(location);
         files.push(...filesAt(path, label));
       } catch (error) {
-        missing.push(`${label}: ${error instanceof Error ? error.message : error}`);
+        missing.push(`${label}: ${messageOf(error).replaceAll(location, label)}`);
       }
     }
 

@@ -3,22 +3,17 @@ import { IdMap } from "@tracker/catalog/read/imdb/id-map";
 import type { Entry, Feed, TitleRecord } from "@tracker/catalog/records";
 import { kindOf } from "@tracker/catalog/sources";
 import { suspendIndexes } from "@tracker/db/catalog/bulk";
-import { inRevision, writeMark } from "@tracker/db/catalog/marks";
+import { inRevision } from "@tracker/db/catalog/marks";
 import { personStore } from "@tracker/db/catalog/person-store";
-import {
-  countStale,
-  publishPeople,
-  publishTitles,
-  rawPopularities,
-  savePopularities,
-} from "@tracker/db/catalog/publish";
-import { compactSearchIndex } from "@tracker/db/catalog/search-index";
+import { rawPopularities, savePopularities } from "@tracker/db/catalog/publish";
 import { titleStore } from "@tracker/db/catalog/title-store";
 
 import type { Context } from "../../context";
+import { messageOf } from "../../errors";
 import type { Outcome, Refusal, Step } from "./load-step";
 import { nameFilter } from "./name-filter";
 import { placeDoubtful, placeTitle } from "./place-title";
+import { publish } from "./publish";
 import { storePerson } from "./store-people";
 import { applyOverlay } from "./store-title";
 
@@ -26,8 +21,6 @@ import { applyOverlay } from "./store-title";
 const MAX_DOUBTFUL = 20_000;
 /** After adding this many titles in one transaction, building indexes afresh is the cheaper way. */
 const BULK_FROM = 20_000;
-/** A change to this many titles and people leaves the search index in pieces. */
-const COMPACT_FROM = 5000;
 
 export interface LoadReport extends Record<Outcome, number> {
   /** How many records were skipped, by reason. */
@@ -117,7 +110,7 @@ async function storeFeed(
     for await (const entries of feed.batches) inStep((step) => storeBatch(step, entries));
   } catch (error) {
     report.failed += 1;
-    onFault?.(`${label}: ${error instanceof Error ? error.message : error}`);
+    onFault?.(`${label}: ${messageOf(error)}`);
   }
 
   inStep((step) => {
@@ -127,23 +120,6 @@ async function storeFeed(
       savePopularities(db, source, type, scaleByStanding(rawPopularities(db, source, type)));
     }
   });
-}
-
-/** Indexes whatever has changed, an interrupted load's work included, and moves the catalog's version. */
-function publish({ catalog: db, clock }: Catalog, { onProgress }: LoadListener) {
-  const expected = countStale(db);
-  let total = 0;
-  for (;;) {
-    const count = inRevision(db, clock(), (revision) => {
-      const published = publishTitles(db, revision) || publishPeople(db);
-      if (!published && total) writeMark(db, "version", String(revision));
-      return published;
-    });
-    if (!count) break;
-    total += count;
-    onProgress?.("Indexing", total, Math.max(total, expected));
-  }
-  if (total >= COMPACT_FROM) compactSearchIndex(db);
 }
 
 /** Merges feeds into the catalog, in short transactions that each leave it whole. */
@@ -161,6 +137,6 @@ export async function loadFeeds(
     failed: 0,
   };
   for (const feed of feeds) await storeFeed(context, feed, report, listener);
-  publish(context, listener);
+  publish(context, (done, total) => listener.onProgress?.("Indexing", done, total));
   return report;
 }

@@ -30,7 +30,7 @@ export function addTitle(
   const store = titleStore(step.db);
   const popularity = scalePopularity(source, facts.rawPopularity);
   const titleKey = store.save(firstStored(facts, source), revision, undefined, popularity);
-  store.saveSource({
+  store.addSource({
     titleKey,
     source,
     id: facts.id,

@@ -1,5 +1,5 @@
 import type { Context } from "../../../context";
-import { isAddress } from "../../../locations";
+import { locationLabel } from "../../../locations";
 import { perServer } from "../../../per-server";
 import { type Conditions, downloadFeed } from "./download";
 import { readFeed } from "./read-feed";
@@ -20,13 +20,6 @@ interface FeedState {
 /** Held in memory, so that a restart reads every feed afresh. */
 const feedStates = perServer(() => new Map<string, FeedState>());
 
-/** A private feed's key is in its address's credentials or query. */
-function nameForLog(location: string): string {
-  if (!isAddress(location)) return location;
-  const { origin, pathname } = new URL(location);
-  return origin + pathname;
-}
-
 function causeOf(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
   if (error.name === "TimeoutError") return "It did not answer in time";
@@ -38,7 +31,7 @@ async function readAndStore(context: Context, feed: string, held: Conditions, si
   if (!download) return held;
   const { stories, skipped } = readFeed(download.bytes, download.address);
   const changed = await takeInStories(context, feed, stories);
-  const report = { feed: nameForLog(feed), stories: stories.length, changed, skipped };
+  const report = { feed: locationLabel(feed), stories: stories.length, changed, skipped };
   if (stories.length === 0) context.log.warn(report, "A news feed has no usable story");
   else if (changed > 0) context.log.info(report, "Read a news feed");
   return download.conditions;
@@ -64,7 +57,7 @@ export async function pollFeeds(context: Context, stopping: AbortSignal, timeout
       const retryInMinutes = Math.min(FIRST_RETRY_MINUTES * 2 ** failures, LONGEST_RETRY_MINUTES);
       const retryAt = now + retryInMinutes * MINUTE_MS;
       states.set(feed, { conditions, failures: failures + 1, dueAt: retryAt });
-      const name = nameForLog(feed);
+      const name = locationLabel(feed);
       const cause = causeOf(error).replaceAll(feed, name);
       context.log.warn({ feed: name, cause, retryInMinutes }, "A news feed could not be read");
     }
