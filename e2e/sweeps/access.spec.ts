@@ -4,8 +4,9 @@ import { AxeBuilder } from "@axe-core/playwright";
 
 import { button, shown } from "../support/steps";
 import { expect, test as plainTest } from "../support/test";
-import { onEveryScreen, SCREENS } from "./screens";
+import { SCREENS } from "./screens";
 import { test } from "./viewer";
+import { onEveryScreen } from "./walk";
 
 plainTest("the sweeps know every route", () => {
   const routes = readdirSync("apps/mobile/src/app", { recursive: true, encoding: "utf8" })

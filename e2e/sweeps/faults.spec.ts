@@ -3,8 +3,8 @@ import type { Page } from "@playwright/test";
 import type { Server } from "../support/server";
 import { button, shown } from "../support/steps";
 import { expect } from "../support/test";
-import { chosenScreens, goTo, nameOf, skeletons } from "./screens";
 import { test } from "./viewer";
+import { chosenScreens, goTo, nameOf, skeletons } from "./walk";
 
 const FAULTS = {
   slow: (server: Server) => server.setFault("/api", "timeout"),

@@ -1,6 +1,6 @@
 import { expect } from "../support/test";
-import { onEveryScreen } from "./screens";
 import { test } from "./viewer";
+import { onEveryScreen } from "./walk";
 
 /** Runs in the page: text that spills or is cut without an ellipsis, and targets too small for a thumb. */
 function misfits() {
