@@ -8,6 +8,7 @@ import { HomeSettings } from "@/components/home/home-settings";
 import { ReminderSettings } from "@/components/reminders/reminder-settings";
 import { DeviceSection } from "@/components/settings/device-section";
 import { Screen, ScreenScroll } from "@/components/shell/screen";
+import { WidgetSettings } from "@/components/surfaces/widget-settings";
 import { TransferSection } from "@/components/transfer/transfer-section";
 
 export default function SettingsRoute() {
@@ -24,6 +25,8 @@ export default function SettingsRoute() {
         <ReminderSettings />
 
         <HomeSettings />
+
+        <WidgetSettings />
 
         <DeviceSection />
 

@@ -7,6 +7,7 @@ export const STORE_NAMES = [
   "assistant",
   "import-undo",
   "outside-tracker",
+  "widgets",
 ] as const;
 export type StoreName = (typeof STORE_NAMES)[number];
 

@@ -5,6 +5,8 @@ import { keepCatalogFresh } from "./library/catalog-refresh";
 import { keepLibraryCurrent } from "./library/upkeep";
 import { offerNewVersion } from "./offer-new-version";
 import { keepPoolCached } from "./picks/keep-pool";
+import { keepSurfacesCurrent } from "./surfaces/publish";
+import { keepWatchingNowCurrent } from "./surfaces/watching-now";
 import { keepInSync } from "./sync/run";
 import { keepTrackerInStep } from "./transfer/outside-tracker";
 import { keepTitlesMatched } from "./transfer/private-titles";
@@ -20,6 +22,8 @@ const WORKERS: (() => () => void)[] = [
   keepTrackerInStep,
   keepPoolCached,
   keepRemindersCurrent,
+  keepWatchingNowCurrent,
+  keepSurfacesCurrent,
   keepProfileFresh,
   keepInSync,
   offerNewVersion,

@@ -4,11 +4,15 @@ import { join } from "node:path";
 import { createInterface } from "node:readline";
 
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import * as ExpoLinking from "expo-linking";
 import { ExpoRoot, router } from "expo-router";
+import { store as routerStore } from "expo-router/build/global-state/router-store";
 import requireContext from "expo-router/build/testing-library/require-context-ponyfill";
 import { getDefaultStore } from "jotai";
+import { Linking, Platform } from "react-native";
 
 import { serverAddressAtom } from "@/state/connection";
+import { appLink, titleLink } from "@/widgets/links";
 
 const PATIENCE = { timeout: 20_000 };
 let server;
@@ -21,6 +25,13 @@ beforeAll(async () => {
 });
 afterAll(() => server.kill());
 
+// Not `renderRouter`, which would replace the timers and Reanimated.
+async function launch(link) {
+  ExpoLinking.getLinkingURL.mockReturnValue(link);
+  Linking.getInitialURL.mockResolvedValue(link);
+  render(<ExpoRoot context={requireContext(join(__dirname, "../../src/app"))} />);
+  await act(async () => {});
+}
 const open = (link) => act(() => router.navigate(link));
 const sees = async (text) =>
   expect((await screen.findAllByText(text, {}, PATIENCE))[0]).toBeOnTheScreen();
@@ -28,8 +39,7 @@ const press = async (name) =>
   fireEvent.press(await screen.findByRole("button", { name }, PATIENCE));
 
 test("a show is tracked from its page to the queue, and every main screen draws", async () => {
-  // Not `renderRouter`, which would replace the timers and Reanimated.
-  render(<ExpoRoot context={requireContext(join(__dirname, "../../src/app"))} location="/" />);
+  await launch(appLink(""));
   await open("/title/breaking-bad-2008");
   await press("Mark S1E1 watched");
   await sees("Watching");
@@ -48,4 +58,34 @@ test("a show is tracked from its page to the queue, and every main screen draws"
     await open(link);
     await sees(text);
   }
+});
+
+test("a widget's link opens its title, where Watching now starts and shows above the tabs", async () => {
+  await launch(titleLink("heat-1995"));
+  fireEvent.press(await screen.findByRole("checkbox", { name: "Watching now" }, PATIENCE));
+  await sees("Watching now · 2 h 50 min left");
+
+  await open("/settings");
+  await screen.findByLabelText("Up Next: Heat, Movie · 2 h 50 min", {}, PATIENCE);
+  const own = { ios: "Apple Watch", android: "Add Up Next to the home screen" };
+  const [offered, lacking] =
+    Platform.OS === "ios" ? [own.ios, own.android] : [own.android, own.ios];
+  await sees(offered);
+  expect(screen.queryByText(lacking)).toBeNull();
+
+  await open("/ready");
+  await press("Mark Heat watched");
+  await sees("Marked Heat watched");
+  expect(screen.queryByLabelText("Stop without marking")).toBeNull();
+});
+
+test.each([
+  [titleLink("odd id/é?"), "/title/[id]", { id: "odd id/é?" }],
+  [appLink("coming-up"), "/coming-up", {}],
+  [appLink("search"), "/(tabs)/search", {}],
+  [appLink("voltraui?kind=widget&source=home_widget&tag=VStack"), "/(tabs)", {}],
+])("the link %s launches the app at %s", async (link, route, params) => {
+  await launch(link);
+  const info = routerStore.getRouteInfo();
+  expect([`/${info.segments.join("/")}`, info.params]).toEqual([route, params]);
 });

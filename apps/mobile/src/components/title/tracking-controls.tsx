@@ -7,6 +7,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { AddToList } from "@/components/lists/add-to-list";
+import { WatchingNowChip } from "@/components/surfaces/watching-now-chip";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { Stepper } from "@/components/ui/stepper";
@@ -118,6 +119,7 @@ export function TrackingControls({ title, view }: Props) {
           onPress={(favorite ? can.unfavorite : can.favorite).onPress}
         />
         <AddToList title={title} />
+        <WatchingNowChip title={title} view={view} />
         {title.type === "movie" && watches.length > 0 && (
           <Chip
             {...changeDateAction(title, watches)}

@@ -12,6 +12,7 @@ import { counts, type TitleView, watchesOf } from "@tracker/library/title-view";
 import { currentMoment } from "../clock";
 import { addToListAction } from "../collection/list-actions";
 import { type MenuItem, showMenu } from "../menu";
+import { watchingNowCommand } from "../surfaces/watching-now";
 import { type Command, offered } from "./command";
 import { episodeActions, gapActions, seasonActions } from "./episode-actions";
 import { library } from "./library";
@@ -71,6 +72,7 @@ export function titleCommands(title: KnownTitle, view: TitleView = library.view(
     !tracked && can.add,
     view.status === "dropped" && can.resume,
     ...(title.type === "movie" ? movieCommands(view, can) : showCommands(view, can)),
+    watchingNowCommand(title, view),
     view.watches.length > 0 && can.askRating,
     tracked && (view.favorite ? can.unfavorite : can.favorite),
     addToListAction(title),

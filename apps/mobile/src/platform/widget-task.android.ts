@@ -1,0 +1,6 @@
+import { registerWidgetTaskHandler } from "react-native-android-widget";
+
+import { redrawWidget } from "./home-widgets.android";
+
+// Named only inside the function, so that a launch does not load the drawing code.
+registerWidgetTaskHandler((task) => redrawWidget(task));
