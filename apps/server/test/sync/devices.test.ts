@@ -303,6 +303,45 @@ describe("recovery", () => {
     },
   );
 
+  describe("a clock that goes wrong while offline", () => {
+    let wrong;
+    async function jump(skew) {
+      let wrongBy = 0;
+      const clock = {
+        get now() {
+          return time + wrongBy;
+        },
+      };
+      wrong = await phoneOf(ada, { clock });
+      await a.change(wire, markEpisode(pilot));
+      await syncAll(ada, a, wrong);
+      wait();
+      wrongBy = skew;
+    }
+    const watched = (phone) => phone.title("wire")?.watches.map(({ number }) => number);
+
+    test.each([DAY, -DAY])("by %i ms loses no mark that it made later", async (skew) => {
+      await jump(skew);
+      await a.change(wire, removeTitle);
+      await a.sync(ada);
+      wait();
+      await wrong.change(wire, markEpisode(at(wire, 1, 2)));
+      await syncAll(ada, wrong, a);
+      expect([watched(a), watched(wrong)]).toEqual([[2], [2]]);
+    });
+
+    test.each([DAY, -DAY])("by %i ms removes no mark made later elsewhere", async (skew) => {
+      await jump(skew);
+      await wrong.change(wire, removeTitle);
+      wait();
+      await a.change(wire, markEpisode(at(wire, 1, 2)));
+      await a.sync(ada);
+      wait();
+      await syncAll(ada, wrong, a);
+      expect([watched(a), watched(wrong)]).toEqual([[2], [2]]);
+    });
+  });
+
   test("an answer that was held up for hours does not set the clock back", async () => {
     await b.sync(ada, (send) => send().finally(() => wait(DAY / 4)));
     await a.change(heat, rateTitle(3));

@@ -27,6 +27,7 @@ import {
   titleIdOf,
   UNREADABLE,
 } from "./format";
+import { LibraryError } from "./library-error";
 import { createOutbox } from "./outbox";
 import type { KeyValueStorage } from "./storage";
 import { createVault } from "./vault";
@@ -74,6 +75,7 @@ export function createLibrary({
   let opening: Opening = { state: "reading", done: 0, total: 0 };
   let opened: Promise<void> | undefined;
   let clockOffset = 0;
+  const clock = () => moment().now + clockOffset;
 
   const announce = (keys: readonly string[]) => listeners.forEach((listener) => listener(keys));
   const recordOf = (id: string) =>
@@ -109,7 +111,7 @@ export function createLibrary({
     storage,
     vault,
     isTracked: (id) => !!index.get(id),
-    clock: () => moment().now + clockOffset,
+    clock,
     device: newId(),
     newId,
     pause,
@@ -179,6 +181,12 @@ export function createLibrary({
 
     /** Reads the library, the front of the queue first. Resolves when all of it is in memory. */
     open,
+    /** Like `open`, for work that would take a library that did not open for an empty one. */
+    async openWhole() {
+      await open();
+      const { state } = opening;
+      if (state !== "open") throw new LibraryError(state === "newer-format" ? state : "unopened");
+    },
     opening: () => opening,
     readTitle,
 
@@ -272,11 +280,13 @@ export function createLibrary({
     /** The keys of records that could not be read. Their text is kept under them. */
     unreadable: () => storage.keys(UNREADABLE),
 
+    /** The time in this device's stamps. */
+    stampClock: clock,
+
     /** Has stamps follow the server's time, so that a wrong clock here outvotes no other device. */
     async correctClock(serverNow: number) {
-      const offset = serverNow - moment().now;
-      if (Math.abs(offset - clockOffset) < CLOCK_TOLERANCE_MS) return;
-      clockOffset = offset;
+      if (Math.abs(serverNow - clock()) < CLOCK_TOLERANCE_MS) return;
+      const offset = (clockOffset = serverNow - moment().now);
       await vault.transact([], (draft) => draft.write([CLOCK_KEY, String(offset)]));
     },
 

@@ -1,5 +1,5 @@
 import type { Library } from "../store/library";
-import { LibraryError } from "../store/library-error";
+import { failedWrite } from "../store/library-error";
 import type { KeyValueStorage } from "../store/storage";
 import { saysAnything, withoutDeletions } from "./first-merge";
 import { type Link, readLink, writeLink } from "./link";
@@ -28,6 +28,9 @@ interface SyncOptions {
 /** What to do with a library that was last synced with another account. */
 export type Handover = "merge" | "replace";
 
+/** Longer than the app goes without syncing while it is open and online. */
+const BREAK_MS = 2 * 60_000;
+
 const FROM_THE_START = { since: 0, checkpoint: "" };
 
 /** A device's side of sync. Any step may fail or be cut short, and the next `sync` picks it up. */
@@ -37,18 +40,13 @@ export function createSyncClient(options: SyncOptions) {
 
   function withLink<Result>(work: (link: Link | undefined) => Promise<Result>) {
     return options.exclusively(async () => {
-      await library.open();
-      const { state } = library.opening();
-      if (state !== "open")
-        throw new LibraryError(state === "newer-format" ? state : "write-failed");
+      await library.openWhole();
       return work(await readLink(storage));
     });
   }
 
   async function store(link: Link) {
-    await writeLink(storage, link).catch((error) => {
-      throw new LibraryError("write-failed", error);
-    });
+    await writeLink(storage, link).catch(failedWrite);
     onLink?.(link);
     return link;
   }
@@ -57,9 +55,12 @@ export function createSyncClient(options: SyncOptions) {
     // What was set aside as damaged can only come back from the start.
     const unreadable = (await library.unreadable()).length;
     if (unreadable !== round.link().unreadable) await round.save({ since: 0, unreadable });
-    if (round.link().joining) {
+    const { joining, wrongClock, syncedAt = 0 } = round.link();
+    // An upload cannot be taken back, so after a break the clock is checked before it.
+    const isAfterBreak = Math.abs(now() - syncedAt) > BREAK_MS && library.waitingCount() > 0;
+    if (joining || wrongClock || isAfterBreak) {
       await pullAll(round);
-      await round.save({ joining: false });
+      await round.save({ joining: false, wrongClock: undefined });
       await pushAll(round);
     } else if (await pushAll(round)) await pullAll(round);
   }

@@ -18,6 +18,8 @@ const linkSchema = z.object({
   unreadable: z.int(),
   /** By this device's clock. */
   syncedAt: z.number().optional(),
+  /** Set from finding the clock wrong until the next full pull: how far ahead it was. */
+  wrongClock: z.object({ aheadBy: z.number() }).optional(),
 });
 
 /** How a device's library stands with an account. */

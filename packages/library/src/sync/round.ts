@@ -15,6 +15,7 @@ import type { Upload } from "../store/outbox";
 import { sparing } from "./first-merge";
 import type { Link } from "./link";
 import { parcelsOf } from "./parcels";
+import { sparingLater } from "./wrong-clock";
 
 export interface SyncServer {
   pull(input: Cursor): Promise<unknown>;
@@ -48,6 +49,8 @@ export class AppTooOldError extends Error {}
 /** An answer that took longer was held up, as when the app is suspended, and its time is stale. */
 const FRESH_ANSWER_MS = 10_000;
 
+const WRONG_CLOCK_MS = 60_000;
+
 const PAGES_PER_SAVE = 8;
 
 // The server has checked each record against this same format, and a phone would take seconds to.
@@ -57,7 +60,7 @@ const cursorOf = ({ since, checkpoint }: Link): Cursor => ({ since, checkpoint }
 
 /** Makes one request, checks the answer, and sets the library's stamps by the server's time. */
 async function ask<Answer extends { serverTime: number }>(
-  { library, now }: Round,
+  { library, now, save }: Round,
   schema: ZodType<Answer>,
   send: () => Promise<unknown>,
 ) {
@@ -66,7 +69,10 @@ async function ask<Answer extends { serverTime: number }>(
   if (Number((received as { format?: unknown } | undefined)?.format) > SYNC_FORMAT)
     throw new AppTooOldError();
   const answer = schema.parse(received);
-  if (Math.abs(now() - sentAt) <= FRESH_ANSWER_MS) await library.correctClock(answer.serverTime);
+  if (Math.abs(now() - sentAt) > FRESH_ANSWER_MS) return answer;
+  const aheadBy = library.stampClock() - answer.serverTime;
+  if (Math.abs(aheadBy) > WRONG_CLOCK_MS) await save({ wrongClock: { aheadBy } });
+  await library.correctClock(answer.serverTime);
   return answer;
 }
 
@@ -120,12 +126,16 @@ export async function pullAll(round: Round) {
       round.onProgress({ direction: "down", done, total: done + items.length + remaining });
     }
     const spared = (theirs: LibraryRecord) => {
-      const mine = library.waitingPart(theirs);
-      return mine ? sparing(mine, theirs, serverTime, round.newId()) : theirs;
+      const { joining, wrongClock } = round.link();
+      const mine = (joining || wrongClock) && library.waitingPart(theirs);
+      if (!mine) return theirs;
+      return joining || !wrongClock || wrongClock.aheadBy < 0
+        ? sparing(mine, theirs, serverTime, round.newId())
+        : sparingLater(mine, theirs, wrongClock.aheadBy, serverTime, round.newId());
     };
     // In this order a crash repeats pages, and never skips one or holds records past its checkpoint.
     await round.save({ checkpoint });
-    await library.receive(round.link().joining ? items.map(spared) : items);
+    await library.receive(items.map(spared));
     if (remaining === 0 || page % PAGES_PER_SAVE === 0) await round.save({ since });
     done += items.length;
     if (remaining === 0) return;
