@@ -11,7 +11,7 @@ import { privateTitles } from "./private-titles";
 
 const OTHER_KINDS = ["list", "follow", "dismissal"] as const satisfies RecordKind[];
 const COLUMNS =
-  "Type,Title,Year,Season,Episode,Episode Name,Watched At,Rewatch,Rating,IMDb,TMDB,TVDB";
+  "Type,Title,Year,Season,Episode,Episode Name,Watched At,Rewatch,Rating,IMDb,TMDB,TVDB,Episode ID";
 /** Makes spreadsheets read the file as UTF-8. */
 const BYTE_ORDER_MARK = "\ufeff";
 
@@ -79,6 +79,7 @@ export async function exportHistory(library: Library, pause: Pause): Promise<str
         ids.imdb,
         ids.tmdb,
         ids.tvdb,
+        item.ids?.imdb ?? item.ids?.tvdb,
       ]),
     );
     if (rows.length > 0)

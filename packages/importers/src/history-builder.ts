@@ -24,7 +24,8 @@ export function titleKeys({ type, ids, name = "", year }: TitleRef): string[] {
   return keys.length > 0 ? keys : [`${type}:name:${foldText(name) || name}:${year ?? ""}`];
 }
 
-function episodeKey({ season, number, name, ids }: EpisodeRef): string {
+function episodeKey({ season, number, ordinal, name, ids }: EpisodeRef): string {
+  if (ordinal) return `#${ordinal}`;
   if (season !== undefined && number !== undefined) return `${season}x${number}`;
   return `${season ?? ""}:${ids?.imdb ?? ids?.tvdb ?? ids?.tmdb ?? foldText(name ?? "")}`;
 }

@@ -72,6 +72,5 @@ export async function rematch(context: Context, { newServer = false } = {}) {
     if (!isPrivateId(title.id) || isUnresolved(title)) certain.push([title, match]);
     else offers.push({ id: title.id, match });
   });
-  await mergeTitles(certain, context);
-  return { merged: certain.length, offers };
+  return { merged: certain.length, offers, undo: await mergeTitles(certain, context) };
 }

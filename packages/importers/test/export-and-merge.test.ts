@@ -105,6 +105,30 @@ describe("our own export", () => {
   });
 });
 
+it("the history CSV adds nothing to its own library, where episodes have no number", async () => {
+  const device = await openDevice(server);
+  const show = { title: "Unlisted", ids: {} };
+  await device.bring({
+    "s.json": { shows: [{ last_watched: "S02E01", watched_episodes_count: 4, show }] },
+    "r.csv": lines("Const,Your Rating,Title,Title Type", "tt0000099,8,Rare: Pilot,tvEpisode"),
+  });
+  const csv = { "h.csv": (await exportHistory(device.library, () => {})).join("") };
+  expect((await device.bring(csv)).summary).toMatchObject({ watches: 5, newWatches: 0 });
+  expect(device.shelf()).toEqual(["Rare: watching x1", "Unlisted: watching x4"]);
+});
+
+it("two lists of one name stay two, however often they are imported", async () => {
+  const device = await openDevice(server);
+  const list = (film) => lines("Name", "Mine", "", "Position,Name,Year,URL", `1,${film},2011,u`);
+  const both = { "a.csv": list("Salt Road"), "b.csv": list("Elsewhere") };
+  await device.bring(both);
+  expect((await device.bring(both)).edits).toEqual([]);
+  expect(device.lists()).toEqual([
+    ["Mine", ["Salt Road"]],
+    ["Mine", ["Elsewhere"]],
+  ]);
+});
+
 describe("titles that the catalog lacks", () => {
   it("match by themselves when it grows, with episodes placed by name and by count", () =>
     withOwnServer(async (own) => {

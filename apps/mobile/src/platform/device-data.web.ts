@@ -1,3 +1,5 @@
+import { emptyStorage } from "@tracker/library/store/storage";
+
 import { openStorage } from "./storage";
 import { STORE_NAMES } from "./store-names";
 
@@ -5,10 +7,7 @@ import { STORE_NAMES } from "./store-names";
 window.addEventListener("storage", ({ key }) => key === null && window.location.replace("/"));
 
 export async function wipeAndRestart() {
-  for (const storage of STORE_NAMES.map(openStorage)) {
-    const keys = await storage.keys("");
-    await storage.update([], () => keys.map((key) => [key, null]));
-  }
+  for (const name of STORE_NAMES) await emptyStorage(openStorage(name));
   localStorage.clear();
   window.location.replace("/");
 }

@@ -8,9 +8,13 @@ const VALUES = "values";
 
 /** IndexedDB stands in for MMKV, whose web version is localStorage and too small for a large library. */
 export function openStorage(name: StoreName): KeyValueStorage {
-  const opened = openDB<{ values: { key: string; value: string } }>(`tracker-${name}`, 1, {
-    upgrade: (database) => void database.createObjectStore(VALUES),
-  });
+  const connect = () =>
+    openDB<{ values: { key: string; value: string } }>(`tracker-${name}`, 1, {
+      upgrade: (database) => void database.createObjectStore(VALUES),
+      // Safari drops the connections of a tab that is long in the background.
+      terminated: () => void (opened = connect()),
+    });
+  let opened = connect();
   const otherTabs = new BroadcastChannel(`tracker-${name}`);
 
   return {

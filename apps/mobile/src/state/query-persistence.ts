@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import type {
   PersistedClient,
@@ -6,6 +7,8 @@ import type {
 
 import { openStorage } from "@/platform/storage";
 import { itemsOf } from "@tracker/library/store/storage";
+
+import { showToast } from "./toast";
 
 /** The cache is read whole at launch, so it keeps only as many recent answers as parse quickly. */
 const MOST_CHARACTERS = 1_500_000;
@@ -28,10 +31,25 @@ function serializeNewest({ clientState, ...client }: PersistedClient) {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+let isReported = false;
+
+/** Once a launch: it is the first sign of a full device, and comes before a mark is refused. */
+function reportFullStorage() {
+  if (!isReported) {
+    showToast({
+      tone: "error",
+      message: t`This device is out of space, so pages aren't kept for offline use. Free some.`,
+    });
+  }
+  isReported = true;
+  return undefined;
+}
+
 export const persistOptions: Omit<PersistQueryClientOptions, "queryClient"> = {
   persister: createAsyncStoragePersister({
     storage: itemsOf(openStorage("queries")),
     serialize: serializeNewest,
+    retry: reportFullStorage,
   }),
   maxAge: Infinity,
   // Raise this when a cached answer changes shape.

@@ -62,10 +62,15 @@ export const ownTableFormat: TableFormat = {
         ids: readIds({ imdb: row.text("imdb"), tmdb: row.text("tmdb"), tvdb: row.text("tvdb") }),
       };
       if (!row.text("type") || !isNamed(title)) return row.skip();
+      const [name, number] = [unescaped(row.text("episodename")), row.number("episode")];
+      // An episode known only by its place in the whole show is written as "#12".
+      const ordinal = number === undefined ? Number(/^#(\d+)$/.exec(name ?? "")?.[1]) : NaN;
+      const id = row.text("episodeid");
       const episode = {
         season: row.number("season"),
-        number: row.number("episode"),
-        name: unescaped(row.text("episodename")),
+        number,
+        ids: readIds({ imdb: id, tvdb: id }),
+        ...(ordinal ? { ordinal } : { name }),
       };
       const plays = [row.instant("watchedat") ?? null];
       history.watch(account, title, plays, title.type === "show" ? episode : undefined);

@@ -85,7 +85,10 @@ function readRow(row: TraktRow, file: string, reading: Reading) {
     addedAt: row.listed_at ?? row.rated_at ?? row.hidden_at,
     rating: isPart ? undefined : scaleRating(row.rating, 10),
     favorite: file.includes("favorites"),
-    dropped: row.hidden_at !== undefined && row.type === "show" && !/calendar|recommend/.test(file),
+    dropped:
+      row.hidden_at !== undefined &&
+      row.type === "show" &&
+      !/calendar|recommend|collect/.test(file),
     note: isPart ? undefined : (row.note?.notes ?? row.notes),
   });
 }

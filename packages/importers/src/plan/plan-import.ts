@@ -5,7 +5,7 @@ import {
 } from "@tracker/contract/records";
 import type { TitleSummary } from "@tracker/contract/titles";
 import type { Edit } from "@tracker/library/edit";
-import { listOf } from "@tracker/library/lists";
+import { type CustomList, listHas, listOf } from "@tracker/library/lists";
 import { isPrivateId, refOf } from "@tracker/library/title-facts";
 
 import { readName } from "../files/values";
@@ -39,13 +39,16 @@ export async function findTargets(titles: HistoryTitle[], context: PlanContext) 
 function listEdit(
   list: HistoryList,
   items: TitleSummary[],
-  { library, moment, newId }: PlanContext,
+  free: Set<CustomList>,
+  { moment, newId }: PlanContext,
 ): Edit {
   const name = readName(list.name)?.slice(0, MAX_LIST_NAME_LENGTH) ?? "?";
-  const held = library
-    .records("list")
-    .map(listOf)
-    .find((other) => other?.name === name);
+  // A file may hold two lists of one name, and each goes to the one that has most of its titles.
+  const shared = (other: CustomList) => items.filter(({ id }) => listHas(other, id)).length;
+  const [held] = [...free]
+    .filter((other) => other.name === name)
+    .sort((a, b) => shared(b) - shared(a));
+  if (held) free.delete(held);
   const heldIds = new Set(held?.items.map(({ title }) => title.id));
   const after = (held?.items.at(-1)?.order ?? 0) + 1;
   const entries = items
@@ -136,10 +139,12 @@ export async function planImport(history: History, context: PlanContext): Promis
     await pause();
   }
 
+  const free = new Set(library.records("list").flatMap((record) => listOf(record) ?? []));
   for (const list of lists) {
     const edit = listEdit(
       list,
       list.items.flatMap((item) => targets.get(item) ?? []),
+      free,
       context,
     );
     if (changesSomething(edit)) edits.push(edit);

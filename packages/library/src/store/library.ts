@@ -22,6 +22,7 @@ import {
   HEAD_KEY,
   headSchema,
   parseJson,
+  recordKey,
   RECORDS,
   TITLE_RECORDS,
   titleIdOf,
@@ -201,6 +202,9 @@ export function createLibrary({
     queue: index.queue,
     /** The view of any title, tracked or not. */
     view: (title: KnownTitle) => viewOf(title),
+
+    /** One record, deleted or not. */
+    record: (which: Pick<Edit, "kind" | "id">) => vault.records.get(recordKey(which))?.record,
 
     /** Every record of a kind, deleted ones included. The same array until one of them changes. */
     records<Kind extends RecordKind>(kind: Kind) {

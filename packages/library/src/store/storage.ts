@@ -65,3 +65,8 @@ export const itemsOf = (storage: KeyValueStorage) => ({
   setItem: (key: string, value: string) => storage.update([], () => [[key, value]]),
   removeItem: (key: string) => storage.update([], () => [[key, null]]),
 });
+
+export async function emptyStorage(storage: KeyValueStorage) {
+  const keys = await storage.keys("");
+  await storage.update([], () => keys.map((key) => [key, null]));
+}

@@ -4,9 +4,9 @@ import { router, useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { CheckedField } from "@/components/ui/checked-field";
 import { Chip } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
-import { TextField } from "@/components/ui/text-field";
 import { newId } from "@/platform/new-id";
 import { editLibrary } from "@/state/library/perform";
 import { MAX_SEASON_EPISODES } from "@tracker/contract/records";
@@ -39,31 +39,12 @@ export function AddTitleForm() {
     },
     onSubmit: ({ value }) => addTitle(value),
   });
-  const submit = () => void form.handleSubmit();
 
-  const textField = (
-    name: "name" | "year" | "episodeCounts",
-    rule: string,
-    input: Parameters<typeof TextField>[0],
-  ) => (
-    <form.Field
-      name={name}
-      validators={{
-        onSubmit: ({ value }) =>
-          ownTitleFields.shape[name].safeParse(value).success ? undefined : rule,
-      }}
-    >
-      {({ state, handleChange }) => (
-        <TextField
-          {...input}
-          value={state.value}
-          error={state.meta.errors[0]}
-          onChangeText={handleChange}
-          onSubmitEditing={submit}
-        />
-      )}
-    </form.Field>
-  );
+  const field = (name: "name" | "year" | "episodeCounts") => ({
+    form,
+    name,
+    schema: ownTitleFields.shape[name],
+  });
 
   return (
     <View className="gap-4 px-4">
@@ -87,28 +68,33 @@ export function AddTitleForm() {
                 onPress={() => handleChange("show")}
               />
             </View>
-            {textField("name", t`Enter a name of up to ${MAX_OWN_NAME_LENGTH} characters.`, {
-              label: t`Name`,
-            })}
-            {textField("year", t`Enter a year such as 1998, or leave it empty.`, {
-              label: t`Year (optional)`,
-              inputMode: "numeric",
-            })}
-            {state.value === "show" &&
-              textField(
-                "episodeCounts",
-                t`Enter a number up to ${MAX_SEASON_EPISODES} for each season, with commas between.`,
-                {
-                  label: t`Episodes in each season (optional)`,
-                  hint: t`For two seasons of 8 and 10 episodes: 8, 10`,
-                  keyboardType: "numbers-and-punctuation",
-                },
-              )}
+            <CheckedField
+              {...field("name")}
+              label={t`Name`}
+              rule={t`Enter a name of up to ${MAX_OWN_NAME_LENGTH} characters.`}
+            />
+            <CheckedField
+              {...field("year")}
+              label={t`Year (optional)`}
+              inputMode="numeric"
+              rule={t`Enter a year such as 1998, or leave it empty.`}
+            />
+            {state.value === "show" && (
+              <CheckedField
+                {...field("episodeCounts")}
+                label={t`Episodes in each season (optional)`}
+                hint={t`For two seasons of 8 and 10 episodes: 8, 10`}
+                keyboardType="numbers-and-punctuation"
+                rule={t`Enter a number up to ${MAX_SEASON_EPISODES} for each season, with commas between.`}
+              />
+            )}
           </>
         )}
       </form.Field>
       <form.Subscribe selector={(state) => state.isSubmitting}>
-        {(busy) => <Button label={t`Add to library`} busy={busy} onPress={submit} />}
+        {(busy) => (
+          <Button label={t`Add to library`} busy={busy} onPress={() => void form.handleSubmit()} />
+        )}
       </form.Subscribe>
     </View>
   );

@@ -23,7 +23,7 @@ function LastImport() {
   const confirm = () =>
     showMenu({
       title: t`Undo the import from ${source}?`,
-      message: t`What it added is taken out again. Watches that you marked yourself stay.`,
+      message: t`What it added is taken out again. What you marked, rated or wrote since then stays.`,
       items: [{ label: t`Undo import`, destructive: true, onPress: () => undo.mutate() }],
     });
   return (

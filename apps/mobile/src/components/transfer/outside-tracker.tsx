@@ -1,3 +1,4 @@
+import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import IconKey from "@tabler/icons-react-native/IconKey";
 import IconPlugConnected from "@tabler/icons-react-native/IconPlugConnected";
@@ -12,6 +13,7 @@ import { Button } from "@/components/ui/button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { momentAtom } from "@/state/clock";
+import { library } from "@/state/library/library";
 import { showMenu } from "@/state/menu";
 import {
   connectTracker,
@@ -28,12 +30,23 @@ import { Failure, Panel } from "./panel";
 
 const ROWS_SHOWN = 50;
 
+function consequences() {
+  const watches = library.titles().reduce((sum, title) => sum + title.watches.length, 0);
+  return plural(watches, {
+    0: "What you mark or remove here will change MediaTracker too.",
+    one: "Your # watch here is sent to MediaTracker, unless it has it. What you remove here later is removed there too.",
+    other:
+      "Your # watches here are sent to MediaTracker, except those that it has. What you remove here later is removed there too.",
+  });
+}
+
 function ConnectSheet({ address, onClose }: { address?: string; onClose: () => void }) {
   const { t } = useLingui();
   const verbatim = { autoCapitalize: "none", autoCorrect: false } as const;
   return (
     <FormSheet
       title={t`Connect MediaTracker`}
+      message={address ? undefined : consequences()}
       action={t`Connect and sync`}
       fields={{
         address: {

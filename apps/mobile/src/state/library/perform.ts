@@ -15,6 +15,8 @@ export function saveFailureMessage(error: unknown): string {
   switch (error instanceof LibraryError && error.code) {
     case "newer-format":
       return t`A newer version of the app saved this library. Update the app to use it.`;
+    case "unopened":
+      return t`This device's storage doesn't answer. Nothing was changed. Close the app and open it again.`;
     case "invalid":
       return t`That wasn't saved: part of it is too long or out of range.`;
     case "unfinished":

@@ -2,6 +2,7 @@ import { plural, t } from "@lingui/core/macro";
 import { getDefaultStore } from "jotai";
 import { z } from "zod";
 
+import { keepStorage } from "@/platform/lasting-storage";
 import { LibraryError } from "@tracker/library/store/library-error";
 
 import { momentAtom } from "../clock";
@@ -13,7 +14,7 @@ import { saveFailureMessage } from "./perform";
 const SAVE_HEAD_AFTER_MS = 300;
 const atoms = getDefaultStore();
 
-const reportedUnreadableAtom = preferenceAtom("unreadable-reported", z.int(), 0);
+const reportedUnreadableAtom = preferenceAtom("unreadable-reported", z.int(), 0, { silent: true });
 
 function tell(title: string, message: string) {
   showMenu({ title, message, items: [{ label: t`OK`, onPress() {} }] });
@@ -23,12 +24,8 @@ async function reportTrouble() {
   const { state } = library.opening();
   if (state === "newer-format")
     return tell(t`Update the app`, saveFailureMessage(new LibraryError(state)));
-  if (state === "failed") {
-    return tell(
-      t`Your library can't be opened`,
-      t`This device's storage doesn't answer. Nothing was changed. Close the app and open it again.`,
-    );
-  }
+  if (state === "failed")
+    return tell(t`Your library can't be opened`, saveFailureMessage(new LibraryError("unopened")));
   const total = (await library.unreadable()).length;
   const count = total - atoms.get(reportedUnreadableAtom);
   if (count !== 0) atoms.set(reportedUnreadableAtom, total);
@@ -48,7 +45,13 @@ export function keepLibraryCurrent() {
     timer = setTimeout(() => library.saveHead().catch(() => {}), SAVE_HEAD_AFTER_MS);
   }
   void library.open().then(saveHeadSoon).then(reportTrouble);
-  const stops = [atoms.sub(momentAtom, library.tick), library.subscribe(saveHeadSoon)];
+  // Firefox asks the viewer, so this waits until there is something to keep.
+  const stopAsking = library.subscribe(() => {
+    if (library.titles().length === 0) return;
+    stopAsking();
+    keepStorage();
+  });
+  const stops = [atoms.sub(momentAtom, library.tick), library.subscribe(saveHeadSoon), stopAsking];
   return () => {
     clearTimeout(timer);
     stops.forEach((stop) => stop());

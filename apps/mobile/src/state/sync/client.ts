@@ -25,6 +25,12 @@ export const syncingMemberAtom = atom((get) => {
 /** Set while an exchange takes more than one request. */
 export const progressAtom = atom<Progress | undefined>(undefined);
 
+/** While true the library is only part of the account's, so nothing should be concluded from it. */
+export const isDownloadingAtom = atom(
+  (get) =>
+    get(progressAtom)?.direction === "down" || !!(get(syncingMemberAtom) && get(linkAtom)?.joining),
+);
+
 /** Why the last exchange failed. */
 export const failureAtom = atom<{ error: unknown } | undefined>(undefined);
 

@@ -4,7 +4,8 @@ import { getDefaultStore } from "jotai";
 import { AppState } from "react-native";
 
 import { RECORDS } from "@tracker/library/store/format";
-import type { SyncServer } from "@tracker/library/sync/round";
+import { LibraryError } from "@tracker/library/store/library-error";
+import { AppTooOldError, type SyncServer } from "@tracker/library/sync/round";
 
 import { memberAtom } from "../account/session";
 import { api } from "../api";
@@ -14,6 +15,7 @@ import { showToast } from "../toast";
 import { recheckServer } from "../watch-connection";
 import { failureAtom, progressAtom, refusalsAtom, syncClient, syncingMemberAtom } from "./client";
 import { createSchedule } from "./schedule";
+import { failureHint } from "./status";
 
 const atoms = getDefaultStore();
 
@@ -50,6 +52,17 @@ function reportRefusals() {
   });
 }
 
+const needsViewer = (error: unknown) =>
+  error instanceof AppTooOldError ||
+  (error instanceof LibraryError && error.code === "write-failed");
+
+/** A failure that only the viewer can mend is announced once. The rest show in Settings. */
+function reportFailure(error: unknown) {
+  if (needsViewer(error) && !needsViewer(atoms.get(failureAtom)?.error))
+    showToast({ tone: "error", message: failureHint(error) });
+  atoms.set(failureAtom, { error });
+}
+
 /** Resolves to false if it should be tried again soon. */
 async function attempt(): Promise<boolean> {
   const memberId = atoms.get(syncingMemberAtom);
@@ -62,7 +75,7 @@ async function attempt(): Promise<boolean> {
     if (!atoms.get(serverAnswersAtom)) void recheckServer();
     return true;
   } catch (error) {
-    if (!signal.aborted) atoms.set(failureAtom, { error });
+    if (!signal.aborted) reportFailure(error);
     return signal.aborted;
   } finally {
     publishLibrary();

@@ -11,6 +11,7 @@ import { momentAtom } from "../clock";
 import { hasNetworkAtom } from "../connection";
 import { libraryAtom } from "../library/atoms";
 import { library } from "../library/library";
+import { saveFailureMessage } from "../library/perform";
 import { failureAtom, linkAtom, progressAtom, syncingMemberAtom } from "./client";
 
 const waitingEditsAtom = libraryAtom(library.waitingEdits);
@@ -22,9 +23,13 @@ function progressLabel(progress: Progress) {
     : t`Uploading your library (${done} of ${total})`;
 }
 
-function failureHint(error: unknown) {
+export function failureHint(error: unknown) {
   if (error instanceof AppTooOldError) return t`Update the app to go on syncing.`;
-  if (error instanceof LibraryError) return t`This device can't store more. Free some space.`;
+  if (error instanceof LibraryError) {
+    return error.code === "write-failed"
+      ? t`This device is out of space, so sync has stopped. It goes on once you free some.`
+      : saveFailureMessage(error);
+  }
   const status = error instanceof ORPCError && error.status;
   if (status === 422) return t`The server is older than this app. Sync goes on once it's updated.`;
   if (status === 403) return t`The server doesn't allow sync for you right now.`;

@@ -24,7 +24,7 @@ export function createPacer(signal?: AbortSignal) {
 
 /** What importing, matching and syncing work with: the whole library and the server's catalog. */
 export async function openContext(signal?: AbortSignal): Promise<PlanContext> {
-  await library.open();
+  await library.openWhole();
   return {
     library,
     newId,

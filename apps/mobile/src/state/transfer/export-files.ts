@@ -1,7 +1,9 @@
 import { t } from "@lingui/core/macro";
 
 import { saveFile } from "@/platform/save-file";
+import { LibraryError } from "@tracker/library/store/library-error";
 
+import { saveFailureMessage } from "../library/perform";
 import { showToast } from "../toast";
 import { loadEngine, openContext } from "./context";
 
@@ -22,10 +24,11 @@ export async function saveExport(kind: "library" | "history") {
             content: await engine.exportHistory(library, pause),
           },
     );
-  } catch {
-    showToast({
-      tone: "error",
-      message: t`The export couldn't be saved. Free some space and try again.`,
-    });
+  } catch (error) {
+    const message =
+      error instanceof LibraryError
+        ? saveFailureMessage(error)
+        : t`The export couldn't be saved. Free some space and try again.`;
+    showToast({ tone: "error", message });
   }
 }

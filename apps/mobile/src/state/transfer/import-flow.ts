@@ -9,6 +9,7 @@ import type { History } from "@tracker/importers/history";
 import { ImportError, refuseOversized } from "@tracker/importers/import-error";
 import type { Matcher } from "@tracker/importers/match/matcher";
 import type { ImportPlan, ImportSummary } from "@tracker/importers/plan/plan";
+import { LibraryError } from "@tracker/library/store/library-error";
 
 import { library, publishLibrary } from "../library/library";
 import { saveFailureMessage } from "../library/perform";
@@ -74,8 +75,11 @@ export async function matchHistory(history: History, { offline = false } = {}) {
       step: "preview",
       plan: await planImport(history, { ...context, matcher, onProgress: progress }),
     });
-  } catch {
-    const failure = t`That couldn't be imported. Nothing was changed.`;
+  } catch (error) {
+    const failure =
+      error instanceof LibraryError
+        ? saveFailureMessage(error)
+        : t`That couldn't be imported. Nothing was changed.`;
     show(isUnanswered ? { step: "no-catalog", history } : { step: "start", failure });
   }
 }
@@ -116,7 +120,7 @@ export async function carryOut({ edits, titles, summary }: ImportPlan) {
     const undo = await library.apply(edits, { titles, signal, onProgress: progress });
     if (!undo) return;
     publishLibrary();
-    rememberImport(sourceName(summary.formats), undo);
+    void rememberImport(sourceName(summary.formats), undo);
     // A cancel that came after the commit was too late, so the summary shows regardless.
     atoms.set(importStepAtom, { step: "done", summary });
   } catch (error) {

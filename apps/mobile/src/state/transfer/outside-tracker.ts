@@ -9,14 +9,16 @@ import { openStorage } from "@/platform/storage";
 import type { Link } from "@tracker/importers/outside/sync-title";
 import { TrackerError } from "@tracker/importers/outside/tracker";
 import { nextStamp } from "@tracker/library/stamp";
-import { LibraryError } from "@tracker/library/store/library-error";
-import type { KeyValueStorage } from "@tracker/library/store/storage";
+import { failedWrite, LibraryError } from "@tracker/library/store/library-error";
+import { emptyStorage, type KeyValueStorage } from "@tracker/library/store/storage";
 
 import { fetchInTime } from "../api";
 import { library, publishLibrary } from "../library/library";
 import { saveFailureMessage } from "../library/perform";
 import { preferenceAtom } from "../preferences";
+import { isDownloadingAtom } from "../sync/client";
 import { loadEngine, openContext } from "./context";
+import { forgetLastImport } from "./last-import";
 
 const TOKEN_KEY = "outside-tracker-token";
 const LINKS = "v1:";
@@ -39,7 +41,9 @@ const connectionSchema = z.object({
 });
 export type TrackerConnection = z.infer<typeof connectionSchema>;
 
-export const trackerAtom = preferenceAtom("outside-tracker", connectionSchema.nullable(), null);
+export const trackerAtom = preferenceAtom("outside-tracker", connectionSchema.nullable(), null, {
+  inAllWindows: true,
+});
 export const trackerSyncAtom = atom<{ share?: number; failure?: string }>({});
 
 export function trackerFailure(error: unknown): string {
@@ -70,7 +74,9 @@ async function readLinks() {
 }
 
 const saveLink = (id: string, link: Link | undefined) =>
-  linkStorage().update([], () => [[LINKS + id, link ? JSON.stringify(link) : null]]);
+  linkStorage()
+    .update([], () => [[LINKS + id, link ? JSON.stringify(link) : null]])
+    .catch(failedWrite);
 
 async function runSync(connection: TrackerConnection, asked: boolean, signal: AbortSignal) {
   const startedAt = Date.now();
@@ -110,7 +116,8 @@ export function syncTracker({ asked = false } = {}): Promise<void> {
   const { signal } = session;
   queue = queue.then(async () => {
     const connection = atoms.get(trackerAtom);
-    if (!connection || signal.aborted) return;
+    // Watches that are still to arrive would be imported from the tracker as well.
+    if (!connection || signal.aborted || atoms.get(isDownloadingAtom)) return;
     atoms.set(trackerSyncAtom, { share: 0 });
     const failure = await exclusively("outside-tracker", () =>
       runSync(connection, asked, signal),
@@ -128,8 +135,7 @@ export async function disconnectTracker() {
   atoms.set(trackerAtom, null);
   await secureStore.remove(TOKEN_KEY);
   await queue;
-  const keys = await linkStorage().keys("");
-  await linkStorage().update([], () => keys.map((key) => [key, null]));
+  await emptyStorage(linkStorage());
 }
 
 export async function connectTracker(typed: { address: string; token: string }) {
@@ -139,11 +145,11 @@ export async function connectTracker(typed: { address: string; token: string }) 
   const account = await mediaTracker({ address, token, fetch: fetchInTime }).identify();
   // A new token for the same account keeps the synced state, and with it the removals still to send.
   const held = atoms.get(trackerAtom);
-  if (held?.address !== address || held.account !== account) {
-    await disconnectTracker();
-    atoms.set(trackerAtom, { address, account, unsent: [], mismatches: [] });
-  }
-  await secureStore.set(TOKEN_KEY, token);
+  const isNew = held?.address !== address || held.account !== account;
+  // Undoing an earlier import would count as removing its watches, the tracker's own copies too.
+  if (isNew) await Promise.all([disconnectTracker(), forgetLastImport()]).catch(failedWrite);
+  await secureStore.set(TOKEN_KEY, token).catch(failedWrite);
+  if (isNew) atoms.set(trackerAtom, { address, account, unsent: [], mismatches: [] });
   void syncTracker({ asked: true });
 }
 
@@ -155,11 +161,14 @@ export function keepTrackerInStep() {
     if (atoms.get(trackerAtom)) timer = setTimeout(syncTracker, AFTER_CHANGE_MS);
   }
   syncSoon();
-  const stop = library.subscribe((keys) => keys.length > 0 && syncSoon());
+  const stops = [
+    library.subscribe((keys) => keys.length > 0 && syncSoon()),
+    atoms.sub(isDownloadingAtom, syncSoon),
+  ];
   const appState = AppState.addEventListener("change", (state) => state === "active" && syncSoon());
   return () => {
     clearTimeout(timer);
-    stop();
+    stops.forEach((stop) => stop());
     appState.remove();
   };
 }

@@ -13,10 +13,13 @@ import { libraryAtom } from "../library/atoms";
 import { library, publishLibrary } from "../library/library";
 import { editLibrary, saveFailureMessage } from "../library/perform";
 import { preferenceAtom } from "../preferences";
+import { isDownloadingAtom } from "../sync/client";
 import { showToast } from "../toast";
 import { loadEngine, openContext } from "./context";
+import { rememberMerges } from "./last-import";
 
-const AFTER_LAUNCH_MS = 4000;
+/** After a launch, or a download of the library. */
+const SETTLE_MS = 4000;
 const HOUR_MS = 3_600_000;
 /** Asking about more titles than this waits an hour between launches. */
 const FEW = 200;
@@ -31,20 +34,24 @@ const lastMatchAtom = preferenceAtom(
   "last-match",
   z.object({ server: z.string(), at: z.number(), offered: z.array(z.string()) }).nullable(),
   null,
+  { silent: true },
 );
 
 let running: Promise<string[]> | undefined;
 
 async function askCatalog() {
+  // A title merged before its lists have arrived would be left behind in them.
+  if (atoms.get(isDownloadingAtom)) return [];
   const [{ rematch }, context] = await Promise.all([loadEngine(), openContext()]);
   const server = atoms.get(serverAddressAtom);
   const last = atoms.get(lastMatchAtom);
-  const { merged, offers } = await rematch(context, {
+  const { merged, offers, undo } = await rematch(context, {
     newServer: (last?.server ?? server) !== server,
   });
   const offered = offers.map(({ id }) => id);
   atoms.set(lastMatchAtom, { server, at: Date.now(), offered });
   publishLibrary();
+  void rememberMerges(undo);
 
   const fresh = offers.find(({ id }) => !last?.offered.includes(id));
   if (fresh) {
@@ -81,11 +88,16 @@ async function matchIfDue() {
 }
 
 export function keepTitlesMatched() {
-  const timer = setTimeout(matchIfDue, AFTER_LAUNCH_MS);
-  const stop = atoms.sub(serverAddressAtom, matchIfDue);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function matchSoon() {
+    clearTimeout(timer);
+    timer = setTimeout(matchIfDue, SETTLE_MS);
+  }
+  matchSoon();
+  const stops = [atoms.sub(serverAddressAtom, matchIfDue), atoms.sub(isDownloadingAtom, matchSoon)];
   return () => {
     clearTimeout(timer);
-    stop();
+    stops.forEach((stop) => stop());
   };
 }
 
@@ -102,6 +114,7 @@ export async function mergeInto(
     explain = saveFailureMessage;
     const undo = await mergeTitles([[title, match.title]], context);
     publishLibrary();
+    void rememberMerges(undo);
     const { name } = chosen;
     showToast({
       message: t`Merged into ${name}`,
