@@ -1,3 +1,5 @@
+import { chooseFiles } from "./support/importing";
+import { NEXT, startReleaseProxy } from "./support/release-proxy";
 import { button, shown } from "./support/steps";
 import { expect, test } from "./support/test";
 
@@ -24,20 +26,41 @@ test("the app opens and tracks with no network and no server", async ({
   await expect(page.getByRole("textbox")).toBeVisible();
 });
 
-test("a new version waits for the viewer, then takes over", async ({ page }) => {
-  await page.goto("/");
+test("a new version waits for the viewer, then takes over every tab and works offline", async ({
+  page,
+  context,
+  server,
+}) => {
+  const site = await startReleaseProxy(server.url);
+  const scripts = (tab) => tab.evaluate(() => [...document.scripts].map(({ src }) => src).join());
+  await page.goto(`${site.url}/title/breaking-bad-2008`);
+  await button(page, "Mark S1E1 watched").click();
   await installed(page);
+
+  site.release();
+  const other = await context.newPage();
+  await other.goto(`${site.url}/ready`);
+  await expect(button(other, "Restart")).toBeVisible();
+  await page.goto(`${site.url}/import`);
+  // The old version's importer is gone from the server, and still loads.
+  await chooseFiles(page, { "n.csv": "Title,Date\nHeat,2020-06-25\n" });
+  await expect(button(page, "Import")).toBeVisible();
+  expect(await scripts(page)).not.toContain(NEXT);
+
   await page.reload();
-  await page.waitForTimeout(3000);
-  // Under another address the same worker counts as a new version, as after a release.
-  await page.evaluate(() => navigator.serviceWorker.register("/service-worker.js?next"));
-  const reloaded = page.waitForEvent("load");
+  const reloaded = [page, other].map((tab) => tab.waitForEvent("load"));
   await button(page, "Restart").click();
-  await reloaded;
-  expect(await page.evaluate(() => navigator.serviceWorker.controller.scriptURL)).toContain(
-    "?next",
-  );
-  await expect(shown(page, "Search to add your first title")).toBeVisible();
+  await Promise.all(reloaded);
+  site.stop();
+  await context.setOffline(true);
+  await other.reload();
+  await expect(shown(other, /S1E2/)).toBeVisible();
+  for (const tab of [page, other]) expect(await scripts(tab)).toContain(NEXT);
+  const cached = await page.evaluate(async () => {
+    const [name] = await caches.keys();
+    return (await (await caches.open(name)).keys()).map(({ url }) => url);
+  });
+  expect(cached.filter((url) => url.endsWith(".js") && !url.includes(NEXT))).toEqual([]);
 });
 
 test("the app's files come compressed, and are cached for good only when their names change", async ({

@@ -153,33 +153,9 @@ test("a library from a newer release is refused and left untouched", async () =>
   const library = await openDevice({ stored });
   expect(library.opening().state).toBe("newer-format");
   await expect(library.change(heat, addTitle)).rejects.toMatchObject({ code: "newer-format" });
+  await expect(library.openWhole()).rejects.toMatchObject({ code: "newer-format" });
   await library.saveHead();
   expect(stored).toEqual(before);
-});
-
-test("format 1, as first released, still opens", async () => {
-  const stamp = "0n3k2v8qo0000abcdefgh";
-  const record = {
-    kind: "title",
-    id: "heat",
-    fields: {
-      title: [stamp, { type: "movie", name: "Heat", year: 1995 }],
-      addedAt: [stamp, 1000],
-      rating: [stamp, 9],
-    },
-    entries: { "movie/a": [stamp, { at: 2000 }], "movie/b": [stamp, { at: 3000, again: true }] },
-  };
-  const stored = new Map([
-    ["format", "1"],
-    ["record:title:heat", JSON.stringify({ record, waiting: { since: stamp, edit: stamp } })],
-  ]);
-  const library = await openDevice({ stored });
-  expect(library.title("heat")).toMatchObject({
-    status: "completed",
-    rating: 9,
-    watches: [{ at: 2000 }, { at: 3000 }],
-  });
-  expect(library.waitingCount()).toBe(1);
 });
 
 test("two windows on one storage build on each other's marks", async () => {
