@@ -17,9 +17,7 @@ export async function restoreDevice(page: Page, { stores, localStorage: items }:
 export const readStore = (page: Page, name: string) =>
   page.evaluate(async (database) => {
     const result = (request) =>
-      new Promise<any>((resolve) =>
-        request.addEventListener("success", () => resolve(request.result)),
-      );
+      new Promise((resolve) => request.addEventListener("success", () => resolve(request.result)));
     const store = (await result(indexedDB.open(database)))
       .transaction("values")
       .objectStore("values");
