@@ -104,3 +104,18 @@ test("a screen that crashes has a way back, and the library is untouched", async
   await button(page, "Go to Home").click();
   await expect(page.getByTestId("up-next-card")).toHaveText([/Up/]);
 });
+
+test("a title's page carries the credit line that its source asks for", async ({
+  page,
+  server,
+}) => {
+  const attribution = "Data from the Harbour Film Club, CC BY 4.0.";
+  await server.load([
+    { id: "salt-road", type: "movie", name: "Salt Road", year: 1997, attribution },
+  ]);
+  await page.goto("/title/salt-road");
+  await expect(shown(page, attribution)).toBeVisible();
+  await page.goto("/title/heat-1995");
+  await expect(button(page, "Rate")).toBeVisible();
+  await expect(shown(page, attribution)).toHaveCount(0);
+});

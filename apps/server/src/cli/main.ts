@@ -1,6 +1,6 @@
 import { Command } from "commander";
 
-import manifest from "../../../../package.json";
+import { assets } from "../assets";
 import { messageOf } from "../errors";
 import { askCommand } from "./ask";
 import { backupCommand, restoreCommand } from "./backup";
@@ -13,7 +13,7 @@ import { userCommand } from "./user";
 
 const program = new Command("tv-movie-tracker")
   .description("Runs and looks after a TV and movie tracker's server.")
-  .version(manifest.version)
+  .version((await Bun.file(assets.manifest).json()).version)
   .addCommand(serveCommand)
   .addCommand(catalogCommand)
   .addCommand(ratingsCommand)

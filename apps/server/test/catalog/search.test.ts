@@ -16,6 +16,9 @@ beforeAll(async () => {
     "Ocean's Eleven",
     "Law & Order",
     "Old Boy",
+    "Rocky II",
+    "Saw 3",
+    "Star Wars: Episode IV - A New Hope",
   ];
   await server.load([
     ...names.map((name) => ({ id: name, type: "movie", name, year: 2000 })),
@@ -37,6 +40,9 @@ test.for([
   ["up", "up-2009"],
   ["spiderman", "Spider-Man"],
   ["mash", "M*A*S*H"],
+  ["rocky 2", "Rocky II"],
+  ["saw iii", "Saw 3"],
+  ["star wars 4", "Star Wars: Episode IV - A New Hope"],
   ["oldboy", "Old Boy"],
   ["oceans eleven", "Ocean's Eleven"],
   ["law and order", "Law & Order"],
@@ -64,6 +70,19 @@ test("an exact name comes first, then popularity", async () => {
   expect(await search("toy", "movie")).toEqual(["obscure-toy", "toy-story-1995"]);
   expect(await search("alien", "movie")).toEqual(["alien-1979", "obscure-alien"]);
   expect(await search("matr", "movie")).toEqual(["the-matrix-1999", "obscure-matrix"]);
+});
+
+test("a page of matching movies does not hide a better known show or person", async () => {
+  await server.load(
+    Array.from({ length: 40 }, (_, at) => ({
+      id: `m${at}`,
+      type: "movie",
+      name: `Stranger Pacino ${at}`,
+      year: 2000,
+    })),
+  );
+  expect((await search("stranger"))[0]).toBe("stranger-things-2016");
+  expect((await search("pacino"))[0]).toBe("person-al-pacino");
 });
 
 test("a type narrows the results", async () => {

@@ -12,6 +12,14 @@ const MAX_WORDS = 16;
 
 const YEAR = /^(?:18|19|20|21)\d\d$/;
 
+/** "Rocky 2" is "Rocky II", and the other way round. */
+const OTHER_NUMERALS = new Map(
+  "ii iii iv v vi vii viii ix".split(" ").flatMap((roman, at) => [
+    [roman, String(at + 2)],
+    [String(at + 2), roman],
+  ]),
+);
+
 /** Picks those of the spellings that some name contains. */
 type Known = (spellings: string[]) => string[];
 
@@ -39,14 +47,20 @@ function readingsOf(query: string): Reading[] {
   return [plain, { words: words.slice(0, -1), year: [[yearTerm(last)]] }];
 }
 
-const wholeName = ({ words, year }: Reading): Match => [[wholeNameTerm(words)], ...year];
+const wholeName = ({ words, year }: Reading): Match => [
+  [...new Set([words, words.map((word) => OTHER_NUMERALS.get(word) ?? word)].map(wholeNameTerm))],
+  ...year,
+];
 
 /** The last word may be unfinished. */
 const asTyped = (words: string[]) =>
   words.slice(0, MAX_WORDS).map((word, at) => (at === words.length - 1 ? `${word}*` : word));
 
 const allWords = ({ words, year }: Reading): Match => [
-  ...asTyped(words).map((word) => [word]),
+  ...asTyped(words).map((word, at) => {
+    const other = OTHER_NUMERALS.get(words[at] ?? "");
+    return other ? [word, other] : [word];
+  }),
   ...year,
 ];
 

@@ -7,6 +7,7 @@ export type SearchKind = (typeof KINDS)[number];
 
 const KEYS = 2 ** 32;
 const PLACES = 1024;
+const KIND_ROWS = PLACES * KEYS;
 
 /**
  * A search row's id spells kind, then popularity downward, then key. FTS5 gives matches in the order
@@ -15,21 +16,35 @@ const PLACES = 1024;
 export const searchRowOf = (kind: SearchKind, popularity: number, key: number) =>
   (KINDS.indexOf(kind) * PLACES + 1000 - Math.round(popularity * 10)) * KEYS + key;
 
+const firstRowOf = (kind: SearchKind) => searchRowOf(kind, 100, 0);
+
 const quoted = (term: string) => (term.endsWith("*") ? `"${term.slice(0, -1)}"*` : `"${term}"`);
 
-/** The most popular matches of each kind. `place` is lower for the more popular. */
-export function findMatches(db: Db, match: Match, kinds: readonly SearchKind[], limit: number) {
+/** The most popular matches of each kind, or of `only` one. `place` is lower for the more popular. */
+export function findMatches(db: Db, match: Match, only: SearchKind | undefined, limit: number) {
   const expression = match.map((terms) => `(${terms.map(quoted).join(" OR ")})`).join(" AND ");
   const rows = db.$client.query<{ rowid: number }, [string, number, number, number]>(
     `select rowid from search where search match ?
      and rowid >= cast(? as integer) and rowid < cast(? as integer) order by rowid limit ?`,
   );
-  return kinds.flatMap((kind) => {
-    const first = searchRowOf(kind, 100, 0);
-    return rows
-      .all(expression, first, first + PLACES * KEYS, limit)
-      .map(({ rowid }) => ({ kind, key: rowid % KEYS, place: rowid - first }));
-  });
+  const between = (first: SearchKind, last: SearchKind) =>
+    rows.all(expression, firstRowOf(first), firstRowOf(last) + KIND_ROWS, limit);
+
+  // Each query works out a word's endings anew, and most match so little that one gives every kind.
+  const ofAny = between(only ?? "movie", only ?? "person");
+  const isAll = only || ofAny.length < limit;
+  const found = isAll
+    ? ofAny
+    : [
+        ...ofAny.filter(({ rowid }) => rowid < firstRowOf("show")),
+        ...between("show", "show"),
+        ...between("person", "person"),
+      ];
+  return found.map(({ rowid }) => ({
+    kind: KINDS[Math.floor(rowid / KIND_ROWS)] as SearchKind,
+    key: rowid % KEYS,
+    place: rowid % KIND_ROWS,
+  }));
 }
 
 /** Those of the spellings that some name contains. */

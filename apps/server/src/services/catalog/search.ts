@@ -5,10 +5,9 @@ import { summaryByKey } from "@tracker/db/catalog/titles";
 import type { Db } from "@tracker/db/open";
 
 export function searchCatalog(catalog: Db, query: string, kind?: SearchKind) {
-  const kinds = kind ? [kind] : (["movie", "show", "person"] as const);
   const hits = runSearch(query, {
     find: (match) =>
-      findMatches(catalog, match, kinds, MAX_RESULTS).sort((a, b) => a.place - b.place),
+      findMatches(catalog, match, kind, MAX_RESULTS).sort((a, b) => a.place - b.place),
     known: (spellings) => knownWords(catalog, spellings),
     idOf: (hit) => `${hit.kind} ${hit.key}`,
   });
