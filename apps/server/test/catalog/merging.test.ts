@@ -1,5 +1,9 @@
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 
+import { catalogEntry } from "@tracker/catalog/read/catalog-line";
+
+import { loadFeeds } from "../../src/services/catalog/load";
+import { startStandIn } from "../stand-in";
 import { jsonLines, workbench } from "./workbench";
 
 const directed = (name) => [{ name, role: "director" }];
@@ -140,4 +144,17 @@ test("a new version of the starter corrects its own facts", async () => {
   await bench.starter(emma("e", { runtimeMin: 12, genres: ["Horror"] }));
   await bench.starter(emma("e", { runtimeMin: 120, genres: ["Romance"] }));
   expect(await bench.title("e")).toMatchObject({ runtimeMin: 120, genres: ["Romance"] });
+});
+
+test("a long load sees a title that another load added between its batches", async () => {
+  const { context, client, load, stop } = await startStandIn({ catalog: "empty" });
+  onTestFinished(stop);
+  const line = (id, name = id) => ({ id, type: "movie", name, year: 2000 });
+  async function* batches() {
+    yield Array.from({ length: 20_001 }, (_, at) => catalogEntry(line(`filler ${at}`), ""));
+    await load([line("theirs", "Salt Road")]);
+    yield [catalogEntry(line("ours", "Salt Road"), "")];
+  }
+  await loadFeeds(context, [{ source: "file:long", label: "long", batches: batches() }]);
+  expect((await client.catalog.search({ q: "salt road" })).items).toMatchObject([{ id: "theirs" }]);
 });

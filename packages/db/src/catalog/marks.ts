@@ -30,12 +30,17 @@ export const catalogVersion = (db: Db) => Number(readMark(db, "version") ?? 0);
  * Runs a load's step in one transaction, with the revision for the titles that it changes. Revisions
  * follow the clock, so that a catalog built afresh does not repeat those that devices hold.
  */
-export function inRevision<T>(db: Db, now: number, step: (revision: number) => T): T {
+export function inRevision<T>(
+  db: Db,
+  now: number,
+  step: (revision: number, previous: number) => T,
+): T {
   return db.transaction(
     () => {
-      const revision = Math.max(now, Number(readMark(db, "revision") ?? 0) + 1);
+      const previous = Number(readMark(db, "revision") ?? 0);
+      const revision = Math.max(now, previous + 1);
       writeMark(db, "revision", String(revision));
-      return step(revision);
+      return step(revision, previous);
     },
     { behavior: "immediate" },
   );

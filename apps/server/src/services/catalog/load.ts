@@ -1,17 +1,12 @@
 import { scaleByStanding } from "@tracker/catalog/popularity";
-import { IdMap } from "@tracker/catalog/read/imdb/id-map";
 import type { Entry, Feed, TitleRecord } from "@tracker/catalog/records";
 import { kindOf } from "@tracker/catalog/sources";
 import { suspendIndexes } from "@tracker/db/catalog/bulk";
-import { inRevision } from "@tracker/db/catalog/marks";
-import { personStore } from "@tracker/db/catalog/person-store";
 import { rawPopularities, savePopularities } from "@tracker/db/catalog/publish";
-import { titleStore } from "@tracker/db/catalog/title-store";
 
 import type { Context } from "../../context";
 import { messageOf } from "../../errors";
-import type { Outcome, Refusal, Step } from "./load-step";
-import { nameFilter } from "./name-filter";
+import { type Outcome, type Refusal, type Step, stepsOf } from "./load-step";
 import { placeDoubtful, placeTitle } from "./place-title";
 import { publish } from "./publish";
 import { storePerson } from "./store-people";
@@ -39,26 +34,14 @@ export interface LoadListener {
 type Catalog = Pick<Context, "catalog" | "clock">;
 
 async function storeFeed(
-  { catalog: db, clock }: Catalog,
+  context: Catalog,
   feed: Feed,
   report: LoadReport,
   { onFault }: LoadListener,
 ) {
+  const { catalog: db } = context;
   const { source, label } = feed;
-  const others = {
-    titles: nameFilter(() => titleStore(db).namesOutside(source)),
-    people: nameFilter(() => personStore(db).namesOutside(kindOf(source))),
-  };
-  const inStep = (work: (step: Step) => void) =>
-    inRevision(db, clock(), (revision) =>
-      work({
-        db,
-        source,
-        revision,
-        others,
-        personKeys: source === "imdb" ? new IdMap() : new Map(),
-      }),
-    );
+  const inStep = stepsOf(context, source);
   const skip = (reason: string, count = 1) =>
     report.skipped.set(reason, (report.skipped.get(reason) ?? 0) + count);
   const seen = new Set<string>();

@@ -14,10 +14,11 @@ const NOBODY = new Set<number>();
 
 function storeCredits(step: Step, given: CreditRecord[], colleagues = NOBODY) {
   return given.map((credit) => {
-    const { id } = credit;
-    const met = id && !credit.photoUrl ? step.personKeys.get(id) : undefined;
+    // Without an id or colleagues, a name always means the same person. No id starts with a space.
+    const known = credit.id ?? (colleagues.size ? undefined : ` ${credit.name}`);
+    const met = known && !credit.photoUrl ? step.personKeys.get(known) : undefined;
     const key = met ?? storePerson(step, credit, colleagues).key;
-    if (id && met === undefined) step.personKeys.set(id, key);
+    if (known && met === undefined) step.personKeys.set(known, key);
     return { personKey: key, role: credit.role, character: credit.character };
   });
 }
