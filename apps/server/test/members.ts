@@ -1,13 +1,14 @@
 import type { Profile } from "@tracker/contract/account";
 import { updateMember } from "@tracker/db/members/accounts";
-import { members, sessions } from "@tracker/db/members/schema/accounts";
 import { stampEdit } from "@tracker/library/edit";
 import { nextStamp } from "@tracker/library/stamp";
 
 import type { Context } from "../src/context";
-import { bearerTokenFor, SESSION_LIFETIME_MS, sessionOf } from "../src/services/accounts/sessions";
+import { sessionOf } from "../src/services/accounts/sessions";
 import { signUp } from "../src/services/accounts/sign-in";
-import { clientFor, NOW } from "./stand-in";
+import { clientFor } from "./client";
+import { type Choices, insertMember } from "./insert-member";
+import { NOW } from "./stand-in";
 
 export const PASSWORD = "correct horse battery";
 
@@ -25,29 +26,13 @@ export async function addMember(
   return { ...profile, token, client: clientFor(url, token) };
 }
 
-/** As `addMember`, without the hashing of a password, for when many members are needed. */
+/** As `addMember`, but quick enough for a crowd. */
 export function addPasswordlessMember(
   { context, url }: { context: Context; url: string },
-  choices: Partial<Omit<Profile, "id" | "email">> = {},
+  choices?: Choices,
 ) {
-  const [id, key, now] = [crypto.randomUUID(), crypto.randomUUID(), context.clock()];
-  const row = { id, createdAt: new Date(now), updatedAt: new Date(now) };
-  const session = { userId: id, token: key, expiresAt: new Date(now + SESSION_LIFETIME_MS) };
-  const account = { name: "Member", email: `member${++joined}@example.com` };
-  context.members
-    .insert(members)
-    .values({ ...row, ...account })
-    .run();
-  context.members
-    .insert(sessions)
-    .values({ ...row, ...session })
-    .run();
-  const token = bearerTokenFor(context, key);
-  return {
-    ...updateMember(context.members, id, choices, now),
-    token,
-    client: clientFor(url, token),
-  };
+  const member = insertMember(context, choices);
+  return { ...member, client: clientFor(url, member.token) };
 }
 
 export type Member = Awaited<ReturnType<typeof addMember>>;

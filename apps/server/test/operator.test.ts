@@ -7,10 +7,10 @@ import { afterEach, beforeEach, expect, test } from "vitest";
 import { markTitle } from "@tracker/library/actions/marks";
 
 import { movie } from "../../../packages/library/test/support/device";
+import { clientFor } from "./client";
 import { runCli, spawnCli } from "./command-line";
 import { PASSWORD, watchOn } from "./members";
 import { signInFlow } from "./sign-in-flow";
-import { clientFor } from "./stand-in";
 import { phoneOf } from "./sync/devices";
 
 const account = { name: "Ada", email: "ada@example.com", password: PASSWORD };

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from "node:crypto";
 
-import { clientFor } from "./stand-in";
+import { clientFor } from "./client";
 
 /** What the app does to sign in, over plain HTTP. */
 export function signInFlow(url: string, overrides: Record<string, string> = {}) {

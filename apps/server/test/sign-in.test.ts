@@ -1,8 +1,9 @@
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
 
+import { clientFor } from "./client";
 import { addMember, PASSWORD } from "./members";
 import { signInFlow } from "./sign-in-flow";
-import { clientFor, type StandIn, startStandIn } from "./stand-in";
+import { type StandIn, startStandIn } from "./stand-in";
 
 let server: StandIn;
 beforeEach(async () => void (server = await startStandIn({ catalog: "empty" })));

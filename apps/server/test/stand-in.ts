@@ -1,15 +1,11 @@
 import { fileURLToPath } from "node:url";
 import { parseArgs } from "node:util";
 
-import { createORPCClient } from "@orpc/client";
-import type { ContractRouterClient } from "@orpc/contract";
-import { OpenAPILink } from "@orpc/openapi-client/fetch";
 import { Hono } from "hono";
 
 import { catalogEntry } from "@tracker/catalog/read/catalog-line";
 import { readJsonLines } from "@tracker/catalog/read/json-lines";
 import { fileSource } from "@tracker/catalog/sources";
-import { contract } from "@tracker/contract/contract";
 import { IN_MEMORY } from "@tracker/db/open";
 
 import { createApp } from "../src/app";
@@ -19,6 +15,8 @@ import { startServer } from "../src/server";
 import { loadFeeds } from "../src/services/catalog/load";
 import { mergeStarter } from "../src/services/catalog/starter";
 import type { Environment } from "../src/settings";
+import { clientFor } from "./client";
+import { insertMember } from "./insert-member";
 
 export const NOW = "2027-03-10T12:00:00Z";
 
@@ -31,12 +29,6 @@ const CODES = { 500: "INTERNAL_SERVER_ERROR", 401: "UNAUTHORIZED", 403: "FORBIDD
 interface Options {
   catalog?: "fixture" | "starter" | "empty";
   env?: Environment;
-}
-
-/** A typed client of the API, signed in when given a token. */
-export function clientFor(url: string, token?: string): ContractRouterClient<typeof contract> {
-  const headers = token ? { authorization: `Bearer ${token}` } : {};
-  return createORPCClient(new OpenAPILink(contract, { url: `${url}/api`, headers }));
 }
 
 /** The real server on in-memory databases and a fixed clock, with switches for tests. */
@@ -82,6 +74,7 @@ export async function startStandIn({ catalog = "fixture", env }: Options = {}) {
       controls.setClock((await c.req.json()).now);
       return c.body(null, 204);
     })
+    .post("/test/member", async (c) => c.json(insertMember(context, await c.req.json())))
     .post("/test/catalog", async (c) => c.json(await loadText(await c.req.text())))
     .use(async (c, next) => {
       const fault = [...faults].find(([prefix]) => c.req.path.startsWith(prefix))?.[1];

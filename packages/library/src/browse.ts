@@ -49,7 +49,10 @@ export function groupTitles(library: readonly TrackedTitle[]) {
 }
 
 /** A list's titles, each with what the library knows of it if it is tracked. */
-export function listItems(list: CustomList, library: readonly TrackedTitle[]): BrowseItem[] {
+export function listItems(
+  list: Pick<CustomList, "items">,
+  library: readonly TrackedTitle[],
+): BrowseItem[] {
   const tracked = new Map(library.map((view) => [view.id, view]));
   return list.items.map((item) => {
     const { title = item.title, rating, lastWatchedAt } = tracked.get(item.title.id) ?? {};

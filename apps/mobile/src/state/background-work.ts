@@ -1,6 +1,8 @@
 import { keepProfileFresh } from "./account/profile";
 import { runClock } from "./clock";
 import { keepRemindersCurrent } from "./collection/reminders";
+import { keepListsPublished } from "./community/keep-published";
+import { keepScoreCurrent } from "./community/keep-score";
 import { keepCatalogFresh } from "./library/catalog-refresh";
 import { keepLibraryCurrent } from "./library/upkeep";
 import { offerNewVersion } from "./offer-new-version";
@@ -26,6 +28,8 @@ const WORKERS: (() => () => void)[] = [
   keepSurfacesCurrent,
   keepProfileFresh,
   keepInSync,
+  keepListsPublished,
+  keepScoreCurrent,
   offerNewVersion,
 ];
 

@@ -3,8 +3,8 @@ import { join } from "node:path";
 
 import { expect, onTestFinished, test } from "vitest";
 
+import { clientFor } from "../client";
 import { runCli, serveCli } from "../command-line";
-import { clientFor } from "../stand-in";
 import { folderWith, jsonLines } from "./workbench";
 
 const ZORBLAT = jsonLines({ id: "z", type: "movie", name: "Zorblat", year: 2020 });

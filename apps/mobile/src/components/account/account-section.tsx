@@ -55,7 +55,7 @@ function MemberRows({ member }: { member: Profile }) {
 export function AccountSection() {
   const { t } = useLingui();
   const member = useAtomValue(memberAtom);
-  const why = t`An account adds sync and cloud picks. All else works without one.`;
+  const why = t`An account adds sync, cloud picks and a voice in Community. All else works without one.`;
   return (
     <RowGroup title={t`Account`} footer={member ? undefined : why}>
       {member ? (

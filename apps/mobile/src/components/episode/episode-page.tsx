@@ -3,6 +3,7 @@ import { useAtomValue } from "jotai";
 import { View } from "react-native";
 
 import { Artwork } from "@/components/art/cover";
+import { DiscussionLink } from "@/components/community/discussion-link";
 import { ScreenScroll } from "@/components/shell/screen";
 import { TitleRow } from "@/components/title/title-row";
 import { airLabel, episodeName } from "@/components/title/wording";
@@ -16,7 +17,7 @@ import type { Position } from "@tracker/contract/records";
 import type { TitleDetail } from "@tracker/contract/titles";
 import { formatDuration, formatEpisodeCode } from "@tracker/i18n/format";
 import { airedTest } from "@tracker/library/aired";
-import { comparePositions } from "@tracker/library/title-facts";
+import { comparePositions, isPrivateId } from "@tracker/library/title-facts";
 import { watchesOf } from "@tracker/library/title-view";
 
 import { EpisodeWatches } from "./episode-watches";
@@ -68,6 +69,7 @@ export function EpisodePage({ detail, position }: { detail: TitleDetail; positio
         {synopsis && <Synopsis key={episode.id} text={synopsis} watched={watches.length > 0} />}
       </View>
       <EpisodeWatches title={detail} episode={episode} watches={watches} />
+      {!isPrivateId(detail.id) && <DiscussionLink titleId={detail.id} episode={episode} />}
       <View className="flex-row gap-2 px-4">
         <Button
           small

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Cover } from "@/components/art/cover";
 import { titleCount } from "@/components/library/title-count";
+import { ProgressBar } from "@/components/ui/progress-bar";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import type { TitleSummary } from "@tracker/contract/titles";
@@ -14,6 +15,10 @@ interface Props extends PropsWithChildren {
   name: string;
   description?: string;
   count: number;
+  /** A third line: how public the list is, or how much of it the viewer has seen. */
+  caption?: string;
+  /** 0 to 1, drawn beside the caption. */
+  progress?: number;
   /** The first three are drawn. */
   covers: readonly TitleSummary[];
   onPress: () => void;
@@ -37,12 +42,13 @@ function CoverFan({ covers }: Pick<Props, "covers">) {
 }
 
 /** A list among lists. Children sit at its end. */
-export function ListRow({ name, description, count, covers, children, ...presses }: Props) {
+export function ListRow(props: Props) {
+  const { name, description, count, covers, caption, progress, children, ...presses } = props;
   const size = titleCount(count);
   return (
     <View className="flex-row items-center pr-2 pl-4">
       <Tappable
-        label={`${name}, ${size}`}
+        label={[name, size, caption].filter(Boolean).join(", ")}
         className="flex-1 flex-row items-center gap-3 py-2"
         {...presses}
       >
@@ -54,6 +60,14 @@ export function ListRow({ name, description, count, covers, children, ...presses
           <Text variant="meta" tone="quiet" numberOfLines={2}>
             {description ? `${size} · ${description}` : size}
           </Text>
+          {caption && (
+            <View className="flex-row items-center gap-2">
+              <Text variant="meta" tone="accent" className="shrink">
+                {caption}
+              </Text>
+              {progress !== undefined && <ProgressBar value={progress} className="mr-2 flex-1" />}
+            </View>
+          )}
         </View>
       </Tappable>
       {children}

@@ -3,6 +3,7 @@ import IconPlaylistAdd from "@tabler/icons-react-native/IconPlaylistAdd";
 import { router } from "expo-router";
 import { View } from "react-native";
 
+import { PublicStatus } from "@/components/community/lists/public-status";
 import { TitleBrowser } from "@/components/library/title-browser";
 import { titleCount } from "@/components/library/title-count";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -32,6 +33,7 @@ export function ListTitles({ list }: { list: CustomList }) {
           <Text variant="meta" tone="quiet">
             {titleCount(items.length)}
           </Text>
+          <PublicStatus list={list} />
         </View>
       }
       empty={

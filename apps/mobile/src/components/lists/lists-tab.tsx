@@ -7,11 +7,15 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { type FollowedList, FollowedRow } from "@/components/community/lists/followed-row";
+import { usePublicity } from "@/components/community/lists/use-publicity";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { LongList } from "@/components/ui/long-list";
+import { SectionHeader } from "@/components/ui/section-header";
 import { deleteListAction, moveActions } from "@/state/collection/list-actions";
+import { useFollowedLists } from "@/state/community/queries";
 import { command } from "@/state/library/command";
 import { editLibrary } from "@/state/library/perform";
 import { showMenu } from "@/state/menu";
@@ -20,25 +24,34 @@ import { type CustomList, moveList } from "@tracker/library/lists";
 import { ListForm } from "./list-form";
 import { ListRow } from "./list-row";
 
+const FOLLOWING = { id: "following" };
+type Entry = CustomList | typeof FOLLOWING | FollowedList;
+
+/** The viewer's own lists, then the public lists that they follow. */
 export function ListsTab({ lists }: { lists: CustomList[] }) {
   const { t } = useLingui();
   const [form, setForm] = useState<{ list?: CustomList }>();
+  const publicityOf = usePublicity();
+  const followed = useFollowedLists().data?.items ?? [];
+  const entries: Entry[] = followed.length > 0 ? [...lists, FOLLOWING, ...followed] : lists;
   const create = { label: t`New list`, onPress: () => setForm({}) };
 
   function renderList(list: CustomList, index: number) {
     const { id, name } = list;
+    const { status, actions } = publicityOf(list);
     const openMenu = () => {
       const move = moveActions(index, lists.length, (to) =>
         editLibrary(moveList(lists, index, to)),
       );
       const edit = command(t`Edit list`, IconPencil, () => setForm({ list }));
-      showMenu({ title: name, items: [edit, ...move, deleteListAction(list)] });
+      showMenu({ title: name, items: [edit, ...actions, ...move, deleteListAction(list)] });
     };
     return (
       <ListRow
         name={name}
         description={list.description}
         count={list.items.length}
+        caption={status}
         covers={list.items.map(({ title }) => title)}
         onPress={() => router.push({ pathname: "/list/[id]", params: { id } })}
         onLongPress={openMenu}
@@ -48,15 +61,25 @@ export function ListsTab({ lists }: { lists: CustomList[] }) {
     );
   }
 
+  function renderEntry({ item, index }: { item: Entry; index: number }) {
+    if ("record" in item) return renderList(item, index);
+    if ("author" in item) return <FollowedRow list={item} />;
+    return (
+      <View className="pt-4">
+        <SectionHeader title={t`Following`} />
+      </View>
+    );
+  }
+
   return (
     <>
       <LongList
-        data={lists}
+        data={entries}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => renderList(item, index)}
+        renderItem={renderEntry}
         contentContainerStyle={{ paddingBottom: 24 }}
         ListHeaderComponent={
-          lists.length > 0 ? (
+          entries.length > 0 ? (
             <View className="px-4 pt-3 pb-2">
               <Button variant="tinted" icon={IconPlus} {...create} />
             </View>

@@ -5,6 +5,7 @@ import IconPencil from "@tabler/icons-react-native/IconPencil";
 import { useSetAtom } from "jotai";
 import { useState } from "react";
 
+import { usePublicity } from "@/components/community/lists/use-publicity";
 import { naturalSort } from "@/components/library/sort-button";
 import { goBack, Screen } from "@/components/shell/screen";
 import { Button } from "@/components/ui/button";
@@ -23,6 +24,7 @@ export function OwnList({ list }: { list: CustomList }) {
   const { t } = useLingui();
   const [mode, setMode] = useState<"viewing" | "editing" | "reordering">("viewing");
   const setSorts = useSetAtom(sortsAtom);
+  const publicity = usePublicity()(list);
   const view = () => setMode("viewing");
 
   function reorder() {
@@ -36,6 +38,7 @@ export function OwnList({ list }: { list: CustomList }) {
       items: offered([
         command(t`Edit list`, IconPencil, () => setMode("editing")),
         list.items.length > 1 && command(t`Reorder titles`, IconArrowsSort, reorder),
+        ...publicity.actions,
         deleteListAction(list, goBack),
       ]),
     });

@@ -2,12 +2,13 @@ import { useLingui } from "@lingui/react/macro";
 import IconChartPie from "@tabler/icons-react-native/IconChartPie";
 import IconSettings from "@tabler/icons-react-native/IconSettings";
 import IconUser from "@tabler/icons-react-native/IconUser";
+import IconUsers from "@tabler/icons-react-native/IconUsers";
 import { router } from "expo-router";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { showMenu } from "@/state/menu";
 
-/** The end of Home's header: the account menu. */
+/** The end of Home's header: Community, and the account menu. */
 export function HeaderMenu() {
   const { t } = useLingui();
   const openAccountMenu = () =>
@@ -19,6 +20,9 @@ export function HeaderMenu() {
       ],
     });
   return (
-    <IconButton label={t`Account`} icon={IconUser} variant="plain" onPress={openAccountMenu} />
+    <>
+      <IconButton label={t`Community`} icon={IconUsers} onPress={() => router.push("/community")} />
+      <IconButton label={t`Account`} icon={IconUser} variant="plain" onPress={openAccountMenu} />
+    </>
   );
 }

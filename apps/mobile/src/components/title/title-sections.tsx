@@ -1,4 +1,5 @@
 import { TitleNews } from "@/components/buzz/title-news";
+import { DiscussionLink } from "@/components/community/discussion-link";
 import { OwnRecords } from "@/components/notes/own-records";
 import { Text } from "@/components/ui/text";
 import type { TitleDetail } from "@tracker/contract/titles";
@@ -20,6 +21,8 @@ export function TitleSections({ detail, view }: { detail: TitleDetail; view: Tit
       {detail.type === "show" && <Seasons detail={detail} view={view} />}
 
       <OwnRecords title={detail} watches={view.watches.length} />
+
+      {inCatalog && <DiscussionLink titleId={detail.id} />}
 
       <CastStrip credits={detail.credits} />
 

@@ -6,12 +6,14 @@ import IconArrowUp from "@tabler/icons-react-native/IconArrowUp";
 import IconPlaylistAdd from "@tabler/icons-react-native/IconPlaylistAdd";
 import IconPlaylistX from "@tabler/icons-react-native/IconPlaylistX";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
+import { getDefaultStore } from "jotai";
 
 import { newId } from "@/platform/new-id";
 import type { TitleSummary } from "@tracker/contract/titles";
 import { type CustomList, removeFromList } from "@tracker/library/lists";
 import { refOf } from "@tracker/library/title-facts";
 
+import { memberAtom } from "../account/session";
 import { command, offered } from "../library/command";
 import { showDialog } from "../library/dialog";
 import { editLibrary } from "../library/perform";
@@ -43,9 +45,17 @@ export function describeList(list: CustomList, details: ListDetails) {
   return editLibrary([{ kind: "list", id: list.id, fields }]);
 }
 
-export const deleteListAction = ({ id, name }: CustomList, afterwards?: () => void) => ({
+function deletedMessage({ name, published }: CustomList) {
+  const staysPublic = published && !getDefaultStore().get(memberAtom);
+  return staysPublic
+    ? t`Deleted ${name}. Its public copy goes once you sign in.`
+    : t`Deleted ${name}`;
+}
+
+export const deleteListAction = (list: CustomList, afterwards?: () => void) => ({
   ...command(t`Delete list`, IconTrash, async () => {
-    if (await editLibrary([{ kind: "list", id, remove: true }], t`Deleted ${name}`)) afterwards?.();
+    const removal = { kind: "list", id: list.id, remove: true } as const;
+    if (await editLibrary([removal], deletedMessage(list))) afterwards?.();
   }),
   destructive: true,
 });

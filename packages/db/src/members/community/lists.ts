@@ -72,14 +72,14 @@ export const findList = (db: Db, id: string, asking: Viewer) =>
 
 export type ListRow = NonNullable<ReturnType<typeof findList>>;
 
-export const listsBy = (
+export function listsBy(
   db: Db,
   sort: ListSort,
   range: { viewer: Viewer; offset: number; most: number },
-) =>
-  statements(db)
-    [sort].all(range)
-    .flatMap(({ id }) => findList(db, id, range.viewer) ?? []);
+) {
+  const page = statements(db)[sort].all(range);
+  return page.flatMap(({ id }) => findList(db, id, range.viewer) ?? []);
+}
 
 export const listsFollowedBy = (db: Db, memberId: string) =>
   statements(db).followed.all({ viewer: memberId });

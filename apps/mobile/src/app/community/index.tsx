@@ -1,0 +1,5 @@
+import { LazyScreen } from "@/components/community/lazy-screen";
+
+export default function CommunityRoute() {
+  return <LazyScreen name="community" />;
+}

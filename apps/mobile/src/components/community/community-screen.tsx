@@ -1,0 +1,55 @@
+import { useLingui } from "@lingui/react/macro";
+import IconShield from "@tabler/icons-react-native/IconShield";
+import IconUserOff from "@tabler/icons-react-native/IconUserOff";
+import { router, useLocalSearchParams } from "expo-router";
+import { useAtomValue } from "jotai";
+
+import { Screen } from "@/components/shell/screen";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { TabStrip } from "@/components/ui/tab-strip";
+import { memberAtom } from "@/state/account/session";
+import { signIn } from "@/state/account/sign-in";
+
+import { Threads } from "./discussions/threads";
+import { Leaderboard } from "./leaderboard/leaderboard";
+import { PublicLists } from "./lists/public-lists";
+
+function HeaderActions() {
+  const { t } = useLingui();
+  const member = useAtomValue(memberAtom);
+  if (!member) return <Button small variant="ghost" label={t`Sign in`} onPress={() => signIn()} />;
+  return (
+    <>
+      {member.role === "moderator" && (
+        <IconButton
+          label={t`Moderation`}
+          icon={IconShield}
+          onPress={() => router.push("/community/moderation")}
+        />
+      )}
+      <IconButton
+        label={t`Blocked members`}
+        icon={IconUserOff}
+        onPress={() => router.push("/community/blocked")}
+      />
+    </>
+  );
+}
+
+export function CommunityScreen() {
+  const { t } = useLingui();
+  const { tab: linked } = useLocalSearchParams();
+  const tabs = [
+    { tab: "lists", label: t`Lists`, Content: PublicLists },
+    { tab: "discussions", label: t`Discussions`, Content: Threads },
+    { tab: "leaderboard", label: t`Leaderboard`, Content: Leaderboard },
+  ];
+  const { tab: selected, Content } = tabs.find(({ tab }) => tab === linked) ?? tabs[0]!;
+  return (
+    <Screen title={t`Community`} actions={<HeaderActions />}>
+      <TabStrip tabs={tabs} selected={selected} onSelect={(tab) => router.setParams({ tab })} />
+      <Content />
+    </Screen>
+  );
+}

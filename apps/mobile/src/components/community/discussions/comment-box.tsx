@@ -1,0 +1,131 @@
+import { plural, t } from "@lingui/core/macro";
+import IconArrowUp from "@tabler/icons-react-native/IconArrowUp";
+import { useForm, useStore } from "@tanstack/react-form";
+import { useState } from "react";
+import { ActivityIndicator, Keyboard, Platform, type TextStyle, View } from "react-native";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { TextField } from "@/components/ui/text-field";
+import { signIn } from "@/state/account/sign-in";
+import { explain } from "@/state/community/act";
+import { draftedWords, keepWords, postComment, type Words } from "@/state/community/comments";
+import { colors } from "@/theme/colors";
+import {
+  commentBodySchema,
+  MAX_COMMENT_LENGTH,
+  type Spoiler,
+} from "@tracker/contract/community/discussions";
+import { formatNumber } from "@tracker/i18n/format";
+import type { KnownTitle } from "@tracker/library/store/editor";
+
+import { SpoilerSelector } from "./spoiler-selector";
+
+/** The count shows only near the limit. */
+const COUNTED_FROM = MAX_COMMENT_LENGTH - 200;
+
+/** One line that grows to four or so, which leaves the thread in view above a keyboard. */
+const GROWING: TextStyle = {
+  minHeight: 48,
+  maxHeight: 120,
+  outlineWidth: 0,
+  ...Platform.select({ web: { fieldSizing: "content" } }),
+};
+
+function tooLong(length: number) {
+  const limit = formatNumber(MAX_COMMENT_LENGTH);
+  return plural(length - MAX_COMMENT_LENGTH, {
+    one: `# character too long. The limit is ${limit}.`,
+    other: `# characters too long. The limit is ${limit}.`,
+  });
+}
+
+function notPosted(error: unknown) {
+  const why = explain(error, { 429: t`You're commenting quickly. Wait a minute and try again.` });
+  return t`${why} Your comment is kept.`;
+}
+
+interface Props {
+  title: KnownTitle;
+  /** The tag that a new comment starts with. */
+  presetTag: Spoiler | null;
+  onPosted: () => void;
+}
+
+export function CommentBox({ title, presetTag, onPosted }: Props) {
+  const blank: Words = { body: "", spoiler: presetTag };
+  const [defaultValues] = useState(() => draftedWords(title.id) ?? blank);
+  const [failure, setFailure] = useState<string>();
+  const form = useForm({
+    defaultValues,
+    listeners: {
+      onChange({ formApi }) {
+        setFailure(undefined);
+        keepWords(title.id, formApi.state.values);
+      },
+    },
+    async onSubmit({ value, formApi }) {
+      setFailure(undefined);
+      const member = await signIn();
+      if (!member) return;
+      try {
+        await postComment(title.id, value, member.id);
+        formApi.reset(blank, { keepDefaultValues: true });
+        Keyboard.dismiss();
+        onPosted();
+      } catch (error) {
+        setFailure(notPosted(error));
+      }
+    },
+  });
+  const body = useStore(form.store, ({ values }) => values.body);
+  const isPosting = useStore(form.store, ({ isSubmitting }) => isSubmitting);
+  // As the server counts: an emoji is one character, not two.
+  const { length } = Array.from(body.trim());
+
+  return (
+    <View className="border-t border-divider bg-page px-4 pb-2">
+      <View className="flex-row items-center justify-between gap-3 py-0.5">
+        <form.Field name="spoiler">
+          {({ state, handleChange }) => (
+            <SpoilerSelector title={title} value={state.value} onChange={handleChange} />
+          )}
+        </form.Field>
+        {length >= COUNTED_FROM && (
+          <Text variant="meta" tone={length > MAX_COMMENT_LENGTH ? "danger" : "quiet"}>
+            {`${formatNumber(length)} / ${formatNumber(MAX_COMMENT_LENGTH)}`}
+          </Text>
+        )}
+      </View>
+      <form.Field name="body">
+        {({ state, handleChange }) => (
+          <TextField
+            hideLabel
+            multiline
+            label={t`Add a comment`}
+            placeholder={t`Add a comment`}
+            value={state.value}
+            onChangeText={handleChange}
+            readOnly={isPosting}
+            error={length > MAX_COMMENT_LENGTH ? tooLong(length) : failure}
+            style={GROWING}
+          >
+            <View className="m-0.5 size-11 justify-center self-end">
+              {isPosting ? (
+                <ActivityIndicator aria-label={t`Posting`} color={colors.accent} />
+              ) : (
+                <IconButton
+                  label={t`Post`}
+                  icon={IconArrowUp}
+                  variant="solid"
+                  disabled={!commentBodySchema.safeParse(body).success}
+                  onPress={() => form.state.isSubmitting || form.handleSubmit()}
+                />
+              )}
+            </View>
+          </TextField>
+        )}
+      </form.Field>
+    </View>
+  );
+}
