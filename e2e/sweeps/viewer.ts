@@ -5,7 +5,7 @@ import { storedLibrary } from "../support/library";
 import { test as base } from "../support/test";
 import { EDITS, TRACKING } from "./furnishings";
 
-/** A test whose server has news, and whose page belongs to a viewer of some weeks' standing. */
+/** A test whose server has news and a community, and whose page belongs to a viewer of some weeks' standing. */
 export const test = base.extend({
   // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   serverOptions: async ({}, provide) => {
@@ -18,8 +18,9 @@ export const test = base.extend({
     await provide({ env: { NEWS_FEEDS: publisher.feeds } });
     publisher.stop();
   },
-  page: async ({ page }, provide) => {
+  page: async ({ page, server }, provide) => {
     test.setTimeout(480_000);
+    await server.control("community", "");
     await putInBrowser(page, await storedLibrary(page, TRACKING, EDITS));
     await page.goto("/assistant");
     await say(page, "like Heat, but shorter");

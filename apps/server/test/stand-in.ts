@@ -16,6 +16,7 @@ import { loadFeeds } from "../src/services/catalog/load";
 import { mergeStarter } from "../src/services/catalog/starter";
 import type { Environment } from "../src/settings";
 import { clientFor } from "./client";
+import { furnishCommunity } from "./community/furnish";
 import { insertMember } from "./insert-member";
 
 export const NOW = "2027-03-10T12:00:00Z";
@@ -75,6 +76,10 @@ export async function startStandIn({ catalog = "fixture", env }: Options = {}) {
       return c.body(null, 204);
     })
     .post("/test/member", async (c) => c.json(insertMember(context, await c.req.json())))
+    .post("/test/community", (c) => {
+      furnishCommunity(context);
+      return c.body(null, 204);
+    })
     .post("/test/catalog", async (c) => c.json(await loadText(await c.req.text())))
     .use(async (c, next) => {
       const fault = [...faults].find(([prefix]) => c.req.path.startsWith(prefix))?.[1];

@@ -1,19 +1,13 @@
 import { useForm } from "@tanstack/react-form";
-import { type ComponentProps, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
-import type { ZodType } from "zod";
 
 import { Button } from "@/components/ui/button";
+import { CheckedField, type CheckedFieldProps } from "@/components/ui/checked-field";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { TextField } from "@/components/ui/text-field";
 
-export interface FieldSpec extends ComponentProps<typeof TextField> {
-  initial?: string;
-  /** The server's own rule for the value, and what to say when it is broken. */
-  schema: ZodType<string>;
-  rule: string;
-}
+export type FieldSpec = CheckedFieldProps & { initial?: string };
 
 interface Props<Name extends string> {
   title: string;
@@ -58,24 +52,8 @@ export function FormSheet<Name extends string>(props: Props<Name>) {
     <Sheet title={title} onClose={onClose} footer={footer}>
       <View className="gap-4 px-4">
         {message && <Text tone="quiet">{message}</Text>}
-        {fields.map(([name, { schema, rule, initial: _initial, ...input }]) => (
-          <form.Field
-            key={name}
-            name={name}
-            validators={{
-              onSubmit: ({ value }) => (schema.safeParse(value).success ? undefined : rule),
-            }}
-          >
-            {({ state, handleChange }) => (
-              <TextField
-                {...input}
-                value={state.value}
-                error={state.meta.errors[0]}
-                onChangeText={handleChange}
-                onSubmitEditing={submit}
-              />
-            )}
-          </form.Field>
+        {fields.map(([name, { initial: _initial, ...field }]) => (
+          <CheckedField key={name} form={form} name={name} {...field} />
         ))}
         {failure && (
           <Text role="alert" tone="danger">

@@ -6,7 +6,8 @@ import { spoilerSchema } from "@tracker/contract/community/discussions";
 
 import { api } from "../api";
 import { preferenceAtom } from "../preferences";
-import { refreshCommunity } from "./queries";
+import { queryClient } from "../query-client";
+import { commentPages, refreshCommunity } from "./queries";
 
 const atoms = getDefaultStore();
 
@@ -20,7 +21,12 @@ const draftSchema = z.object({
 });
 
 /** Unposted comments, by title. */
-const draftsAtom = preferenceAtom("comment-drafts", z.record(z.string(), draftSchema), {});
+const draftsAtom = preferenceAtom(
+  "comment-drafts",
+  z.record(z.string(), draftSchema),
+  {},
+  { inAllWindows: true },
+);
 
 function storeDraft(titleId: string, draft: z.infer<typeof draftSchema> | undefined) {
   atoms.set(draftsAtom, ({ [titleId]: _earlier, ...others }) =>
@@ -41,12 +47,17 @@ export async function postComment(titleId: string, words: Words, memberId: strin
   const earlier = draftOn(titleId)?.attempt;
   const attempt = earlier?.memberId === memberId ? earlier : { id: newId(), memberId };
   storeDraft(titleId, { words, attempt });
-  await api.community.discussions.post({
+  const comment = await api.community.discussions.post({
     id: attempt.id,
     titleId,
     body: words.body,
     spoiler: words.spoiler ?? undefined,
   });
   storeDraft(titleId, undefined);
+  queryClient.setQueryData(commentPages(titleId).queryKey, (thread) => {
+    const [first, ...later] = thread?.pages ?? [];
+    const pages = first && [{ ...first, items: [comment, ...first.items] }, ...later];
+    return thread && pages && { ...thread, pages };
+  });
   void refreshCommunity();
 }

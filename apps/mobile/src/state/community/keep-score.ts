@@ -2,15 +2,15 @@ import { ORPCError } from "@orpc/client";
 import { atom, getDefaultStore } from "jotai";
 import { z } from "zod";
 
+import { statsOf } from "@tracker/library/stats/stats";
+
 import { refreshProfile } from "../account/profile";
 import { memberAtom } from "../account/session";
 import { api } from "../api";
-import { statsAtom } from "../collection/stats";
 import { isOfflineAtom } from "../connection";
-import { openingAtom } from "../library/atoms";
 import { library } from "../library/library";
 import { preferenceAtom } from "../preferences";
-import { linkAtom } from "../sync/client";
+import { isDownloadingAtom, linkAtom } from "../sync/client";
 import { refreshCommunity } from "./queries";
 
 /** Counting a large library takes a moment, so it waits for a pause in the viewer's marks. */
@@ -22,6 +22,7 @@ export const scoreClaimAtom = preferenceAtom(
   "score-claim",
   z.object({ memberId: z.string(), syncedWith: z.string().optional() }).nullable(),
   null,
+  { inAllWindows: true },
 );
 
 /**
@@ -32,7 +33,7 @@ export const scoresHereAtom = atom((get) => {
   const [member, link, claim] = [get(memberAtom), get(linkAtom), get(scoreClaimAtom)];
   if (!member?.leaderboardOptIn) return false;
   const isOwnLink = link?.owner.id === member.id;
-  if (isOwnLink && link.on) return !link.joining;
+  if (isOwnLink && link.on) return true;
   return claim?.memberId === member.id && (isOwnLink || claim.syncedWith === link?.owner.id);
 });
 
@@ -40,8 +41,9 @@ let lastSent: string | undefined;
 
 /** Sends the library's counts, unless the server has them. Rejects if it cannot be told. */
 export async function sendScore() {
-  if (!atoms.get(scoresHereAtom) || atoms.get(openingAtom).state !== "open") return;
-  const counts = atoms.get(statsAtom).scoreCounts;
+  await library.openWhole();
+  if (!atoms.get(scoresHereAtom) || atoms.get(isDownloadingAtom)) return;
+  const counts = statsOf(library.titles()).scoreCounts;
   if (JSON.stringify(counts) === lastSent) return;
   await api.community.leaderboard.submit(counts);
   lastSent = JSON.stringify(counts);
@@ -66,6 +68,7 @@ export function keepScoreCurrent() {
     library.subscribe(later),
     atoms.sub(isOfflineAtom, () => atoms.get(isOfflineAtom) || later()),
     atoms.sub(scoresHereAtom, later),
+    atoms.sub(isDownloadingAtom, later),
     atoms.sub(memberAtom, () => (lastSent = undefined)),
   ];
   later();

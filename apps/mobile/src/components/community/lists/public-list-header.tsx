@@ -20,15 +20,16 @@ import { useSeenCount } from "./use-seen-count";
 
 function FollowButton({ list }: { list: PublicList }) {
   const { t } = useLingui();
-  const { following } = list;
-  const change = useMutation({ mutationFn: () => setFollowingList(list, !following) });
+  const isMember = useAtomValue(memberAtom) !== null;
+  const change = useMutation({ mutationFn: (wanted: boolean) => setFollowingList(list, wanted) });
+  // A member sees the change at once. It is taken back if the server refuses it.
+  const following = change.isPending && isMember ? change.variables : list.following;
   return (
     <Button
       variant={following ? "tinted" : "solid"}
       icon={following ? IconCheck : IconPlus}
       label={following ? t`Following` : t`Follow`}
-      busy={change.isPending}
-      onPress={() => change.mutate()}
+      onPress={() => change.isPending || change.mutate(!following)}
     />
   );
 }
