@@ -17,6 +17,13 @@ const unmoved = Object.keys(fromBun(bunManifest).optionalDependencies).flatMap((
 const bun = unmoved.find(existsSync) ?? join(dirname(bunManifest), "bin", "bun.exe");
 
 const program = fileURLToPath(new URL("../apps/server/dist/main.js", import.meta.url));
+if (!existsSync(program)) {
+  console.error(
+    "This copy was never built. Install it from git without --ignore-scripts, or from the file that npm pack writes.",
+  );
+  process.exit(1);
+}
+
 const child = spawn(bun, [program, ...process.argv.slice(2)], { stdio: "inherit" });
 for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => child.kill(signal));
 child.on("error", ({ message }) => {

@@ -25,11 +25,14 @@ export async function runCli(args: string[], env: Environment, cwd?: string) {
 /** Runs `serve` on a free port until it has printed its address. */
 export async function serveCli(env: Environment) {
   const child = spawnCli(["serve"], { PORT: "0", ...env });
+  let log = "";
+  const logged = Array.fromAsync(child.stderr, (chunk) => void (log += Buffer.from(chunk)));
   const { value } = await child.stdout.getReader().read();
   const url = /http\S+/.exec(new TextDecoder().decode(value))?.[0];
-  if (!url) throw new Error(`The server did not start: ${await new Response(child.stderr).text()}`);
+  if (!url) throw new Error(`The server did not start: ${await logged.then(() => log)}`);
   return {
     url,
+    log: () => log,
     stop() {
       child.kill();
       return child.exited;

@@ -5,6 +5,9 @@ import type { Db } from "../open";
 import { searchRowOf, writeSearchEntries } from "./search-index";
 
 const BATCH = 25_000;
+// Asking for `title_key > 0` keeps the planner on the table, and off the far slower index of ids.
+const OF_SOURCE_AND_TYPE = `from title_sources s cross join titles on key = title_key
+  where title_key > 0 and s.source = ? and type = ?`;
 const IN_BATCH = "in (select value from json_each(?))";
 
 interface StaleRow {
@@ -19,8 +22,7 @@ export function rawPopularities(db: Db, source: string, type: TitleType) {
   return db.$client
     .query<{ raw: number; titles: number }, [string, string]>(
       `select s.raw_popularity as raw, count(*) as titles
-       from title_sources s cross join titles on key = title_key
-       where s.source = ? and type = ? and raw is not null group by raw order by raw desc`,
+       ${OF_SOURCE_AND_TYPE} and raw is not null group by raw order by raw desc`,
     )
     .all(source, type);
 }
@@ -35,7 +37,7 @@ export function savePopularities(
   const rows = db.$client
     .query<{ key: number; raw: number; held: number | null }, [string, string]>(
       `select key, s.raw_popularity as raw, s.popularity as held
-       from title_sources s cross join titles on key = title_key where s.source = ? and type = ?`,
+       ${OF_SOURCE_AND_TYPE}`,
     )
     .all(source, type);
   const save = db.$client.query(
