@@ -5,7 +5,7 @@ import {
 } from "react-native-android-widget";
 
 import { drawAndroidWidget } from "@/widgets/android-widget";
-import { facesOf, WIDGET_NAMES } from "@/widgets/faces";
+import { faceOf, WIDGET_NAMES } from "@/widgets/faces";
 import { momentAt } from "@tracker/library/aired";
 import { parseJson } from "@tracker/library/store/format";
 import { EMPTY_SNAPSHOT, snapshotSchema } from "@tracker/library/surfaces/snapshot";
@@ -17,15 +17,13 @@ const KEY = "snapshot";
 const storage = openStorage("widgets");
 
 export const homeWidgets: HomeWidgets | undefined = {
-  async publish(snapshot, now) {
-    const faces = facesOf(snapshot, momentAt(now));
-    const updates = WIDGET_NAMES.map((widgetName) =>
-      requestWidgetUpdate({
-        widgetName,
-        renderWidget: (info) => drawAndroidWidget(faces[widgetName], info),
-      }),
-    );
-    await Promise.all([storage.update([], () => [[KEY, JSON.stringify(snapshot)]]), ...updates]);
+  async publish(widgetName, snapshot, now) {
+    const face = faceOf(widgetName, snapshot, momentAt(now));
+    await storage.update([], () => [[KEY, JSON.stringify(snapshot)]]);
+    await requestWidgetUpdate({
+      widgetName,
+      renderWidget: (info) => drawAndroidWidget(face, info),
+    });
   },
   add: (widgetName) => requestPinWidget({ widgetName }),
 };
@@ -36,5 +34,5 @@ export const redrawWidget: WidgetTaskHandler = async ({ widgetInfo, renderWidget
   const [text] = await storage.read([KEY]);
   const snapshot = snapshotSchema.catch(EMPTY_SNAPSHOT).parse(parseJson(text));
   if (name)
-    renderWidget(drawAndroidWidget(facesOf(snapshot, momentAt(Date.now()))[name], widgetInfo));
+    renderWidget(drawAndroidWidget(faceOf(name, snapshot, momentAt(Date.now())), widgetInfo));
 };

@@ -1,6 +1,6 @@
 import { scheduleWidget } from "@use-voltra/ios-client";
 
-import { facesOf, WIDGET_NAMES } from "@/widgets/faces";
+import { faceOf } from "@/widgets/faces";
 import { drawIosWidget } from "@/widgets/ios-widget";
 import { layoutOf } from "@/widgets/layout";
 import { turningPoints } from "@tracker/library/surfaces/snapshot";
@@ -10,23 +10,20 @@ import { hasWidgetExtension } from "./widget-extension.ios";
 
 /** A widget cannot run the app's code, so it is handed every face that it will need, each with its time. */
 const timelines: HomeWidgets = {
-  async publish(snapshot, now) {
-    const frames = turningPoints(snapshot, now).map((moment) => ({
-      date: new Date(moment.now),
-      faces: facesOf(snapshot, moment),
-    }));
-    const updates = WIDGET_NAMES.map((name) => {
-      const layouts = frames.map(({ faces }) => layoutOf(faces[name], "medium"));
-      const looks = layouts.map((layout) => JSON.stringify(layout));
-      const entries = frames.flatMap(({ date, faces }, index) => {
-        if (looks[index] === looks[index - 1]) return [];
-        const [small, medium] = [layoutOf(faces[name], "small"), layouts[index]!];
+  async publish(name, snapshot, now) {
+    const frames = turningPoints(snapshot, now).map((moment) => {
+      const face = faceOf(name, snapshot, moment);
+      return { date: new Date(moment.now), face, look: JSON.stringify(face) };
+    });
+    const entries = frames
+      .filter(({ look }, index) => look !== frames[index - 1]?.look)
+      .map(({ date, face }) => {
+        const [small, medium] = [layoutOf(face, "small"), layoutOf(face, "medium")];
         const variants = { systemSmall: drawIosWidget(small), systemMedium: drawIosWidget(medium) };
+        // A small widget is one link; only a medium one follows the links of its parts.
         return { date, variants, deepLinkUrl: small.link };
       });
-      return scheduleWidget(name, entries);
-    });
-    await Promise.all(updates);
+    await scheduleWidget(name, entries);
   },
 };
 

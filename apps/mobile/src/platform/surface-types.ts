@@ -3,7 +3,7 @@ import type { Snapshot } from "@tracker/library/surfaces/snapshot";
 import type { Watching } from "@tracker/library/surfaces/watching";
 
 export interface HomeWidgets {
-  publish(snapshot: Snapshot, now: number): Promise<void>;
+  publish(name: WidgetName, snapshot: Snapshot, now: number): Promise<void>;
   /** Asks the launcher to place a widget, where an app may. False if this launcher cannot. */
   add?(name: WidgetName): Promise<boolean>;
 }

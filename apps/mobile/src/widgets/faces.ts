@@ -11,11 +11,15 @@ import { appLink, titleLink } from "./links";
 export const WIDGET_NAMES = ["UpNext", "ComingUp"] as const;
 export type WidgetName = (typeof WIDGET_NAMES)[number];
 
+/** The most that a medium widget has room for. */
+const MOST_ITEMS = 4;
+
 export interface FaceItem {
   name: string;
   detail: string;
   link: string;
   day?: string;
+  time?: string;
   progress?: { watched: number; total: number };
 }
 
@@ -37,43 +41,48 @@ function dayWords(day: string, today: string) {
   );
 }
 
+const formattedTimes = new WeakMap<Expected["due"], string>();
+
+/** Formatting is slow, and a timeline says the same time in many of its faces. */
+function timeWords(due: Expected["due"]) {
+  if (due.airsAt && !formattedTimes.has(due))
+    formattedTimes.set(due, formatInstant(due.airsAt, { timeStyle: "short" }));
+  return formattedTimes.get(due);
+}
+
 function expectedItem(entry: Expected, today: string): FaceItem {
   const { name, titleId, due, episodeCount } = entry;
-  const what = episodeCount > 1 ? plural(episodeCount, { other: "# episodes" }) : entryKind(entry);
-  const time = due.airsAt && formatInstant(due.airsAt, { timeStyle: "short" });
   return {
     name,
     link: titleLink(titleId),
+    detail: episodeCount > 1 ? plural(episodeCount, { other: "# episodes" }) : entryKind(entry),
     day: dayWords(airDay(due) ?? "", today),
-    detail: time ? `${what} · ${time}` : what,
+    time: timeWords(due),
   };
 }
 
-export function facesOf(snapshot: Snapshot, moment: Moment): Record<WidgetName, Face> {
-  const { upNext, comingUp, hasMore } = snapshotAt(snapshot, moment);
-  return {
-    UpNext: {
-      heading: t`Up Next`,
-      items: upNext.map((entry) => ({
-        name: entry.name,
-        link: titleLink(entry.titleId),
-        detail: entryDetail(entry),
-        progress: entry.progress,
-      })),
-      empty: {
-        name: t`Nothing queued`,
-        detail: t`Find something to watch`,
-        link: appLink("search"),
-      },
-    },
-    ComingUp: {
-      heading: t`Coming Up`,
-      items: comingUp.map((entry) => expectedItem(entry, moment.today)),
-      empty: {
-        name: hasMore ? t`More to come` : t`No dates yet`,
-        detail: hasMore ? t`Open the app to see what` : t`New episodes and releases go here`,
-        link: appLink("coming-up"),
-      },
-    },
-  };
+const upNextFace = ({ upNext }: Snapshot): Face => ({
+  heading: t`Up Next`,
+  items: upNext.slice(0, MOST_ITEMS).map((entry) => ({
+    name: entry.name,
+    link: titleLink(entry.titleId),
+    detail: entryDetail(entry),
+    progress: entry.progress,
+  })),
+  empty: { name: t`Nothing queued`, detail: t`Find something to watch`, link: appLink("search") },
+});
+
+const comingUpFace = ({ comingUp, hasMore }: Snapshot, today: string): Face => ({
+  heading: t`Coming Up`,
+  items: comingUp.slice(0, MOST_ITEMS).map((entry) => expectedItem(entry, today)),
+  empty: {
+    name: hasMore ? t`More to come` : t`No dates yet`,
+    detail: hasMore ? t`Open the app to see what` : t`New episodes will show here`,
+    link: appLink("coming-up"),
+  },
+});
+
+export function faceOf(name: WidgetName, snapshot: Snapshot, moment: Moment): Face {
+  const current = snapshotAt(snapshot, moment);
+  return name === "UpNext" ? upNextFace(current) : comingUpFace(current, moment.today);
 }

@@ -8,7 +8,8 @@ export const WIDGET_PADDING = 14;
 export const WIDGET_RADIUS = 22;
 export const PANE_GAP = 14;
 export const BAR_HEIGHT = 4;
-const LISTED = 3;
+/** A name with more letters than this is set smaller. */
+const LONG_NAME = 22;
 
 interface Line {
   kind: "text";
@@ -52,7 +53,13 @@ const line = (text: string, size: number, tone: Tone, more?: Partial<Line>): Lin
   ...more,
 });
 
-const spoken = ({ name, day, detail }: FaceItem) => [name, day, detail].filter(Boolean).join(", ");
+const spoken = ({ name, day, time, detail }: FaceItem) =>
+  [name, day, time, detail].filter(Boolean).join(", ");
+
+const leadName = ({ name, day }: FaceItem) =>
+  name.length > LONG_NAME
+    ? line(name, 16, "ink", { serif: true, lines: day ? 2 : 3 })
+    : line(name, 19, "ink", { serif: true, lines: 2 });
 
 function leadPane({ heading, items: [first], empty }: Face): Column {
   const item = first ?? empty;
@@ -65,8 +72,10 @@ function leadPane({ heading, items: [first], empty }: Face): Column {
       line(heading.toUpperCase(), 11, "accent", { tracking: 0.8 }),
       { kind: "space" },
       ...(item.day ? [line(item.day, 13, "accent")] : []),
-      line(item.name, 19, "ink", { serif: true, lines: 2 }),
-      line(item.detail, 12, "quiet", { lines: first ? 1 : 2 }),
+      leadName(item),
+      line(item.time ? `${item.detail} · ${item.time}` : item.detail, 12, "quiet", {
+        lines: first ? 1 : 2,
+      }),
       ...(item.progress ? [{ kind: "bar" as const, ...item.progress }] : []),
     ],
   };
@@ -85,7 +94,7 @@ const listRow = (item: FaceItem): Column => ({
 
 /** A small widget shows the first item, and a medium one lists the next three beside it. */
 export function layoutOf(face: Face, size: WidgetSize): Layout {
-  const rows = size === "medium" ? face.items.slice(1, 1 + LISTED).map(listRow) : [];
+  const rows = size === "medium" ? face.items.slice(1).map(listRow) : [];
   const list: Column = { kind: "column", gap: 8, blocks: [{ kind: "space" }, ...rows] };
   return {
     panes: rows.length > 0 ? [leadPane(face), list] : [leadPane(face)],

@@ -6,7 +6,7 @@ import { buildQueue, type QueueSort, UP_NEXT_LENGTH } from "../queue";
 import type { TrackedTitle } from "../title-view";
 import { entryOf, entrySchema } from "./entry";
 
-const MOST_ARRIVALS = 12;
+const MOST_ARRIVALS = 10;
 
 const dueSchema = z.object({ airDate: z.string().optional(), airsAt: z.string().optional() });
 

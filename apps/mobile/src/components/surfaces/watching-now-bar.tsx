@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent } from "react";
 import { AccessibilityInfo, View } from "react-native";
 
 import { Cover } from "@/components/art/cover";
-import { Button } from "@/components/ui/button";
+import { Chip } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Tappable } from "@/components/ui/tappable";
@@ -38,7 +38,7 @@ function Offer({ watching }: { watching: Watching }) {
     else showToast({ message, actions: [finish] });
   });
   useEffect(() => ask(), []);
-  return <Button small label={finish.label} onPress={finish.onPress} className="max-w-[45%]" />;
+  return <Chip {...finish} role="button" selected />;
 }
 
 function Bar({ watching }: { watching: Watching }) {
@@ -48,16 +48,16 @@ function Bar({ watching }: { watching: Watching }) {
   const title = useTrackedTitle(watching.titleId)?.title;
   const [name, time] = [entryName(watching), timeLeftWords(left)];
   return (
-    <View role="region" aria-label={t`Watching now`} className="bg-card">
+    <View role="region" aria-label={t`Watching now`} className="bg-raised">
       <ProgressBar
         value={1 - left / minutesLeft(watching, watching.startedAt)}
         className="h-0.5! rounded-none!"
       />
-      <View className="flex-row items-center py-1 pr-1">
+      <View className="flex-row flex-wrap items-center justify-end py-0.5 pr-1">
         <Tappable
           label={`${name}, ${time}`}
           onPress={() => title && openTitle(title)}
-          className="min-h-11 flex-1 flex-row items-center gap-3 pr-2 pl-4"
+          className="min-h-12 shrink grow basis-36 flex-row items-center gap-3 pr-2 pl-4"
         >
           <Cover title={title ?? { id: watching.titleId, name }} width={COVER_WIDTH} />
           <View className="flex-1">
@@ -65,24 +65,32 @@ function Bar({ watching }: { watching: Watching }) {
               {watching.name}
             </Text>
             <Text variant="meta" tone="quiet" numberOfLines={1}>
-              <Text variant="badge" tone="accent">
-                {entryKind(watching)}
-              </Text>
-              {` · ${time}`}
+              {watching.episode && (
+                <Text variant="badge" tone="accent">
+                  {`${entryKind(watching)} · `}
+                </Text>
+              )}
+              {time}
             </Text>
           </View>
         </Tappable>
-        {left === 0 ? (
-          <Offer watching={watching} />
-        ) : (
-          <IconButton {...finishCommand(watching)} label={t`Mark ${name} watched`} tone="accent" />
-        )}
-        <IconButton
-          label={t`Stop without marking`}
-          icon={IconX}
-          tone="quiet"
-          onPress={stopWatchingNow}
-        />
+        <View className="flex-row items-center">
+          {left === 0 ? (
+            <Offer watching={watching} />
+          ) : (
+            <IconButton
+              {...finishCommand(watching)}
+              label={t`Mark ${name} watched`}
+              tone="accent"
+            />
+          )}
+          <IconButton
+            label={t`Stop without marking`}
+            icon={IconX}
+            tone="quiet"
+            onPress={stopWatchingNow}
+          />
+        </View>
       </View>
     </View>
   );

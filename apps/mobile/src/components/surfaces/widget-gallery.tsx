@@ -11,7 +11,7 @@ import { homeWidgets } from "@/platform/home-widgets";
 import { momentAtom } from "@/state/clock";
 import { snapshotAtom } from "@/state/surfaces/snapshot";
 import { showToast } from "@/state/toast";
-import { facesOf, WIDGET_NAMES, type WidgetName } from "@/widgets/faces";
+import { faceOf, WIDGET_NAMES, type WidgetName } from "@/widgets/faces";
 import type { WidgetSize } from "@/widgets/layout";
 
 import { WidgetPreview } from "./widget-preview";
@@ -20,7 +20,9 @@ import { WidgetPreview } from "./widget-preview";
 export function WidgetGallery() {
   const { t } = useLingui();
   const [size, setSize] = useState<WidgetSize>("small");
-  const faces = facesOf(useAtomValue(snapshotAtom), useAtomValue(momentAtom));
+  const snapshot = useAtomValue(snapshotAtom);
+  const moment = useAtomValue(momentAtom);
+  const widgets = WIDGET_NAMES.map((name) => ({ name, face: faceOf(name, snapshot, moment) }));
   const sizeChip = (value: WidgetSize, label: string) => (
     <Chip role="radio" label={label} selected={size === value} onPress={() => setSize(value)} />
   );
@@ -36,8 +38,8 @@ export function WidgetGallery() {
         <View
           className={clsx("gap-2", size === "small" ? "flex-row justify-center" : "items-center")}
         >
-          {WIDGET_NAMES.map((name) => (
-            <WidgetPreview key={name} face={faces[name]} size={size} />
+          {widgets.map(({ name, face }) => (
+            <WidgetPreview key={name} face={face} size={size} />
           ))}
         </View>
         <View
@@ -50,17 +52,14 @@ export function WidgetGallery() {
         </View>
       </View>
       {homeWidgets?.add &&
-        WIDGET_NAMES.map((name) => {
-          const { heading } = faces[name];
-          return (
-            <Row
-              key={name}
-              icon={IconLayoutGridAdd}
-              label={t`Add ${heading} to the home screen`}
-              onPress={() => void add(name)}
-            />
-          );
-        })}
+        widgets.map(({ name, face: { heading } }) => (
+          <Row
+            key={name}
+            icon={IconLayoutGridAdd}
+            label={t`Add ${heading} to the home screen`}
+            onPress={() => void add(name)}
+          />
+        ))}
     </>
   );
 }

@@ -68,11 +68,14 @@ function showCommands(view: TitleView, can: Actions) {
 export function titleCommands(title: KnownTitle, view: TitleView = library.view(title)): Command[] {
   const can = titleActions(title);
   const tracked = !!view.status;
+  const [likeliest, ...others] =
+    title.type === "movie" ? movieCommands(view, can) : showCommands(view, can);
   return offered([
     !tracked && can.add,
     view.status === "dropped" && can.resume,
-    ...(title.type === "movie" ? movieCommands(view, can) : showCommands(view, can)),
+    likeliest,
     watchingNowCommand(title, view),
+    ...others,
     view.watches.length > 0 && can.askRating,
     tracked && (view.favorite ? can.unfavorite : can.favorite),
     addToListAction(title),

@@ -4,7 +4,10 @@ import { z } from "zod";
 
 import { homeWidgets } from "@/platform/home-widgets";
 import { watchLink } from "@/platform/watch-link";
+import type { WidgetName } from "@/widgets/faces";
 import { watchFaceOf } from "@/widgets/watch-face";
+import type { Moment } from "@tracker/library/aired";
+import type { Snapshot } from "@tracker/library/surfaces/snapshot";
 import { createMarkReceiver } from "@tracker/library/surfaces/watch-marks";
 
 import { currentMoment, todayAtom } from "../clock";
@@ -21,23 +24,26 @@ const receiptsAtom = preferenceAtom("watch-receipts", z.array(z.string()), []);
 /** Keeps the widgets and the watch in step with the queue, and takes the watch's marks. */
 export function keepSurfacesCurrent() {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let published: string | undefined;
+  const drawnFrom = new Map<WidgetName, string>();
 
-  async function publish() {
+  /** Most marks leave Coming Up as it was, and it is the one that takes time to draw. */
+  function publishWidget(name: WidgetName, shown: unknown, snapshot: Snapshot, { now }: Moment) {
+    const content = JSON.stringify(shown);
+    if (content === drawnFrom.get(name)) return;
+    drawnFrom.set(name, content);
+    // What the system refused is offered again at the next change.
+    homeWidgets?.publish(name, snapshot, now).catch(() => drawnFrom.delete(name));
+  }
+
+  function publish() {
     clearTimeout(timer);
     // A library that is partly read, or failed to open, looks emptier than it is.
     if (library.opening().state !== "open") return;
     const [snapshot, moment] = [atoms.get(snapshotAtom), currentMoment()];
-    const content = JSON.stringify([snapshot, moment.today]);
-    if (content === published) return;
-    published = content;
-    try {
-      watchLink?.send(JSON.stringify(watchFaceOf(snapshot, moment, atoms.get(receiptsAtom))));
-      await homeWidgets?.publish(snapshot, moment.now);
-    } catch {
-      // What the system refused is offered again at the next change.
-      published = undefined;
-    }
+    const { upNext, ...coming } = snapshot;
+    publishWidget("UpNext", upNext, snapshot, moment);
+    publishWidget("ComingUp", [coming, moment.today], snapshot, moment);
+    watchLink?.send(JSON.stringify(watchFaceOf(snapshot, moment, atoms.get(receiptsAtom))));
   }
 
   function publishSoon() {
@@ -45,11 +51,10 @@ export function keepSurfacesCurrent() {
     timer = setTimeout(publish, SETTLE_MS);
   }
 
-  /** At once, since timers stop when the app leaves the screen; and even if nothing has changed. */
+  /** For when the app is not on the screen, where timers stop. */
   function publishNow() {
-    published = undefined;
     publishLibrary();
-    void publish();
+    publish();
   }
 
   const receiveMark = createMarkReceiver(library, {
@@ -58,9 +63,11 @@ export function keepSurfacesCurrent() {
   });
 
   publishSoon();
-  // At launch Voltra deletes what it holds for widgets that are not placed, so leaving publishes again.
   const appState = AppState.addEventListener("change", (state) => {
-    if (state === "background") publishNow();
+    if (state !== "background") return;
+    // At launch Voltra deletes what it holds for widgets that are not placed, and now one can be.
+    drawnFrom.clear();
+    publishNow();
   });
   const stops = [
     library.subscribe(publishSoon),
