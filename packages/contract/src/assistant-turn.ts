@@ -12,6 +12,7 @@ export const MAX_PHRASES = 20;
 export const MAX_PHRASES_LENGTH = 2 * MAX_PROMPT_LENGTH;
 export const MAX_SHOWN = 20;
 export const MAX_ALTERNATIVES = 4;
+export const MAX_UNDOS = 3;
 
 const text = z.string().max(MAX_PROMPT_LENGTH);
 const wishIndexes = z.array(z.int().min(0)).max(MAX_WISHES);
@@ -36,7 +37,13 @@ const match = { said: z.string(), fit: z.enum(["whole", "part", "typo"]) };
 
 export const namesSchema = z.object({
   titles: z.array(
-    titleRefSchema.extend({ ...match, popularity: z.number(), genres: z.array(z.string()) }),
+    titleRefSchema.extend({
+      ...match,
+      popularity: z.number(),
+      genres: z.array(z.string()),
+      /** Its directors or creators. */
+      makers: z.array(z.string()).optional(),
+    }),
   ),
   people: z.array(
     z.object({
@@ -62,6 +69,8 @@ export const conversationSchema = z.object({
   obstacle: wishIndexes,
   /** What else the newest seed's name could have meant. */
   alternatives: z.array(titleRefSchema).max(MAX_ALTERNATIVES),
+  /** The requests before this one, latest last, for "undo that". */
+  earlier: z.array(assistantRequestSchema).max(MAX_UNDOS).optional(),
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 

@@ -1,8 +1,7 @@
 import type { Wish } from "@tracker/contract/assistant-request";
-import { addTitles, createIndex } from "@tracker/recommend/candidates/candidate-index";
+import { createCorpus } from "@tracker/recommend/candidates/corpus";
 import { toCandidate } from "@tracker/recommend/candidates/to-candidate";
 import { takeTurn, type Turn, type TurnPorts } from "@tracker/recommend/conversation/take-turn";
-import { createNameIndex } from "@tracker/recommend/names/name-index";
 import { recommend } from "@tracker/recommend/rank/recommend";
 import { NO_TASTE } from "@tracker/recommend/rank/taste";
 import { runAtOnce } from "@tracker/recommend/slices";
@@ -50,13 +49,12 @@ const candidates = TITLES.trim()
       rank,
     );
   });
-const index = createIndex();
-runAtOnce(addTitles(index, candidates));
-const names = createNameIndex(candidates);
+const { index, add, findNames } = createCorpus();
+runAtOnce(add(candidates));
 
 export const PORTS: TurnPorts = {
   year: 2027,
-  findNames: async (phrases) => names.find(phrases),
+  findNames: async (phrases) => findNames(phrases),
   recommend: async (request) =>
     recommend({ request, index, taste: NO_TASTE, region: "US", today: "2027-03-10" }),
 };

@@ -16,7 +16,23 @@ const FUNCTION_WORDS = new Set(
 
 /** Porter's rules would make these one word with another: anime and animal, boxing and box. */
 const KEPT_APART =
-  /^(?:anime|animal|boxing|university|communism|marine|racing|organ|witness|skiing|wedding|dating|acting|generation|conservation|colonial|nature|sexuality)(?=s?$)/;
+  /^(?:anime|animal|boxing|university|communism|marine|racing|organ|witness|skiing|wedding|dating|acting|generation|conservation|colonial|nature|sexuality|titanic)(?=s?$)/;
+
+/** Each becomes one word, since a loan shark is no shark and a con artist no artist. */
+const FIGURE_OF_SPEECH = new RegExp(
+  `\\b(?:${`cat and mouse, cat burglar, fat cat, dog eat dog, hot dog, top dog, fish out of water, rat race,
+    loan shark, pool shark, card shark, black sheep, lone wolf, guinea pig, wild goose, dark horse,
+    cold turkey, stool pigeon, cash cow, party animal, witch hunt, ghost writer, ghost town,
+    star crossed, monster truck, illegal alien, office space, parking space, con artist, scam artist,
+    escape artist, pickup artist, martial artist, martial art, drama queen, drag queen, prom queen,
+    homecoming queen, beauty queen, food chain, trial and error, basketball court, tennis court,
+    television pilot, tv pilot, pilot episode, baby boomer, shotgun wedding, rock bottom`
+    .replace(/,\s+/g, "|")
+    .replaceAll(" ", "[ -]")})s?\\b`,
+  "gi",
+);
+const fused = (text: string) =>
+  text.replace(FIGURE_OF_SPEECH, (figure) => figure.replace(/[ -]/g, ""));
 
 const WORD_BREAKS = /[^\p{L}\p{N}\p{M}'’.!?]+/u;
 const SENTENCE_END = /[.!?]$/;
@@ -29,7 +45,7 @@ const remembered = new Map<string, string[]>();
 export function stemsOf(text: string): string[] {
   let stems = remembered.get(text);
   if (stems) return stems;
-  stems = foldText(text)
+  stems = fused(foldText(text))
     .split(" ")
     .filter((word) => word && !FUNCTION_WORDS.has(word))
     .map((word) => KEPT_APART.exec(word)?.[0] ?? stemmer(word));
@@ -42,7 +58,7 @@ export function stemsOf(text: string): string[] {
 export function storyOf(plot: string): string {
   const story: string[] = [];
   let startsSentence = true;
-  for (const word of plot.split(WORD_BREAKS)) {
+  for (const word of fused(plot).split(WORD_BREAKS)) {
     const isName = !startsSentence && word.charAt(0) !== word.charAt(0).toLowerCase();
     for (const stem of stemsOf(word)) {
       story.push(isName ? stem.charAt(0).toUpperCase() + stem.slice(1) : stem);

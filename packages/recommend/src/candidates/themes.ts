@@ -7,11 +7,7 @@ import { stemsOf } from "./stems";
 export const LABEL_MENTIONS = 2;
 
 /** Plots use these words whatever they are about. */
-const TOO_COMMON = ["families", "children", "travel"];
-
-/** A title with one of these keywords is not about the animal or the thing in it. */
-const FIGURE_OF_SPEECH =
-  /cat.and.mouse|cat burglar|fish.out.of.water|dog.eat.dog|rat race|ghost ?writer|star.crossed/i;
+const TOO_COMMON = ["families", "children", "travel", "sequels"];
 
 const signs = SUBJECTS.flatMap(([, meaning]) => (meaning.is === "wishes" ? meaning.wishes : []))
   .filter((wish) => wish.kind === "subject")
@@ -46,8 +42,7 @@ export function themesOf({
     }
   }
   read(story.toLowerCase().split(" "), 1);
-  for (const label of [...keywords, ...genres])
-    if (!FIGURE_OF_SPEECH.test(label)) read(stemsOf(label), LABEL_MENTIONS);
+  for (const label of [...keywords, ...genres]) read(stemsOf(label), LABEL_MENTIONS);
   return mentions;
 }
 

@@ -31,7 +31,7 @@ function vagueLadder(vague: Vague, isShow: boolean, year: number): Ladder {
   if (vague === "short") return isShow ? upTo("runtime", 30, 45) : upTo("runtime", 90, 100, 110);
   if (vague === "long") return isShow ? from("runtime", 50) : from("runtime", 150, 135, 120);
   if (vague === "recent") return from("years", year - 4, year - 8, year - 12, year - 17, year - 25);
-  return isShow ? upTo("years", 1989, 1999, 2005) : upTo("years", 1969, 1979, 1989, 1999);
+  return isShow ? upTo("years", 1989, 1999, 2005) : upTo("years", 1969, 1979, 1989, 1999, 2009);
 }
 
 function median(values: number[]): number | undefined {

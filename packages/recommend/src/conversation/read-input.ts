@@ -38,13 +38,13 @@ export async function readInput(
   const names = phrases.length > 0 ? await ports.findNames(phrases) : NO_NAMES;
   const parsed = readPrompt(words, names, ports.year, previous);
   if (words.length === 0) parsed.unread.push(input.text);
-  // Beside what was understood, small talk needs no remark; a word that nobody knows does.
   const reading = ports.model
     ? await readWithModel(ports.model, input.text, parsed, {
         findNames: ports.findNames,
         earlier: parsed.manner === "restart" ? [] : (previous?.request.wishes ?? []),
       })
     : parsed;
+  // Beside what was understood, small talk needs no remark; a word that nobody knows does.
   const isSmallTalk = (said: string) =>
     /(?:ing|ed|ly|^\d\d?)$/.test(said) || wordsOf(said).every((word) => names.words.includes(word));
   return asksForSomething(reading)

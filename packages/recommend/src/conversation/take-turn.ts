@@ -6,12 +6,13 @@ import {
 import {
   type Conversation,
   MAX_SHOWN,
+  MAX_UNDOS,
   type Note,
   type TurnInput,
 } from "@tracker/contract/assistant-turn";
 import type { Picks } from "@tracker/contract/picks";
 
-import { toTitleRef } from "../names/name-index";
+import { toTitleRef } from "../names/title-names";
 import { asksForSomething, type Reading } from "../understand/reading";
 import { isContent } from "../understand/wish-logic";
 import { attempts } from "./attempts";
@@ -50,7 +51,7 @@ function refusal(reading: Reading): Note[] | undefined {
   )
     return reading.notes;
   if (hasUnknownName && !reading.wishes.some(isContent)) return reading.notes;
-  if (reading.unread.length > 0 && !asksForSomething(reading))
+  if (reading.unread.length > 0 && !asksForSomething(reading) && !reading.undoes)
     return [...reading.notes, { kind: "not-understood" }];
   return undefined;
 }
@@ -88,7 +89,7 @@ async function answer(previous: Conversation, held: Wish[], reading: Reading, po
   if (exact.result.cards.length >= A_FEW) return exact;
 
   // A whole request that the last one leaves no room for was not meant as a refinement of it.
-  if (reading.isWhole && reading.manner !== "add" && kept.some(isContent) && !reading.manner) {
+  if (reading.isWhole && !reading.manner && kept.some(isContent)) {
     const fresh = await ask(lasting(kept), reading);
     if (fresh.result.cards.length >= A_FEW) return { ...fresh, notes: restarted };
   }
@@ -117,15 +118,20 @@ export async function takeTurn(
   input: TurnInput,
   ports: TurnPorts,
 ): Promise<Turn> {
-  const previous = before ?? NEW_CONVERSATION;
+  const last = before ?? NEW_CONVERSATION;
   const reading = await readInput(input, before, ports);
   const refused = refusal(reading);
-  if (refused) return { conversation: previous, notes: refused, result: { cards: [] } };
+  if (refused) return { conversation: last, notes: refused, result: { cards: [] } };
 
+  const earlier = [...(last.earlier ?? [])];
+  const previous = reading.undoes
+    ? { ...last, request: earlier.pop() ?? NEW_CONVERSATION.request }
+    : last;
   const dropped = input.kind === "drop" ? input.indexes : reading.agrees ? previous.obstacle : [];
   const held = previous.request.wishes.filter((_, index) => !dropped.includes(index));
   const { request, result, notes } = await answer(previous, held, reading, ports);
   const { cards, obstacle } = result;
+  if (JSON.stringify(request) !== JSON.stringify(previous.request)) earlier.push(previous.request);
   const unread: Note[] =
     reading.unread.length > 0 ? [{ kind: "left-out", said: reading.unread.join(", ") }] : [];
   return {
@@ -139,6 +145,7 @@ export async function takeTurn(
       obstacle: obstacle?.wishes.slice(0, obstacle.together ? undefined : 1) ?? [],
       alternatives:
         reading.seeds.length > 0 || notes.length > 0 ? reading.alternatives : previous.alternatives,
+      earlier: earlier.slice(-MAX_UNDOS),
     },
     notes: [...notes, ...reading.notes, ...unread],
     result,

@@ -6,8 +6,8 @@ import { foldText } from "@tracker/contract/fold";
 
 import { meaningOf } from "../understand/lexicon/lexicon";
 import { genre, mood, subject } from "../understand/meaning";
-import { personWish } from "../understand/read-prompt";
 import { addSeed } from "../understand/read-titles";
+import { personWish } from "../understand/read-wishes";
 import { asksForSomething, emptyReading, type Reading } from "../understand/reading";
 import { isContent, opposite, overlap } from "../understand/wish-logic";
 import type { LanguageModel } from "./language-model";
@@ -81,7 +81,7 @@ export async function readWithModel(
   const isOnlyFollowUp =
     parsed.wishes.length === 0 &&
     parsed.unread.length === 0 &&
-    (asksForSomething(parsed) || parsed.agrees || parsed.manner === "restart");
+    (asksForSomething(parsed) || parsed.agrees || parsed.undoes || parsed.manner === "restart");
   if (isOnlyFollowUp) return parsed;
 
   const answer = await ask(model, prompt);

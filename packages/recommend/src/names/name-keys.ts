@@ -31,9 +31,10 @@ export function keyOf(words: string[]): string {
 
 export const wordsOf = (text: string): string[] => foldText(text).split(" ");
 
-/** A name neither ends on "the" nor, when cut short, on "of". */
-export const canEndName = (word: string): boolean => !SILENT.has(word);
-export const canEndPart = (word: string): boolean => canEndName(word) && !LINKS.has(word);
+/** Whether a word counts in a key, as "the" does not. No name ends on one that does not. */
+export const isTelling = (word: string): boolean => !SILENT.has(word);
+/** A name that is cut short does not end on "of". */
+export const canEndPart = (word: string): boolean => isTelling(word) && !LINKS.has(word);
 
 /** How people shorten a title: to its first words ("Harry Potter") or to its subtitle ("Fury Road"). */
 export function shortTitleKeys(name: string, words: string[]): string[] {

@@ -1,6 +1,12 @@
 import { append, createSpeller } from "./spelling";
 
+const MATCHES_KEPT = 5;
+
 export type Fit = "whole" | "part" | "typo";
+
+export function best<Match>(matches: Match[], worth: (match: Match) => number): Match[] {
+  return matches.sort((a, b) => worth(b) - worth(a)).slice(0, MATCHES_KEPT);
+}
 
 /** Things by their whole names and by parts of them, found in spite of a typo. */
 export function createNameTable<Item>() {
@@ -24,7 +30,10 @@ export function createNameTable<Item>() {
       ...fitting(wholes.get(key), "whole"),
       ...fitting(parts.get(key), "part"),
     ],
-    findMisspelt: (key: string) =>
-      speller.nearest(key).flatMap((near) => fitting(wholes.get(near) ?? parts.get(near), "typo")),
+    findMisspelt: (key: string, isLikely = (_meant: string, _isPart: boolean) => true) =>
+      speller
+        .nearest(key)
+        .filter((near) => isLikely(near, !wholes.has(near)))
+        .flatMap((near) => fitting(wholes.get(near) ?? parts.get(near), "typo")),
   };
 }

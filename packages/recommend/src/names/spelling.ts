@@ -11,10 +11,24 @@ export function isSwap(a: string, b: string): boolean {
   return a[at] === b[at + 1] && a[at + 1] === b[at] && a.slice(at + 2) === b.slice(at + 2);
 }
 
-// A typo or two leaves a word's start or its end intact, so only those buckets need comparing.
+/** Whether one letter was left out, added or swapped. A wrong letter often makes another word. */
+export const isSlip = (typed: string, meant: string): boolean =>
+  typed.length === meant.length ? isSwap(typed, meant) : distance(typed, meant) === 1;
+
+const soundOf = (key: string) =>
+  key
+    .replace(/[aeiouy]+/g, "a")
+    .replace(/[cqz]/g, (letter) => (letter === "z" ? "s" : "k"))
+    .replace(/(.)\1/g, "$1");
+
+/** Whether two keys differ in vowels and doubled letters alone, or also in so many other letters. */
+export const soundsLike = (typed: string, meant: string, others: number): boolean =>
+  distance(soundOf(typed), soundOf(meant)) <= others;
+
+// A typo or two leaves a word's first letter intact, and its start or its end.
 const bucketsOf = (key: string) => [
   `${key.slice(0, 3)}<`,
-  `>${key.slice(-3)}`,
+  `${key[0]}>${key.slice(-3)}`,
   `${key[0]}${key.length}${key.at(-1)}`,
 ];
 

@@ -26,6 +26,10 @@ export function spinsOff({ title: { story } }: Entry, { title: origin }: Entry):
   return name !== "" && ` ${story} `.includes(` ${name} `);
 }
 
+/** Whether a title follows on from another: by its number, or as one of a seed's series. */
+export const isSequel = (entry: Entry, seeds: Entry[]): boolean =>
+  isInstalment(entry.title.name) || seeds.some((seed) => sameFranchise(entry, seed));
+
 /** Whether two titles belong to one series. A catalog does not say, so it takes two signs. */
 export function sameFranchise(a: Entry, b: Entry): boolean {
   if (spinsOff(a, b) || spinsOff(b, a)) return true;

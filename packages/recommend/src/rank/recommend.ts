@@ -9,7 +9,7 @@ import { type Filter, filterOf, releaseFilter, type Setting } from "./filters";
 import { findObstacle } from "./obstacle";
 import { aboutness } from "./phrases";
 import { seedSignal, unlikeSignal } from "./seed-signal";
-import { asksForFranchise, contenders, topIndexes, withVariety } from "./selection";
+import { asksForFranchise, contenders, topIndexes, withoutSequels, withVariety } from "./selection";
 import type { Signal } from "./signal";
 import type { Taste } from "./taste";
 import { standingSignal, tasteSignals } from "./taste-signals";
@@ -38,6 +38,11 @@ type Weighted = [signal: Signal, weight: number];
 export const seedIdsOf = (wishes: Wish[]) =>
   wishes.flatMap((wish) => (wish.kind === "like" ? wish.id : []));
 
+const seedsOf = ({ request, index }: Question, not: boolean) =>
+  request.wishes.flatMap((wish) =>
+    wish.kind === "like" && Boolean(wish.not) === not ? (index.byId.get(wish.id) ?? []) : [],
+  );
+
 function settingOf({ index, region }: Question): Setting {
   const evidence = new Map<Wish, Float32Array>();
   return {
@@ -52,11 +57,7 @@ function settingOf({ index, region }: Question): Setting {
 
 function signalsOf(question: Question, setting: Setting, closed: Uint8Array): Weighted[] {
   const { request, taste, index, audience } = question;
-  const seedsOf = (not: boolean) =>
-    request.wishes.flatMap((wish) =>
-      wish.kind === "like" && Boolean(wish.not) === not ? (index.byId.get(wish.id) ?? []) : [],
-    );
-  const seeds = seedsOf(false);
+  const seeds = seedsOf(question, false);
   const asked = request.wishes.flatMap((wish) => wishSignal(wish, setting) ?? []);
   const tasteShare = TASTE_SHARE[seeds[0] ? "withSeed" : asked[0] ? "withWishes" : "alone"];
 
@@ -68,7 +69,7 @@ function signalsOf(question: Question, setting: Setting, closed: Uint8Array): We
   const personal = [...tasteSignals(index, known, closed), ...(crowd ? [crowd] : [])];
 
   if (seeds[0]) asked.push(seedSignal(index, seeds, audience));
-  asked.push(...seedsOf(true).map((seed) => unlikeSignal(index, seed)));
+  asked.push(...seedsOf(question, true).map((seed) => unlikeSignal(index, seed)));
   return [
     ...asked.map((signal): Weighted => [signal, 1]),
     ...personal.map((signal): Weighted => [signal, tasteShare]),
@@ -118,7 +119,8 @@ function rank(question: Question, count: number) {
   for (const [{ score }, weight] of signals) {
     for (let i = 0; i < scored.length; i++) scores[i]! += weight * score(scored[i]!);
   }
-  const ranked = topIndexes(scores, count + SPARE).map((i) => scored[i]!);
+  const top = topIndexes(scores, count + SPARE).map((i) => scored[i]!);
+  const ranked = withoutSequels(top, request.wishes, seedsOf(question, false));
   const best = asksForFranchise(request.wishes, ranked)
     ? ranked.slice(0, count)
     : withVariety(ranked, count);

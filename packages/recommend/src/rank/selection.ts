@@ -2,7 +2,7 @@ import type { Wish } from "@tracker/contract/assistant-request";
 
 import type { Entry } from "../candidates/candidate-index";
 import { stemsOf } from "../candidates/stems";
-import { sameFranchise } from "./franchise";
+import { isSequel, sameFranchise } from "./franchise";
 
 const MOST_BY_FAME = 5000;
 const MOST_OF_A_FRANCHISE = 2;
@@ -29,6 +29,14 @@ export function contenders(passing: Entry[], favours: ((position: number) => boo
     ({ title, position }) =>
       taken[title.type]++ < MOST_BY_FAME || favours.some((is) => is(position)),
   );
+}
+
+/** Few catalogs label a sequel, so "no sequels" also goes by names and by the seeds' series. */
+export function withoutSequels(ranked: Entry[], wishes: Wish[], seeds: Entry[]): Entry[] {
+  const shuns = wishes.some(
+    (wish) => wish.kind === "subject" && wish.not && wish.label === "sequels",
+  );
+  return shuns ? ranked.filter((entry) => !isSequel(entry, seeds)) : ranked;
 }
 
 /** Whether the viewer asked for a franchise, as in "Batman movies", and so wants no variety. */

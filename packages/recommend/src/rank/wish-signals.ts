@@ -8,7 +8,9 @@ import { markedGenres } from "./kinship";
 import { aboutness, conviction } from "./phrases";
 import { grounds, type Signal } from "./signal";
 
-const WEIGHT = { genre: 3, subject: 7, person: 1.5, moodTone: 4, moodTerms: 3 };
+const WEIGHT = { genre: 3, subject: 7, person: 1.5, moodTone: 4, moodTerms: 3, movie: 3 };
+/** A limit of this many minutes has a movie in mind, though any episode meets it. */
+const MOVIE_LENGTH = 75;
 /** What is this well known is no hidden gem, and what is far less known is no better hidden. */
 const HIDDEN_FAME = -3.5;
 const CLEAR_MOOD = 2;
@@ -45,16 +47,26 @@ function moodSignal({ mood, not }: WishOf<"mood">, index: CandidateIndex): Signa
   };
 }
 
+/** Some sources label a drama series Family because it is about one, whoever it is fit for. */
+const mayBeAboutAFamily = ({ title, genres }: Entry) =>
+  title.type === "show" && genres.includes("Drama") && !genres.includes("Animation");
+
 /** Among the titles that meet a wish, raises those that meet it most squarely. */
 export function wishSignal(wish: Wish, { index, region, about }: Setting): Signal | undefined {
   if (wish.kind === "mood") return moodSignal(wish, index);
+  if (wish.kind === "runtime" && (wish.max ?? 0) >= MOVIE_LENGTH) {
+    return { score: ({ title }) => (title.type === "movie" ? WEIGHT.movie : 0), explain: () => [] };
+  }
   if (!("anyOf" in wish) || wish.not) return undefined;
 
   switch (wish.kind) {
     case "genre": {
       const leans = wish.anyOf.map((genre) => leaning(index, [[genre, 1]]));
       return {
-        score: (entry) => WEIGHT.genre * Math.max(...leans.map((lean) => lean(entry))),
+        score: (entry) =>
+          wish.anyOf[0] === "Family" && mayBeAboutAFamily(entry)
+            ? -WEIGHT.genre
+            : WEIGHT.genre * Math.max(...leans.map((lean) => lean(entry))),
         explain: (entry) => {
           const genres = markedGenres(entry, wish.anyOf, index.genres.axes);
           return [{ reason: { kind: "genres", genres }, strength: 0.9 }];

@@ -1,4 +1,4 @@
-import { isCue, isKind, type Mark } from "./mark";
+import { isCue, isKind, isStrange, type Mark } from "./mark";
 import { startsClause, startsSentence } from "./words";
 
 /** Two items with a comma between them may be two requests ("no horror, comedy"); three are a list. */
@@ -49,7 +49,6 @@ export function linkTo(
 /** In "not aimed at children" the strange word only leads on to what is unwanted. */
 export function passesThrough(marks: Mark[], last: number, at: number): boolean {
   const between = marks.slice(last + 1, at + 1);
-  const isStrange = (mark: Mark) => mark.is === "unknown" || mark.is === "keyword";
   const leadsOn =
     marks[last]!.is === "unknown" ||
     (isStrange(marks[last]!) && /^(?:at|to|towards?|on)$/.test(between[0]!.words[0]!.spelt));

@@ -4,7 +4,7 @@ import { isVocabulary, readPhrase } from "./lexicon/lexicon";
 import type { Cue } from "./meaning";
 import { startsClause, startsSentence, textOf, type Word } from "./words";
 
-const BEFORE_A_TITLE = new Set<Cue>(["like", "liked", "disliked", "seen"]);
+const BEFORE_A_TITLE = new Set<Cue>(["like", "madeBy", "liked", "disliked", "seen"]);
 const AFTER_A_TITLE = new Set<Cue>(["alike", "but"]);
 
 /**
@@ -17,7 +17,7 @@ export function phrasesToLookUp(words: Word[]): string[] {
   let isCued = false;
   for (const [at, word] of words.entries()) {
     if (startsClause(word)) clause = at;
-    // The full stop of "Mrs." ends no sentence.
+    // The full stop of "E.T." ends no sentence.
     if (startsSentence(word) && (words[at - 1]?.text.length ?? 0) > 3) isCued = false;
     const { meaning } = readPhrase(words.slice(at)) ?? {};
     const cue = meaning?.is === "cue" ? meaning.cue : undefined;

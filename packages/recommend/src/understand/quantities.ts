@@ -42,7 +42,7 @@ function readScore(line: string): Quantity | undefined {
     /^(?:rated|ratings?|scored?|imdb)(?: (?:of|at|least|above|over|higher|better|more|than|rating|score))* (10|\d(?:\.\d)?)(?:\/10| out of 10)?(?: plus| (?:or|and) (?:higher|above|more|better|up))?\b/.exec(
       line,
     ) ??
-    /^(?:(?:at least|above|over) )?(\d(?:\.\d)?)(?:\/10| out of 10| plus (?:rating|rated|score|stars))\b/.exec(
+    /^(?:(?:at least|above|over) )?(\d(?:\.\d)?)(?:\/10| out of 10|(?: plus)? (?:on imdb|imdb)| plus (?:rating|rated|score|stars))\b/.exec(
       line,
     );
   return found ? { matched: found[0], wish: { kind: "score", min: Number(found[1]) } } : undefined;

@@ -1,163 +1,16 @@
 import type { Wish } from "@tracker/contract/assistant-request";
-import type { Conversation, Names, Step } from "@tracker/contract/assistant-turn";
+import type { Conversation, Names } from "@tracker/contract/assistant-turn";
 
 import { isCue, isKind, type Mark } from "./mark";
-import { subject, type Vague } from "./meaning";
-import { subjectIn, takeUnknownNames } from "./read-strange-words";
+import { takeUnknownNames } from "./read-strange-words";
 import { absorbHints, chooseAlternative, readTitle } from "./read-titles";
+import { addVague } from "./read-vague";
+import { addWishes } from "./read-wishes";
 import { asksForSomething, emptyReading, type Reading } from "./reading";
 import { scan } from "./scan";
-import { SIBLINGS } from "./spot-names";
 import { readStances, type Said } from "./stance";
-import { either, isAgainst, isContent, likeWish, opposite, overlap } from "./wish-logic";
-import { rawOf, startsClause, textOf, type Word } from "./words";
-
-/** "Those look long" asks for shorter ones. */
-const ABOUT_THE_CARDS =
-  /\b(?:(?:those|these|they) (?:all )?(?:are|look|seem)|theyre)(?: \w+){0,2}$/;
-const AWAY_FROM: Record<Vague, Step> = {
-  long: "shorter",
-  short: "longer",
-  old: "newer",
-  recent: "older",
-};
-const ANYTHING_BUT: Record<Vague, Wish> = {
-  long: { kind: "runtime", max: 100 },
-  short: { kind: "runtime", min: 100 },
-  old: { kind: "years", min: 2000 },
-  recent: { kind: "years", max: 1999 },
-};
-
-export function personWish(matches: Names["people"], how?: "starring" | "with" | "family"): Wish {
-  const top = matches[0]!;
-  const kin = matches.filter(({ role, renown }) => role === top.role && renown > top.renown / 2);
-  const anyOf = [...new Set((how === "family" ? kin : [top]).map(({ name }) => name))];
-  // "Scorsese films" are the ones he made, not the ones he has a cameo in.
-  const directs = top.role === "director" && how !== "with" && how !== "starring";
-  return {
-    kind: "person",
-    anyOf,
-    role: directs ? "director" : how === "starring" ? "cast" : undefined,
-  };
-}
-
-function wishesIn(said: Said, marks: Mark[]): Wish[] {
-  const { mark, at, frame } = said;
-  const next = marks[at + 1];
-  if (mark.is === "person") {
-    const isFamily = SIBLINGS.test(textOf(next?.words ?? []));
-    const wish = personWish(
-      mark.matches,
-      isFamily ? "family" : frame === "starring" || frame === "with" ? frame : undefined,
-    );
-    const isDirected =
-      (frame === "by" &&
-        marks.slice(0, at).some(({ words }) => words[0]!.spelt.startsWith("direct"))) ||
-      textOf(next?.words ?? []).startsWith("direct");
-    return [isDirected && wish.kind === "person" ? { ...wish, role: "director" } : wish];
-  }
-  if (mark.is !== "wishes") return [subjectIn(said, marks) ?? []].flat();
-
-  const text = textOf(mark.words);
-  const isVerb =
-    text === "show" &&
-    next !== undefined &&
-    !startsClause(next.words[0]!) &&
-    (at === 0 || marks[at - 1]!.is === "cue" || textOf(marks[at - 1]!.words) === "you") &&
-    (next.is === "wishes" || /^(?:some|something|only|the)$/.test(textOf(next.words)));
-  if (isVerb) return [];
-  // In "about a family" and "about movies" these name the story, not the audience or the format.
-  const isStory =
-    frame === "about" &&
-    /^(?:famil|kid|child|movie|film|tv|television)/.test(text) &&
-    /^(?:about|an?|the|two|of|his|her|their)$/.test(marks[at - 1]?.words.at(-1)!.spelt ?? "");
-  return isStory ? [subject(text)] : mark.wishes;
-}
-
-function addWishes(
-  reading: Reading,
-  said: Said,
-  marks: Mark[],
-  previous: Conversation | undefined,
-): void {
-  const { mark, at, frame, isAlternative } = said;
-  const asked = wishesIn(said, marks);
-  const [first] = asked;
-  if (!first) {
-    if (mark.is === "unknown" || mark.is === "keyword") reading.unread.push(rawOf(mark.words));
-    return;
-  }
-  const after = marks.slice(at + 1).find((later) => !isKind(later, "type"));
-  const isUnwanted = isCue(after, "unwanted") && isContent(first);
-  const isAllowed =
-    isCue(marks[at + 1], "allowed") &&
-    previous?.request.wishes.some(
-      (held) => overlap(held, first) && (isAgainst(held) || held.kind === "type"),
-    );
-
-  // "Drop the horror" forgets a wish for it, or else rules it out.
-  const isRuledOut =
-    said.cue === "drop" &&
-    isContent(first) &&
-    !previous?.request.wishes.some((held) => overlap(held, first));
-  if ((said.stance === "drop" && !isRuledOut) || isAllowed) reading.drops.push(first);
-  else if (said.stance === "against" || isUnwanted || isRuledOut)
-    reading.wishes.push(...opposite(first));
-  else if (
-    first.kind === "type" &&
-    isAlternative &&
-    reading.wishes.some((wish) => wish.kind === "type" && wish.type !== first.type)
-  ) {
-    reading.wishes = reading.wishes.filter(({ kind }) => kind !== "type");
-    reading.dropKinds.push("type");
-  } else {
-    const joins = isAlternative || first.kind === "provider";
-    const index = reading.wishes.findLastIndex((wish) =>
-      first.kind === "provider" ? wish.kind === "provider" : isContent(wish),
-    );
-    const joined = joins && index >= 0 ? either(reading.wishes[index]!, first) : undefined;
-    if (joined) reading.wishes[index] = joined;
-    else reading.wishes.push(...asked);
-    const isLoose =
-      mark.is === "unknown" ||
-      mark.is === "keyword" ||
-      (frame === "about" &&
-        isContent(first) &&
-        first.kind !== "person" &&
-        reading.wishes.filter(({ kind }) => kind === "subject").length > 1);
-    if (isLoose && !joined) reading.guesses.push(first);
-  }
-}
-
-function addVague(
-  reading: Reading,
-  said: Said,
-  vague: Vague,
-  marks: Mark[],
-  hasAnswer: boolean,
-): void {
-  const { mark, at, stance, cue, frame } = said;
-  const isMore = isCue(marks[at - 1], "more");
-  const isAttributive =
-    marks[at + 1] !== undefined &&
-    !isKind(marks[at + 1], "type") &&
-    !startsClause(marks[at + 1]!.words[0]!);
-  const lead = textOf(marks.slice(0, at).flatMap(({ words }) => words));
-  const isComplaint = cue === "too" || cue === "less" || (!cue && ABOUT_THE_CARDS.test(lead));
-  if (frame === "about" && isAttributive) return;
-  if (stance === "drop") reading.dropKinds.push(ANYTHING_BUT[vague].kind);
-  else if (hasAnswer && isComplaint) reading.steps.push(AWAY_FROM[vague]);
-  else if (stance === "against") reading.wishes.push(ANYTHING_BUT[vague]);
-  else if (isMore && (vague === "recent" || vague === "old"))
-    reading.steps.push(vague === "old" ? "older" : "newer");
-  else if (
-    hasAnswer &&
-    textOf(mark.words) === "new" &&
-    marks.every((other) => other === mark || other.is === "filler" || other.is === "cue")
-  )
-    reading.steps.push("different");
-  else reading.vague.push(vague);
-}
+import { either, isAgainst, isContent, likeWish, opposite } from "./wish-logic";
+import { startsClause, textOf, type Word } from "./words";
 
 function readManner(reading: Reading, marks: Mark[]): void {
   const [opening, second] = marks;
@@ -190,10 +43,65 @@ function readManner(reading: Reading, marks: Mark[]): void {
     reading.wishes.some(isContent) &&
     (marks.some((mark) => isKind(mark, "type") || isCue(mark, "want", "liked")) ||
       says(/^(?:an?|something|anything|now)$/));
-  if (asksForSomething(reading)) return;
+  if (asksForSomething(reading) || reading.undoes) return;
   reading.agrees = marks.some((mark) => isCue(mark, "yes"));
   if (reading.notes.length === 0 && marks.some((mark) => isCue(mark, "more", "seen")))
     reading.steps.push("different");
+}
+
+/** "A decade earlier" moves the years that were asked for, or else is just a step. */
+function addShift(reading: Reading, years: number, held: Wish[]): void {
+  const range = held.find((wish) => wish.kind === "years" && !wish.not);
+  if (range?.kind === "years" && range.min && range.max) {
+    const [min, max] = [range.min, range.max].map((year) =>
+      Math.min(Math.max(0, year + years), 9999),
+    );
+    reading.wishes.push({ kind: "years", min, max });
+  } else reading.steps.push(years < 0 ? "older" : "newer");
+}
+
+function readMark(reading: Reading, said: Said, marks: Mark[], previous?: Conversation): void {
+  const { mark, stance } = said;
+  const held = previous?.request.wishes ?? [];
+  switch (mark.is) {
+    case "title":
+      return readTitle(reading, said, marks, mark.matches);
+    case "vague":
+      return addVague(reading, said, mark.vague, marks, Boolean(previous?.shown.length));
+    case "shift":
+      return addShift(reading, mark.years, held);
+    case "any":
+      return void reading.dropKinds.push(...mark.kinds);
+    case "step":
+      if (stance !== "against" || mark.step === "different") reading.steps.push(mark.step);
+      return;
+    case "other-people": {
+      const people = held.filter((wish) => wish.kind === "person" && !wish.not);
+      return void reading.wishes.push(...people.flatMap(opposite));
+    }
+    case "ordinal": {
+      const title = previous?.shown[mark.index];
+      if (title && stance !== "for") reading.excludeIds.push(title.id);
+      else if (title && said.frame?.startsWith("like")) {
+        reading.wishes.push(likeWish(title));
+        reading.seeds.push(title);
+      }
+      return;
+    }
+    default:
+      return addWishes(reading, said, marks, held);
+  }
+}
+
+/** A follow-up that opens with "or" widens the last wish of its kind. */
+function widen(reading: Reading, held: Wish[]): void {
+  const [wish] = reading.wishes;
+  const last = held.findLast((other) => other.kind === wish?.kind && !isAgainst(other));
+  const joined = wish && last && either(last, wish);
+  if (!joined) return;
+  reading.wishes[0] = joined;
+  reading.drops.push(last);
+  reading.manner = "add";
 }
 
 /** Reads a prompt, given what the catalog made of its unfamiliar words. */
@@ -208,29 +116,15 @@ export function readPrompt(
   const meant = previous && chooseAlternative(scanned, previous);
   if (meant) return { ...reading, wishes: [likeWish(meant)], seeds: [meant], manner: "swap" };
 
-  // Whatever stands before "forget that" is forgotten too.
-  const start = Math.max(
-    0,
-    scanned.findLastIndex((mark, at) => isCue(mark, "restart") && at < scanned.length - 1),
-  );
+  // "Forget that" takes back the words before it or, when they ask for nothing, the last request.
+  const forgets = scanned.findLastIndex((mark) => isCue(mark, "restart", "undo"));
+  const start = forgets > 0 && forgets < scanned.length - 1 ? forgets : 0;
+  reading.undoes =
+    isCue(scanned[forgets], "undo") && !scanned.slice(0, forgets).some(({ is }) => is === "wishes");
+
   const marks = takeUnknownNames(absorbHints(scanned.slice(start)), names, reading);
-  for (const said of readStances(marks)) {
-    const { mark, stance } = said;
-    if (mark.is === "title") readTitle(reading, said, marks, mark.matches);
-    else if (mark.is === "vague")
-      addVague(reading, said, mark.vague, marks, Boolean(previous?.shown.length));
-    else if (mark.is === "any") reading.dropKinds.push(...mark.kinds);
-    else if (mark.is === "step") {
-      if (stance !== "against" || mark.step === "different") reading.steps.push(mark.step);
-    } else if (mark.is === "ordinal") {
-      const title = previous?.shown[mark.index];
-      if (title && stance !== "for") reading.excludeIds.push(title.id);
-      else if (title && said.frame?.startsWith("like")) {
-        reading.wishes.push(likeWish(title));
-        reading.seeds.push(title);
-      }
-    } else addWishes(reading, said, marks, previous);
-  }
+  for (const said of readStances(marks)) readMark(reading, said, marks, previous);
   readManner(reading, marks);
+  if (isCue(marks[0], "or")) widen(reading, previous?.request.wishes ?? []);
   return reading;
 }

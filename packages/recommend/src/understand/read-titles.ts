@@ -1,3 +1,4 @@
+import type { Wish } from "@tracker/contract/assistant-request";
 import {
   type Conversation,
   MAX_ALTERNATIVES,
@@ -6,7 +7,7 @@ import {
 } from "@tracker/contract/assistant-turn";
 import type { TitleType } from "@tracker/contract/titles";
 
-import { FIT_COST, toTitleRef } from "../names/name-index";
+import { FIT_COST, toTitleRef } from "../names/title-names";
 import { isCue, isKind, type Mark } from "./mark";
 import { subject } from "./meaning";
 import type { Reading } from "./reading";
@@ -125,15 +126,23 @@ export function readTitle(
   const isBeforeKind = next !== undefined && !startsClause(next.words[0]!) && isKind(next, "type");
   // "Batman movies" and "not Star Wars" speak of a series, not of one title.
   const isSeries =
-    frame !== "like" &&
-    frame !== "liked" &&
+    !["like", "liked", "madeBy"].includes(frame ?? "") &&
     matches.length > 2 &&
     (isBeforeKind || stance === "against");
   const asked = marks
     .flatMap((other) => (other.is === "wishes" ? other.wishes : []))
     .find((wish) => wish.kind === "type");
 
-  if (isSeries) {
+  const { makers } =
+    matches.find(({ fit, makers: names }) => fit === title.fit && names?.length) ?? {};
+
+  if (frame === "madeBy" && makers) {
+    const wish: Wish = { kind: "person", anyOf: makers, role: "director" };
+    reading.wishes.push(...(stance === "against" ? opposite(wish) : [wish]));
+    reading.excludeIds.push(
+      ...matches.filter(({ name }) => name === title.name).map(({ id }) => id),
+    );
+  } else if (isSeries) {
     const series = subject(rawOf(mark.words), [textOf(mark.words)]);
     reading.wishes.push(...(stance === "for" ? [series] : opposite(series)));
   } else if (

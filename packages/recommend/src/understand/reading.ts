@@ -23,6 +23,8 @@ export interface Reading {
   isWhole: boolean;
   /** It says yes to what the assistant offered. */
   agrees: boolean;
+  /** It takes back the last request, and the rest applies to the one before. */
+  undoes: boolean;
   /** Words that meant nothing to us. */
   unread: string[];
   notes: Note[];
@@ -40,6 +42,7 @@ export const emptyReading = (): Reading => ({
   excludeIds: [],
   isWhole: false,
   agrees: false,
+  undoes: false,
   unread: [],
   notes: [],
 });

@@ -2,7 +2,8 @@ import type { Names } from "@tracker/contract/assistant-turn";
 
 import { isVocabulary, meaningOf, readPhrase } from "./lexicon/lexicon";
 import { isCue, isKind } from "./mark";
-import { type Found, isPlain, type Place, spans } from "./spans";
+import { type Found, isPlain, nameGoesOn, type Place, spans } from "./spans";
+import { titleCue } from "./spot-title";
 import { startsClause, type Word } from "./words";
 
 /** Summed popularity from which a surname alone is taken for its bearer. */
@@ -39,6 +40,13 @@ function isPerson(
   if (goesOn || wasBegun || isCue(last, "about")) return false;
 
   const next = readPhrase(after)?.meaning;
+  // Where a title is due, half a name is likelier a title's: "like Hamilton", "like Field of Dreams".
+  if (titleCue(before, span[0]!) === "firm" && !isKind(next, "type", "genre")) {
+    const isWellKnown = person.role === "director" || person.renown >= A_STAR;
+    const isEnded = !after[0] || startsClause(after[0]) || next?.is !== undefined;
+    const hasArticle = last?.words[0]!.text === "the" && !SIBLINGS.test(after[0]?.text ?? "");
+    if (!isWellKnown || !isEnded || hasArticle || nameGoesOn(span, after)) return false;
+  }
   const isFramed =
     isCued ||
     isKind(next, "type", "genre") ||

@@ -1,5 +1,5 @@
 import { linkTo, listAhead, offersChoice, passesThrough } from "./links";
-import { isCue, isKind, type Mark } from "./mark";
+import { isCue, isKind, isName, isStrange, type Mark } from "./mark";
 import type { Cue } from "./meaning";
 import { startsClause, startsSentence } from "./words";
 
@@ -25,7 +25,7 @@ const STANCES: Partial<Record<Cue, Said["stance"]>> = {
   drop: "drop",
   seen: "seen",
 };
-const FRAMES: Cue[] = ["about", "with", "starring", "by", "like", "liked"];
+const FRAMES: Cue[] = ["about", "with", "starring", "by", "like", "liked", "madeBy"];
 
 /** What is in force at a point of the prompt. */
 interface Scope {
@@ -49,9 +49,8 @@ function onlyCarries(marks: Mark[], at: number): boolean {
 
 /** The word after "can't" or "don't" is a verb, whatever else it may mean: "I can't stomach war". */
 function isVerb(marks: Mark[], at: number): boolean {
-  const isStrange = marks[at]!.is === "keyword" || marks[at]!.is === "unknown";
   return (
-    isStrange &&
+    isStrange(marks[at]) &&
     /^(?:cant|cannot|dont|doesnt|wont|didnt)$/.test(marks[at - 1]?.words.at(-1)!.spelt ?? "")
   );
 }
@@ -90,7 +89,8 @@ function reachesOn(marks: Mark[], last: number, at: number): boolean {
   const link = linkTo(marks, last, at);
   const mark = marks[at]!;
   const isSameSort =
-    mark.is === marks[last]!.is && !isKind(mark, "years", "runtime", "provider", "type");
+    (isName(mark) && isName(marks[last]!)) ||
+    (mark.is === marks[last]!.is && !isKind(mark, "years", "runtime", "provider", "type"));
   if (link === "or" || (link === "and" && isSameSort)) return true;
   return (link === "adjacent" && mark.is === "unknown") || passesThrough(marks, last, at);
 }

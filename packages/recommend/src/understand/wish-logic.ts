@@ -59,11 +59,6 @@ export function opposite(asked: Wish): Wish[] {
       const other = OPPOSITE_MOOD[wish.mood];
       return [other ? { kind: "mood", mood: other } : { ...wish, not: true }];
     }
-    case "subject":
-      // Catalogs seldom label gore, but they do label horror.
-      return wish.label === "violence"
-        ? [{ ...wish, not: true }, ...opposite(genre("Horror"))]
-        : [{ ...wish, not: true }];
     default:
       return [{ ...wish, not: !wish.not || undefined }];
   }

@@ -16,6 +16,8 @@ export interface Word {
 const SYMBOLS: [RegExp, string][] = [
   [/\bw\/o\b/gi, "without"],
   [/\bw\//gi, "with "],
+  // The full stop of "Mrs." ends no sentence.
+  [/\b(mrs?|ms|dr|st|vs)\.(?= )/gi, "$1"],
   [/&/g, " and "],
   [/<=|≤/g, " max "],
   [/>=|≥/g, " minimum "],
@@ -25,6 +27,16 @@ const SYMBOLS: [RegExp, string][] = [
   [/½/g, ".5"],
   [/([\d.]+)\+ ?(?=h|min)/gi, "minimum $1 "],
   [/(\d[a-z]*)\+/gi, "$1 plus "],
+];
+/** Read only where they stand alone, since beside words they are decoration. */
+const EMOJI: [RegExp, string][] = [
+  [/[😂🤣😆]/u, "funny"],
+  [/[😱👻🎃🧟💀]/u, "scary"],
+  [/[😭😢]/u, "sad"],
+  [/[❤😍🥰💕]/u, "romantic"],
+  [/[🎄🎅]/u, "christmas"],
+  [/[🚀👽]/u, "scifi"],
+  [/🤠/u, "western"],
 ];
 const WORD = /[\p{L}\p{N}\p{M}]+(?:['’`´][\p{L}\p{N}]+)*/gu;
 const LONGEST_WORD = 60;
@@ -37,8 +49,14 @@ export const startsSentence = (word: Word): boolean =>
 export const startsClause = (word: Word): boolean =>
   startsSentence(word) || /[,:(—–]\s|[,—(]|\s-/.test(word.gap);
 
+function spelledOut(prompt: string): string {
+  return /[\p{L}\p{N}]/u.test(prompt)
+    ? SYMBOLS.reduce((sofar, [symbol, word]) => sofar.replace(symbol, word), prompt)
+    : EMOJI.flatMap(([emoji, word]) => (emoji.test(prompt) ? word : [])).join(" ");
+}
+
 export function splitWords(prompt: string): Word[] {
-  const text = SYMBOLS.reduce((sofar, [symbol, word]) => sofar.replace(symbol, word), prompt);
+  const text = spelledOut(prompt);
   const words: Word[] = [];
   let end = 0;
   let quotes = 0;

@@ -1,11 +1,18 @@
-import { type Entry, genre, mood, subject, wishes } from "../meaning";
+import { type Entry, genre, mood, no, phrasesIn, subject, wishes } from "../meaning";
+
+const SEX = subject("sex", ["sex", "nudity", "erotic", "eroticism", "sexual", "seduction"]);
+const VIOLENCE = subject(
+  "violence",
+  phrasesIn("violence, violent, gore, blood, brutality, torture, slasher"),
+);
 
 /** Moods and occasions. */
 export const FEELINGS: Entry[] = [
   [
-    `funny, funnier, funniest, hilarious, laugh, laughing, laughter, lol, humor, humour, humorous,
+    `funny, funnier, funniest, hilarious, laugh, laughing, laughter, humor, humour, humorous,
      witty, silly, sillier, goofy, amusing, giggle, chuckle, joke, crack me up, crack up, slapstick,
-     hysterical, zany, wacky, raunchy, in stitches`,
+     hysterical, zany, wacky, in stitches, laugh til i cry, laugh till i cry,
+     laugh until i cry, cry laughing, crying with laughter, die laughing`,
     wishes(mood("funny")),
   ],
   [
@@ -44,13 +51,15 @@ export const FEELINGS: Entry[] = [
     `sad, sadder, saddest, cry, crying, good cry, tearjerker, tear jerker, tears, weepy, weepie, sob,
      bawl, heartbreaking, heart breaking, heart wrenching, gut wrenching, moving, touching,
      emotional, poignant, tragic, tragedy, melancholy, melancholic, bittersweet, depressing,
-     devastating, downer, heavy, heavier, break my heart`,
+     devastating, downer, break my heart`,
     wishes(mood("sad")),
   ],
+  ["heavy, heavier", { ...wishes(mood("sad")), negated: [mood("light")] }],
   [
     "serious, more serious",
-    wishes(genre("Drama"), { kind: "genre", anyOf: ["Comedy"], not: true }),
+    { ...wishes(genre("Drama"), no(genre("Comedy"))), negated: [mood("light")] },
   ],
+  ["raunchy, crude, rude", { ...wishes(mood("funny")), negated: [no(SEX)] }],
   [
     `dark, darker, gritty, grittier, bleak, grim, disturbing, twisted, edgy, edgier, moody,
      brooding, sinister, messed up, cynical, hard boiled, hardboiled, atmospheric`,
@@ -59,7 +68,7 @@ export const FEELINGS: Entry[] = [
   [
     `scary, scarier, scariest, scare, scared, scare me, terrifying, terrify, terrified, frightening,
      frighten, frightened, fright, creepy, creepier, creep me out, spooky, spookier, eerie, the creeps, make me jump, make us jump, chills, goosebumps, chilling,
-     horrifying, nightmare, nightmare fuel, halloween, keep me up at night, freak me out, freaky,
+     horrifying, nightmare, nightmare fuel, halloween, spooky season, keep me up at night, freak me out, freaky,
      unsettling, spine chilling, hair raising`,
     wishes(mood("scary")),
   ],
@@ -85,14 +94,14 @@ export const FEELINGS: Entry[] = [
   ],
   [
     `twisty, twist, plot twist, twist ending, mind bending, mindbending, mind bender, mindbender,
-     mind blowing, blow my mind, mess with my head, messes with your head, mess with my mind, trippy,
+     mindfuck, mind fuck, mindf ck, headfuck, mind blowing, blow my mind, mess with my head, messes with your head, mess with my mind, trippy,
      keep me guessing, keeps you guessing, keeps me guessing, puzzle, clever, unpredictable,
      surprise ending, psychological`,
     wishes(mood("twisty")),
   ],
   [
     `quirky, quirkier, offbeat, off beat, weird, weirder, strange, odd, oddball, bizarre, eccentric,
-     surreal, absurd, whimsical, unusual, campy, cheesy, cult, cult classic`,
+     surreal, absurd, whimsical, unusual, campy, cheesy, cult, cult classic, so bad its good, guilty pleasure`,
     wishes(mood("quirky")),
   ],
   [
@@ -114,28 +123,17 @@ export const FEELINGS: Entry[] = [
   ],
   [
     "violent, violence, gore, gory, bloody, blood, brutal, graphic, gruesome",
-    wishes(
-      subject("violence", [
-        "violence",
-        "violent",
-        "gore",
-        "blood",
-        "brutality",
-        "torture",
-        "slasher",
-      ]),
-    ),
+    // Catalogs seldom label gore, but they do label horror.
+    { ...wishes(VIOLENCE), negated: [no(VIOLENCE), no(genre("Horror"))] },
   ],
-  [
-    "sex, sex scene, nudity, erotic, explicit, sexual",
-    wishes(subject("sex", ["sex", "nudity", "erotic", "eroticism", "sexual", "seduction"])),
-  ],
+  ["sex, sex scene, nudity, erotic, explicit, sexual", wishes(SEX)],
   [
     "scare easily, scares easily, easily scared, get scared, gets scared, scaredy cat, squeamish",
-    wishes({ kind: "genre", anyOf: ["Horror"], not: true }),
+    wishes(no(genre("Horror"))),
   ],
   [
-    "for adults, for grown ups, for grownups, adults only",
-    wishes({ kind: "genre", anyOf: ["Family"], not: true }),
+    `for adults, for grown ups, for grownups, adults only, kids are asleep, kids are in bed,
+     kids went to bed, kids are away, kids are out, kids have gone to bed`,
+    wishes(no(genre("Family"))),
   ],
 ];

@@ -1,4 +1,4 @@
-import { type Entry, genre, mood, MOVIE, SHOW, subject, wishes } from "../meaning";
+import { type Entry, genre, mood, MOVIE, no, SHOW, subject, wishes } from "../meaning";
 
 const COMEDY = genre("Comedy");
 const CRIME = genre("Crime");
@@ -47,10 +47,10 @@ export const GENRES: Entry[] = [
   ["adventure, adventurous", wishes(genre("Adventure"))],
   ["animation, animated, cartoon, cartoony, toon, hand drawn", wishes(genre("Animation"))],
   ["pixar, disney, dreamworks", wishes(genre("Animation"), genre("Family"))],
-  ["live action", wishes({ kind: "genre", anyOf: ["Animation"], not: true })],
+  ["live action", wishes(no(genre("Animation")))],
   [
     "adult animation, adult cartoon, adult animated",
-    wishes(genre("Animation"), { kind: "genre", anyOf: ["Family"], not: true }),
+    wishes(genre("Animation"), no(genre("Family"))),
   ],
   ["comedy, comedic, comical", wishes(COMEDY)],
   ["sitcom, sit com, situation comedy", wishes(COMEDY, SHOW)],
@@ -124,7 +124,7 @@ const PROVIDER_NAMES: Record<string, string> = {
   "Disney+": "disney plus, disneyplus, on disney",
   "Paramount+": "paramount, paramount plus",
   "Apple TV": "apple tv, apple tv plus, appletv, on apple",
-  "HBO Max": "hbo, hbo max, on max",
+  HBO: "hbo, hbo max, on max",
   Peacock: "peacock",
   Crunchyroll: "crunchyroll",
   "BBC iPlayer": "iplayer, bbc iplayer",

@@ -8,13 +8,15 @@ import { FEELINGS } from "./feelings";
 import { FILLERS } from "./fillers";
 import { GENRES, PROVIDERS } from "./genres";
 import { GRAMMAR } from "./grammar";
+import { NICKNAMES } from "./nicknames";
 import { SUBJECTS } from "./themes";
 
 const LONGEST_PHRASE = 6;
 const SAFE_LENGTH = 7;
-const QUANTITY_WORDS =
-  `minute hour before onwards century early late twenties thirties forties fifties
-  sixties seventies eighties nineties noughties ninety hundred half`.split(/\s+/);
+/** Words that a typo may stand for, beyond those of the tables. */
+const MORE_WORDS = `minute hour before onwards century early late twenties thirties forties fifties
+  sixties seventies eighties nineties noughties ninety hundred half minutes hours
+  movies films shows comedies dramas thrillers documentaries westerns mysteries`.split(/\s+/);
 
 const singular = (phrase: string) =>
   phrase.replace(/ies$/, "y").replace(/([^s]{2}|..[^s])s$/, "$1");
@@ -22,12 +24,13 @@ const singular = (phrase: string) =>
 function build() {
   const meanings = new Map<string, Meaning>();
   const singulars = new Map<string, Meaning>();
-  const vocabulary = new Set(QUANTITY_WORDS);
+  const vocabulary = new Set(MORE_WORDS);
   // Later tables win a phrase that two of them list.
   for (const [list, meaning] of [
     ...FILLERS,
     ...SUBJECTS,
     ...FEELINGS,
+    ...NICKNAMES,
     ...PROVIDERS,
     ...GENRES,
     ...GRAMMAR,
@@ -37,21 +40,6 @@ function build() {
       if (meaning.is === "wishes") singulars.set(singular(phrase), meaning);
       for (const word of phrase.split(" ")) vocabulary.add(word);
     }
-  }
-  for (const plural of [
-    "movies",
-    "films",
-    "shows",
-    "comedies",
-    "dramas",
-    "thrillers",
-    "documentaries",
-    "westerns",
-    "mysteries",
-    "minutes",
-    "hours",
-  ]) {
-    vocabulary.add(plural);
   }
   const speller = createSpeller();
   for (const word of vocabulary) speller.add(word);
@@ -90,7 +78,7 @@ export const isVocabulary = (word: string): boolean =>
 /** The word of ours that was probably meant, if any. */
 export function respell(typed: string): string | undefined {
   const { vocabulary, speller } = lexicon();
-  const near = speller.nearest(typed).filter((word) => word[0] === typed[0]);
+  const near = speller.nearest(typed);
   // A letter missed, doubled or swapped is a likelier slip than a wrong one, which often makes
   // another real word: "somthing" is not "soothing", nor "worm" "warm".
   const slips = near.filter((word) => word.length !== typed.length || isSwap(typed, word));
@@ -114,7 +102,6 @@ export function respell(typed: string): string | undefined {
 const SHORT_TYPOS: Record<string, string> = {
   lik: "like",
   lke: "like",
-
   funy: "funny",
   wth: "with",
   wit: "with",

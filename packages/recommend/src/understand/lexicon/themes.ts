@@ -130,6 +130,7 @@ stand-up: standup, stand up comedy, comedy special, comedian > stand up comedy, 
 anime: manga, japanese animation, japanese animated, japanese cartoon > anime, manga
 Stephen King: steven king > stephen king
 Studio Ghibli: ghibli > ghibli, miyazaki
+sequels: prequel, spinoff, spin off, franchise > sequel, prequel
 stop motion: claymation > stop motion, claymation
 independent films: indie, independent, low budget > independent film
 neo-noir: neonoir, modern noir > neo noir
