@@ -15,7 +15,7 @@ import { tasteOf } from "@tracker/recommend/rank/taste";
 import { openAsker } from "../src/services/picks/ask";
 import { currentAudience, trainAudience } from "../src/services/picks/audience";
 import { openComparer } from "../src/services/picks/compare";
-import { catalogCorpus } from "../src/services/picks/corpus";
+import { catalogCorpus, HEAD_SIZE } from "../src/services/picks/corpus";
 import { loadRatings } from "../src/services/picks/load-ratings";
 import { pacerOf } from "../src/services/picks/pacer";
 import { addMember, watchOn } from "./members";
@@ -131,23 +131,36 @@ describe("the cloud engine", () => {
   });
 });
 
-test("a large catalog answers for its least known title before all of it is indexed", async () => {
-  const crowd = Array.from({ length: 12_100 }, (_, at) => ({
+test("a catalog larger than the index gives its least known titles to whatever asks for them", async () => {
+  const crowd = Array.from({ length: HEAD_SIZE.show }, (_, at) => ({
     id: `f${at}`,
-    type: "movie",
     name: `F${at}`,
-    year: 1990,
-    popularity: 2 + at,
+    genres: ["Drama"],
+    popularity: 1000 + at,
   }));
-  const rare = { id: "rare", type: "movie", name: "Quiet Ice", year: 2001, popularity: 1 };
-  await server.load([...crowd, { ...rare, credits: [{ name: "Una Known", role: "director" }] }]);
+  const by = (name) => ({ credits: [{ name, role: "creator" }] });
+  const rare = [
+    { id: "named", name: "Quiet Ice", genres: ["Drama"], ...by("Ada Obscura") },
+    { id: "related", name: "Loud Fire", genres: ["Drama"], ...by("Ada Obscura") },
+    { id: "credited", name: "Slow Water", ...by("Una Known") },
+    { id: "plotted", name: "Dry Land", plot: "Two rivals take up falconry." },
+    { id: "labelled", name: "Thin Air", keywords: ["competitive falconry"] },
+    { id: "filtered", name: "Old Dust", year: 1931, genres: ["Western"], runtimeMin: 12 },
+  ];
+  await server.load(
+    [...crowd, ...rare].map((title) => ({ type: "show", year: 1990, popularity: 1, ...title })),
+  );
+  const { index } = await catalogCorpus(server.context.catalog);
+  expect(rare.filter(({ id }) => index.byId.has(id))).toEqual([]);
 
-  const head = await catalogCorpus(server.context.catalog);
-  expect(head.index.byId.has("rare")).toBe(false);
-  expect(head.findNames(["by una known"]).people[0].name).toBe("Una Known");
-  expect(head.index.byId.has("rare")).toBe(true);
-  const whole = await catalogCorpus(server.context.catalog, { whole: true });
-  expect(whole.index.entries.length).toBeGreaterThan(crowd.length);
+  const answer = async (engine, prompt) => {
+    const ask = await openAsker(server.context, engine, "US");
+    return idsOf((await ask({ prompts: [prompt] }))[0].result);
+  };
+  expect(await answer("cloud", "like Quiet Ice")).toContain("related");
+  expect(await answer("local", "by una known")).toEqual(["credited"]);
+  expect(await answer("local", "shows about falconry")).toEqual(["labelled", "plotted"]);
+  expect(await answer("cloud", "a 1930s western series under 20 minutes")).toEqual(["filtered"]);
 }, 60_000);
 
 describe("the operator's commands", () => {
@@ -186,12 +199,12 @@ describe("the operator's commands", () => {
   });
 
   test("loaded ratings raise a pair's similarity, by any of a title's ids", async () => {
-    const before = (await openComparer(server.context))("heat-1995", "up-2009");
+    const before = await (await openComparer(server.context))("heat-1995", "up-2009");
     const rows = [1, 2, 3, 4].map((person) => `${person},tt0113277,9\n${person},up-2009,9`);
     await load(`userId,titleId,rating\n${rows.join("\n")}`);
     const compare = await openComparer(server.context);
-    expect(compare("tt0113277", "up-2009")).toBeGreaterThan(before);
-    expect(() => compare("nowhere", "up-2009")).toThrow("no title nowhere");
+    expect(await compare("tt0113277", "up-2009")).toBeGreaterThan(before);
+    await expect(compare("nowhere", "up-2009")).rejects.toThrow("no title nowhere");
   });
 
   test.each(["local", "cloud"])("ask plays a conversation to the %s engine", async (engine) => {

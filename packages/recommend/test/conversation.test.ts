@@ -23,6 +23,18 @@ describe("a follow-up", () => {
       "horror > forget that, I want a drama": "Drama",
       "comedies > Similar to Heat > Similar to Big": "Comedy, like Big 1988",
       "like Fargo > no, the 2014 one": "like Fargo 2014",
+      "crime > from the 70s > undo that": "Crime",
+      "crime > from the 70s > with Pacino > go back > go back": "Crime",
+      "crime > with Pacino > scratch that, with Tom Cruise": "Crime, Tom Cruise",
+      "crime > from the 70s > horror, no scratch that, with Pacino": "Crime, 1970..1979, Al Pacino",
+      "crime > with De Niro > swap De Niro for Pacino": "Crime, Al Pacino",
+      "crime with Pacino > ugh, not him": "Crime, !Al Pacino",
+      "horror > or thrillers": "Horror|Thriller",
+      "90s crime > a decade earlier": "Crime, 1980..1989",
+      "crime movies > no wait make it a show": "Crime, show",
+      "horror > nothing gory": "Horror, !#violence",
+      "crime > less serious": "Crime, ~light",
+      "on netflix > I cancelled netflix, I have hulu": "!Netflix, Hulu",
       "by Michael Mann > more like the first one": "Michael Mann, like Heat 1995",
     }),
   )("%s", async (script, wishes) => {
@@ -49,6 +61,18 @@ test('case 21: "No anime" still holds after "Shorter"', async () => {
   expect(namesIn(await talk("cartoons > No anime > Shorter"))).toEqual(["Luxo Jr."]);
 });
 
+test("a cat-and-mouse thriller is not about cats, and is found as what it is", async () => {
+  expect(namesIn(await talk("movies about cats"))).toEqual(["My Neighbor Totoro"]);
+  expect(namesIn(await talk("a cat and mouse movie"))).toEqual(["Collateral"]);
+});
+
+test('"no sequels" leaves out the series of the seed', async () => {
+  expect(namesIn(await talk("like The Godfather"))).toContain("The Godfather: Part II");
+  expect(namesIn(await talk("like The Godfather > no sequels"))).not.toContain(
+    "The Godfather: Part II",
+  );
+});
+
 test("a yes drops the wish that was in the way, as its chip does", async () => {
   const stuck = await talk("a Tom Hanks comedy from the 50s");
   expect(stuck.result.cards).toEqual([]);
@@ -63,6 +87,15 @@ test("a yes drops the wish that was in the way, as its chip does", async () => {
 test.each([
   ["like Purple Shark Wedding", { kind: "unknown-title", said: "Purple Shark Wedding" }],
   ["like The Toy", { kind: "unknown-title", said: "The Toy" }],
+  ["like The Tower", { kind: "unknown-title", said: "The Tower" }],
+  ["like the hotel", { kind: "unknown-title", said: "the hotel" }],
+  ["the shine", { kind: "unknown-title", said: "the shine" }],
+  ["like Shriek 2", { kind: "unknown-title", said: "Shriek 2" }],
+  ["like Toy Story 5", { kind: "unknown-title", said: "Toy Story 5" }],
+  ["like Margo", { kind: "unknown-title", said: "Margo" }],
+  ["like Farmo", { kind: "unknown-title", said: "Farmo" }],
+  ["like jaws of victory", { kind: "unknown-title", said: "jaws of victory" }],
+  ["like Never Too Big", { kind: "unknown-title", said: "Never Too Big" }],
   ["starring Tom Vortigax", { kind: "unknown-person", said: "Tom Vortigax" }],
   ["flurble wibble", { kind: "not-understood" }],
   ["?!", { kind: "not-understood" }],

@@ -9,7 +9,7 @@ import { runAtOnce } from "@tracker/recommend/slices";
 /** Name | year | minutes | genres | director | cast | keywords. One with no director is a show. */
 const TITLES = `
 Heat|1995|170|Crime,Thriller|Michael Mann|Al Pacino,Robert De Niro|heist
-Collateral|2004|120|Crime,Thriller|Michael Mann|Tom Cruise|hitman
+Collateral|2004|120|Crime,Thriller|Michael Mann|Tom Cruise|cat-and-mouse
 The Godfather|1972|175|Crime,Drama|Francis Ford Coppola|Al Pacino|mafia
 The Godfather: Part II|1974|202|Crime,Drama|Francis Ford Coppola|Al Pacino,Robert De Niro|mafia
 Scary Movie|2000|88|Comedy|Keenen Ivory Wayans|Anna Faris|parody
@@ -25,7 +25,7 @@ Toy Story|1995|81|Animation,Family,Comedy|John Lasseter|Tom Hanks|toy
 Shrek|2001|90|Animation,Family,Comedy|Andrew Adamson|Mike Myers|ogre
 Spirited Away|2001|125|Animation,Anime,Family|Hayao Miyazaki||spirit
 Luxo Jr.|1986|2|Animation|John Lasseter||lamp
-My Neighbor Totoro|1988|80|Animation,Anime,Family|Hayao Miyazaki||forest
+My Neighbor Totoro|1988|80|Animation,Anime,Family|Hayao Miyazaki||cat bus
 The Lord of the Rings: The Two Towers|2002|179|Fantasy|Peter Jackson|Elijah Wood|quest`;
 
 const candidates = TITLES.trim()

@@ -24,6 +24,7 @@ describe("genres, moods and subjects", () =>
     "bank job movies": "#heists, movie",
     "sharks!": "#sharks",
     "a comedy to watch with my ogre": "Comedy",
+    "🎃👻": "~scary",
     "set in the 80s": "#1980s",
     "on netflix or amazon prime": "Netflix|Prime Video",
     "a series that has ended, rated above 8": "show, ended, score 8",
@@ -48,6 +49,7 @@ describe("years and lengths", () =>
 describe("people", () =>
   reads({
     "a kubrick film": "Stanley Kubrick, movie",
+    "stan kubrick": "Stanley Kubrick",
     "with tom hnaks": "Tom Hanks",
     "Pacino and de niro": "Al Pacino, Robert De Niro",
     "Pacino without De Niro": "Al Pacino, !Robert De Niro",
@@ -63,6 +65,8 @@ describe("negation", () =>
     "comedies, but no war movies": "Comedy, !War",
     "I don't want a movie with Tom Hanks": "!Tom Hanks",
     "I can't stomach war": "!War",
+    "I wouldn't say no to a western": "Western",
+    "scary but not gory": "~scary, !#violence",
     "not a show": "movie",
     "horror isn't my thing": "!Horror",
     "I don't know, maybe a western": "Western",
@@ -81,6 +85,11 @@ describe("titles", () =>
     "loved Shrek, hated Heat": "like Shrek 2001, !like Heat 1995",
     "like Fargo (2014)": "like Fargo 2014",
     "shows like Fargo": "show, like Fargo 2014",
+    "like Colateral": "like Collateral 2004",
+    "like the god fathur": "like The Godfather 1972",
+    "from the director of Heat": "Michael Mann",
+    "a thriller in Fargo": "Thriller, #fargo",
+    "on the Shining": "#shining",
     "like lotr": "like The Lord of the Rings: The Two Towers 2002",
   }));
 

@@ -12,11 +12,11 @@ export const similarityCommand = new Command("similarity")
       const { openComparer } = await import("../services/picks/compare");
       const compare = await openComparer(context);
       await answerLines(
-        (line) => {
+        async (line) => {
           const [a, b, ...rest] = line.split("\t").map((id) => id.trim());
           if (!a || !b || rest.length > 0)
             throw new Error("Give two title ids with a tab between.");
-          return compare(a, b).toFixed(6);
+          return (await compare(a, b)).toFixed(6);
         },
         () => "0",
       );

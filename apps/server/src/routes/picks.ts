@@ -1,11 +1,17 @@
 import { answerInCloud } from "../services/picks/cloud";
+import { catalogCorpus } from "../services/picks/corpus";
 import { lookUps } from "../services/picks/look-up";
 import { poolPage } from "../services/picks/pool";
 import { api } from "./base";
 import { memberApi } from "./guards";
 
 export const picksRoutes = {
-  pool: api.picks.pool.handler(({ context, input }) => poolPage(context.catalog, input)),
+  pool: api.picks.pool.handler(async ({ context, input }) => {
+    const page = await poolPage(context.catalog, input);
+    // Whoever fetches the whole pool is about to ask something, so the index is built meanwhile.
+    if (input.page === 0) catalogCorpus(context.catalog).catch(() => {});
+    return page;
+  }),
 
   names: api.picks.names.handler(({ context, input }) => lookUps(context).names(input)),
 

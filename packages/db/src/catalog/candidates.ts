@@ -28,16 +28,26 @@ const statements = perDatabase((db) => ({
     .limit(limit)
     .prepare(),
   named: db
-    .select({ key: titleNames.titleKey })
+    .selectDistinct({ key: titles.key })
     .from(titleNames)
-    .where(inJsonList(titleNames.folded, names))
-    .unionAll(
-      db
-        .select({ key: credits.titleKey })
-        .from(people)
-        .innerJoin(credits, eq(credits.personKey, people.key))
-        .where(inJsonList(people.folded, names)),
+    .crossJoin(titles)
+    .where(and(inJsonList(titleNames.folded, names), eq(titles.key, titleNames.titleKey)))
+    .orderBy(desc(titles.popularity))
+    .limit(limit)
+    .prepare(),
+  crediting: db
+    .selectDistinct({ key: titles.key })
+    .from(people)
+    .crossJoin(credits)
+    .crossJoin(titles)
+    .where(
+      and(
+        inJsonList(people.folded, names),
+        eq(credits.personKey, people.key),
+        eq(titles.key, credits.titleKey),
+      ),
     )
+    .orderBy(desc(titles.popularity))
     .limit(limit)
     .prepare(),
   titles: db
@@ -69,9 +79,13 @@ export const popularKeys = (db: Db, of: { type: TitleType; limit: number }) =>
 export const popularKeysOfGenre = (db: Db, of: { type: TitleType; genre: string; limit: number }) =>
   keysIn(statements(db).popularOfGenre.values(of));
 
-/** The titles that have one of these folded names, or that credit a person who has. */
+/** The most popular titles that have one of these folded names. */
 export const keysNamed = (db: Db, folded: string[], most: number) =>
   keysIn(statements(db).named.values({ names: JSON.stringify(folded), limit: most }));
+
+/** The most popular titles that credit a person with one of these folded names. */
+export const keysCrediting = (db: Db, folded: string[], most: number) =>
+  keysIn(statements(db).crediting.values({ names: JSON.stringify(folded), limit: most }));
 
 /** What the recommender reads of titles: all but episodes and links. In no particular order. */
 export function describeTitles(db: Db, titleKeys: number[]) {

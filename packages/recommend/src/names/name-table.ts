@@ -1,4 +1,4 @@
-import { append, createSpeller } from "./spelling";
+import { createSpeller } from "./spelling";
 
 const MATCHES_KEPT = 5;
 
@@ -16,8 +16,11 @@ export function createNameTable<Item>() {
 
   function put(table: Map<string, Item[]>, key: string, item: Item) {
     if (!key) return;
-    if (!wholes.has(key) && !parts.has(key)) speller.add(key);
-    if (table.get(key)?.at(-1) !== item) append(table, key, item);
+    const items = table.get(key);
+    if (!items) {
+      if (!(table === wholes ? parts : wholes).has(key)) speller.add(key);
+      table.set(key, [item]);
+    } else if (items.at(-1) !== item) items.push(item);
   }
 
   const fitting = (items: Item[] | undefined, fit: Fit) =>

@@ -25,12 +25,8 @@ const soundOf = (key: string) =>
 export const soundsLike = (typed: string, meant: string, others: number): boolean =>
   distance(soundOf(typed), soundOf(meant)) <= others;
 
-// A typo or two leaves a word's first letter intact, and its start or its end.
-const bucketsOf = (key: string) => [
-  `${key.slice(0, 3)}<`,
-  `${key[0]}>${key.slice(-3)}`,
-  `${key[0]}${key.length}${key.at(-1)}`,
-];
+// A typo leaves the first letter alone, so only keys that share it and nearly its length are compared.
+const bucketOf = (key: string, length: number) => length * 0x10000 + key.charCodeAt(0);
 
 /** One bit for each letter that a key has an odd number of. A typo flips at most two. */
 function lettersOf(key: string): number {
@@ -47,41 +43,33 @@ function hasMoreBits(bits: number, than: number): boolean {
 
 /** Finds the keys that a misspelling may stand for. */
 export function createSpeller() {
-  const buckets = new Map<string, string[]>();
-  // Beside each bucket's keys, so that nearly all of a large bucket is passed over unread.
-  const letters = new Map<string, number[]>();
+  // The letters stand beside the keys, so that nearly all of a large bucket is passed over unread.
+  const buckets = new Map<number, { keys: string[]; letters: number[] }>();
   return {
     add(key: string) {
-      for (const bucket of bucketsOf(key)) {
-        append(buckets, bucket, key);
-        append(letters, bucket, lettersOf(key));
-      }
+      const id = bucketOf(key, key.length);
+      if (!buckets.has(id)) buckets.set(id, { keys: [], letters: [] });
+      buckets.get(id)!.keys.push(key);
+      buckets.get(id)!.letters.push(lettersOf(key));
     },
 
     nearest(typed: string): string[] {
       let limit = typed.length < SHORTEST ? 0 : typed.length < SHORTEST_WITH_TWO_TYPOS ? 1 : 2;
-      const best = new Set<string>();
+      let best: string[] = [];
       const typedLetters = lettersOf(typed);
-      for (const bucket of bucketsOf(typed)) {
-        const [keys = [], bits = []] = [buckets.get(bucket), letters.get(bucket)];
+      for (let length = typed.length - limit; length <= typed.length + limit; length++) {
+        const { keys = [], letters = [] } = buckets.get(bucketOf(typed, length)) ?? {};
         for (let at = 0; at < keys.length; at++) {
-          if (hasMoreBits(bits[at]! ^ typedLetters, 2 * limit)) continue;
+          if (hasMoreBits(letters[at]! ^ typedLetters, 2 * limit)) continue;
           const key = keys[at]!;
-          if (Math.abs(key.length - typed.length) > limit) continue;
           const typos = isSwap(typed, key) ? Math.min(1, limit) : distance(typed, key);
           if (typos > limit) continue;
-          if (typos < limit) best.clear();
+          if (typos < limit) best = [];
           limit = typos;
-          best.add(key);
+          best.push(key);
         }
       }
-      return [...best];
+      return best;
     },
   };
-}
-
-export function append<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
-  const values = map.get(key);
-  if (values) values.push(value);
-  else map.set(key, [value]);
 }

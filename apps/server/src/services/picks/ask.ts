@@ -15,7 +15,6 @@ import { tasteOf } from "@tracker/recommend/rank/taste";
 import type { Context } from "../../context";
 import { trainAudience } from "./audience";
 import { answerInCloud } from "./cloud";
-import { catalogCorpus } from "./corpus";
 import { lookUps } from "./look-up";
 import { pacerOf } from "./pacer";
 import { poolPage } from "./pool";
@@ -59,7 +58,6 @@ async function localAnswerer(context: Context) {
 /** Gives the function that plays a script of prompts to an engine, as one viewer's conversation. */
 export async function openAsker(context: Context, engine: "local" | "cloud", region: string) {
   await trainAudience(context);
-  await catalogCorpus(context.catalog, { whole: true });
   const answer =
     engine === "local"
       ? await localAnswerer(context)

@@ -1,6 +1,6 @@
 import type { CloudQuestion } from "@tracker/contract/picks-calls";
 import { takeTurn } from "@tracker/recommend/conversation/take-turn";
-import { recommend, seedIdsOf } from "@tracker/recommend/rank/recommend";
+import { MAX_CARDS, recommend } from "@tracker/recommend/rank/recommend";
 import { tasteOf } from "@tracker/recommend/rank/taste";
 
 import type { Context } from "../../context";
@@ -11,18 +11,20 @@ import { operatorModel } from "./language-model";
 /** One turn of the cloud engine. Nothing of the question is stored or logged. */
 export async function answerInCloud(context: Context, question: CloudQuestion) {
   const { conversation, input, history, unwantedIds, region, today } = question;
-  const { index, include, findNames } = await catalogCorpus(context.catalog);
+  const { index, includeIds, findNames, rank } = await catalogCorpus(context.catalog);
   const taste = tasteOf(history, unwantedIds);
-  include(taste.opinions.map(({ titleId }) => titleId));
+  await includeIds(taste.opinions.map(({ titleId }) => titleId));
+  const audience = currentAudience(context);
 
   return takeTurn(conversation, input, {
     year: Number(today.slice(0, 4)),
     model: operatorModel(context),
-    findNames: async (phrases) => findNames(phrases),
-    async recommend(request) {
-      include(seedIdsOf(request.wishes));
-      const audience = currentAudience(context);
-      return recommend({ request, taste, index, region, today, audience });
-    },
+    findNames,
+    recommend: (request) =>
+      rank(
+        request.wishes,
+        () => recommend({ request, taste, index, region, today, audience }),
+        ({ cards }) => cards.length < MAX_CARDS,
+      ),
   });
 }

@@ -8,14 +8,16 @@ import { catalogCorpus } from "./corpus";
 /** Gives the function that scores two titles, by any id that the catalog knows them under. */
 export async function openComparer(context: Context) {
   await trainAudience(context);
-  const { index, include } = await catalogCorpus(context.catalog, { whole: true });
 
-  function entryOf(anyId: string) {
+  function idOf(anyId: string) {
     const id = findTitleHeading(context.catalog, anyId)?.id;
     if (!id) throw new Error(`The catalog has no title ${anyId}.`);
-    include([id]);
-    return index.byId.get(id)!;
+    return id;
   }
-  return (a: string, b: string) =>
-    similarity(index, entryOf(a), entryOf(b), currentAudience(context));
+  return async (first: string, second: string) => {
+    const [a, b] = [idOf(first), idOf(second)];
+    const { index, includeIds } = await catalogCorpus(context.catalog);
+    await includeIds([a, b]);
+    return similarity(index, index.byId.get(a)!, index.byId.get(b)!, currentAudience(context));
+  };
 }

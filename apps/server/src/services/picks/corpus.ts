@@ -1,94 +1,89 @@
-import { foldName, foldText } from "@tracker/contract/fold";
-import { describeTitles, keysNamed, popularKeys } from "@tracker/db/catalog/candidates";
-import { catalogVersion } from "@tracker/db/catalog/marks";
+import type { Wish } from "@tracker/contract/assistant-request";
+import type { TitleType } from "@tracker/contract/titles";
+import { describeTitles, popularKeys } from "@tracker/db/catalog/candidates";
 import { findTitleKey } from "@tracker/db/catalog/titles";
 import type { Db } from "@tracker/db/open";
-import { type Corpus, createCorpus } from "@tracker/recommend/candidates/corpus";
+import { createCorpus } from "@tracker/recommend/candidates/corpus";
 import { toCandidate } from "@tracker/recommend/candidates/to-candidate";
-import { runAtOnce, runInSlices, type Steps } from "@tracker/recommend/slices";
+import { seedIdsOf } from "@tracker/recommend/rank/recommend";
+import { runAtOnce, runInSlices } from "@tracker/recommend/slices";
 
+import { conditionsOf, keysByPeople, keysInPhrases, searchCatalog } from "./long-tail";
 import { pacerOf } from "./pacer";
 import { perCatalog } from "./per-catalog";
 import { readRanked } from "./read-candidates";
 
-/** Of each type. The head answers within seconds, while the rest of a large catalog is indexed. */
-const HEAD_SIZE = 12_000;
-/** Of each type, which bounds memory. Titles past it join when they, or their people, are named. */
-const MOST_INDEXED = 100_000;
-const MOST_NAMED = 300;
-const LONGEST_NAME = 10;
+/** The most popular titles, which are always indexed. The others join when a request needs them. */
+export const HEAD_SIZE: Record<TitleType, number> = { movie: 10_000, show: 2500 };
+/** Bounds memory: past this many titles, or searches, the index starts again from its head. */
+const MOST = { titles: 50_000, searches: 2000 };
+const BATCH = 25;
 
-interface Stage {
-  corpus: Corpus;
-  /** Whether the catalog has titles that this corpus left out. */
-  isPartial: boolean;
-}
-
-function* indexCatalog(db: Db, limit: number): Steps<Stage> {
-  const movies = yield* readRanked(db, popularKeys(db, { type: "movie", limit }));
-  const shows = yield* readRanked(db, popularKeys(db, { type: "show", limit }));
+async function openCorpus(db: Db) {
+  const pacer = pacerOf();
   const corpus = createCorpus();
-  yield* corpus.add(movies.concat(shows));
-  return { corpus, isPartial: Math.max(movies.length, shows.length) === limit };
-}
+  const { index } = corpus;
+  const movies = popularKeys(db, { type: "movie", limit: HEAD_SIZE.movie });
+  const shows = popularKeys(db, { type: "show", limit: HEAD_SIZE.show });
+  const hasTail = movies.length === HEAD_SIZE.movie || shows.length === HEAD_SIZE.show;
+  const held = new Set([...movies, ...shows]);
+  const searches = new Map<string, Promise<void>>();
 
-/** Indexes all that is kept in memory, and gives up once the catalog has moved on. */
-function* indexWhole(db: Db): Steps<Stage | undefined> {
-  const version = catalogVersion(db);
-  const steps = indexCatalog(db, MOST_INDEXED);
-  for (let count = 1; count % 1000 !== 0 || catalogVersion(db) === version; count++) {
-    const step = steps.next();
-    if (step.done) return step.value;
-    yield;
+  function* indexHead() {
+    yield* corpus.add([...(yield* readRanked(db, movies)), ...(yield* readRanked(db, shows))]);
   }
-  return undefined;
-}
+  await runInSlices(indexHead(), pacer);
 
-const stagesOf = perCatalog(async (db) => {
-  const stages = { best: await runInSlices(indexCatalog(db, HEAD_SIZE), pacerOf()) };
-  const grow = async () => {
-    stages.best = (await runInSlices(indexWhole(db), pacerOf())) ?? stages.best;
-  };
-  // Should it fail, as when the database closes under it, the head goes on answering.
-  return Object.assign(stages, { grown: stages.best.isPartial && grow().catch(() => {}) });
-});
-
-/** Every run of words in the phrases, as the catalog folds the names of titles and people. */
-function spansOf(phrases: string[]): string[] {
-  return phrases.flatMap((phrase) => {
-    const words = foldText(phrase).split(" ");
-    return words.flatMap((_, from) =>
-      words
-        .slice(from, from + LONGEST_NAME)
-        .map((__, length) => foldName(words.slice(from, from + length + 1).join(" "))),
-    );
-  });
-}
-
-/** The catalog as the recommender sees it. With `whole`, it waits until all is indexed. */
-export async function catalogCorpus(db: Db, { whole = false } = {}) {
-  const stages = await stagesOf(db);
-  if (whole) await stages.grown;
-  const { corpus, isPartial } = stages.best;
-
-  function include(keys: number[]) {
-    if (keys.length === 0) return;
-    const rank = corpus.index.entries.length;
-    runAtOnce(corpus.add(describeTitles(db, keys).map((title) => toCandidate(title, rank))));
+  /** Each batch is added at once, so that requests in between find the index whole. */
+  function* add(keys: number[]) {
+    const missing = [...new Set(keys)].filter((key) => !held.has(key));
+    for (let from = 0; from < missing.length; from += BATCH) {
+      const titles = describeTitles(db, missing.slice(from, from + BATCH));
+      runAtOnce(corpus.add(titles.map((title) => toCandidate(title, HEAD_SIZE[title.type]))));
+      for (const { key } of titles) held.add(key);
+      yield;
+    }
   }
+
+  async function include(findKeys: () => number[]) {
+    if (hasTail) await runInSlices(add(findKeys()), pacer);
+  }
+
+  const includeIds = (ids: string[]) =>
+    include(() => ids.flatMap((id) => (index.byId.has(id) ? [] : (findTitleKey(db, id) ?? []))));
 
   return {
-    index: corpus.index,
+    index,
+    isFull: () => held.size > MOST.titles || searches.size > MOST.searches,
 
     /** Makes sure that these titles are indexed, if the catalog has them. */
-    include(titleIds: string[]) {
-      const missing = isPartial ? titleIds.filter((id) => !corpus.index.byId.has(id)) : [];
-      include(missing.flatMap((id) => findTitleKey(db, id) ?? []));
+    includeIds,
+
+    async findNames(phrases: string[]) {
+      await include(() => keysInPhrases(db, phrases));
+      return corpus.findNames(phrases);
     },
 
-    findNames(phrases: string[]) {
-      if (isPartial) include(keysNamed(db, spansOf(phrases), MOST_NAMED));
-      return corpus.findNames(phrases);
+    /** Ranks for the wishes and, if that `isThin`, again after searching the whole catalog. */
+    async rank<Result>(wishes: Wish[], rank: () => Result, isThin: (result: Result) => boolean) {
+      await includeIds(seedIdsOf(wishes));
+      const seeds = seedIdsOf(wishes).flatMap((id) => index.byId.get(id)?.title ?? []);
+      await include(() => keysByPeople(db, wishes, seeds));
+      const result = rank();
+      const conditions = hasTail && isThin(result) ? conditionsOf(wishes) : [];
+      if (conditions.length === 0) return result;
+
+      const search = JSON.stringify(conditions);
+      if (!searches.has(search)) {
+        const done = searchCatalog(db, conditions).then((keys) => include(() => keys));
+        searches.set(search, done);
+        done.catch(() => searches.delete(search));
+      }
+      await searches.get(search);
+      return rank();
     },
   };
 }
+
+/** The catalog as the recommender sees it. */
+export const catalogCorpus = perCatalog(openCorpus, (corpus) => corpus.isFull());

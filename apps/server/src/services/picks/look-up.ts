@@ -1,5 +1,5 @@
 import type { Catalog } from "@tracker/recommend/local/local-engine";
-import { seedIdsOf, shortlist } from "@tracker/recommend/rank/recommend";
+import { MAX_CARDS, seedIdsOf, shortlist } from "@tracker/recommend/rank/recommend";
 import { NO_TASTE } from "@tracker/recommend/rank/taste";
 
 import type { Context } from "../../context";
@@ -14,13 +14,15 @@ export const lookUps = (context: Context): Catalog => ({
   names: async ({ phrases }) => (await catalogCorpus(context.catalog)).findNames(phrases),
 
   async lookUp({ wishes, region, today }) {
-    const { index, include } = await catalogCorpus(context.catalog);
-    const seedIds = seedIdsOf(wishes);
-    include(seedIds);
+    const { index, rank } = await catalogCorpus(context.catalog);
     const request = { wishes, excludeIds: [] };
     const audience = currentAudience(context);
-    const best = shortlist({ request, taste: NO_TASTE, index, region, today, audience }, LOOKED_UP);
-    const seeds = seedIds.flatMap((id) => index.byId.get(id) ?? []);
+    const best = await rank(
+      wishes,
+      () => shortlist({ request, taste: NO_TASTE, index, region, today, audience }, LOOKED_UP),
+      ({ length }) => length < MAX_CARDS,
+    );
+    const seeds = seedIdsOf(wishes).flatMap((id) => index.byId.get(id) ?? []);
     return { items: [...seeds, ...best].map(({ title }) => title) };
   },
 });
