@@ -54,7 +54,7 @@ export const SCREENS: Screen[] = [
     shows: "Rewatches",
   },
   { route: "person/[id]", path: "/person/nm0000199", shows: "Filmography", fromServer: true },
-  { route: "buzz", path: "/buzz", shows: "Cinemas report", fromServer: true },
+  { route: "buzz", path: "/buzz", shows: "From the catalog", fromServer: true },
   { route: "discover/[shelf]", path: "/discover/popular", shows: "Inception", fromServer: true },
   { route: "picks/[id]", path: "/assistant", through: /^See all/, shows: "Collateral" },
   { route: "coming-up", path: "/coming-up", shows: "The Long Thaw" },

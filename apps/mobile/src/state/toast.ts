@@ -1,3 +1,4 @@
+import { atom, getDefaultStore } from "jotai";
 import { AccessibilityInfo, Dimensions, type GestureResponderEvent } from "react-native";
 import Toast from "react-native-toast-message";
 
@@ -23,23 +24,25 @@ const fingerIsLow = () =>
   lastTouch.y > Dimensions.get("window").height - TOAST_REACH;
 
 let screensWithField = 0;
-let showing: ToastContent | undefined;
+export const showingToastAtom = atom<ToastContent>();
+const atoms = getDefaultStore();
 
 function present(content: ToastContent) {
   const lingers = content.tone === "error" || content.actions !== undefined;
-  showing = content;
+  atoms.set(showingToastAtom, content);
   Toast.show({
     type: "app",
     props: content,
     position: screensWithField > 0 || fingerIsLow() ? "top" : "bottom",
     visibilityTime: lingers ? 7000 : 4000,
-    onHide: () => (showing = undefined),
+    onHide: () => atoms.set(showingToastAtom, undefined),
   });
 }
 
 /** Moves toasts, the one now showing included, to the top until the returned function is called. */
 export function keepToastsOnTop() {
   screensWithField++;
+  const showing = atoms.get(showingToastAtom);
   if (showing) present(showing);
   return () => void screensWithField--;
 }

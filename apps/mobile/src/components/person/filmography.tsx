@@ -12,6 +12,8 @@ import { Text } from "@/components/ui/text";
 import { trackedTitlesAtom } from "@/state/library/atoms";
 import type { PersonDetail } from "@tracker/contract/people";
 
+import { rolesOf } from "./roles";
+
 type Work = PersonDetail["filmography"];
 
 function FilmographyHeading({ work }: { work: Work }) {
@@ -31,7 +33,7 @@ function FilmographyHeading({ work }: { work: Work }) {
 /** A person's titles under their years, newest first, below `header`. */
 export function Filmography({ work, header }: { work: Work; header: ReactElement }) {
   const { bottom } = useSafeAreaInsets();
-  const rolesVary = new Set(work.flatMap(({ roles }) => roles)).size > 1;
+  const [usualRole] = rolesOf(work);
   return (
     <LongList
       data={work}
@@ -51,7 +53,9 @@ export function Filmography({ work, header }: { work: Work; header: ReactElement
           )}
           <TitleRow
             title={title}
-            caption={rolesVary ? roles.map(roleLabel).join(", ") : undefined}
+            caption={
+              roles.some((role) => role !== usualRole) ? roles.map(roleLabel).join(", ") : undefined
+            }
           />
         </>
       )}

@@ -7,13 +7,7 @@ import { Text } from "@/components/ui/text";
 import type { PersonDetail } from "@tracker/contract/people";
 
 import { FollowButton } from "./follow-button";
-
-/** Their roles, the commonest first. */
-function rolesOf({ filmography }: PersonDetail) {
-  const all = filmography.flatMap(({ roles }) => roles);
-  const times = (role: string) => all.filter((each) => each === role).length;
-  return [...new Set(all)].sort((a, b) => times(b) - times(a));
-}
+import { rolesOf } from "./roles";
 
 export function PersonHeader({ person }: { person: PersonDetail }) {
   return (
@@ -24,7 +18,7 @@ export function PersonHeader({ person }: { person: PersonDetail }) {
           {person.name}
         </Text>
         <Text variant="caps" tone="quiet" className="mb-3 text-center">
-          {rolesOf(person).map(roleLabel).join(" · ")}
+          {rolesOf(person.filmography).map(roleLabel).join(" · ")}
         </Text>
         <FollowButton person={person} />
       </View>

@@ -1,6 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import IconX from "@tabler/icons-react-native/IconX";
-import type { PropsWithChildren, ReactNode } from "react";
+import { createContext, type PropsWithChildren, type ReactNode, use } from "react";
 import { Modal, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -16,10 +16,15 @@ interface Props extends PropsWithChildren {
   onClose: () => void;
   /** Stays below the content, which scrolls. */
   footer?: ReactNode;
+  /** Given on iOS, it hides the sheet, and is called once the sheet has gone. */
+  onGone?: () => void;
 }
 
+/** What every sheet shows above its footer. */
+export const SheetNotice = createContext<ReactNode>(null);
+
 /** A bottom sheet, open while it is mounted. The scrim, Escape and Android's back button close it. */
-export function Sheet({ title, onClose, footer, children }: Props) {
+export function Sheet({ title, onClose, onGone, footer, children }: Props) {
   const { t } = useLingui();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -29,6 +34,8 @@ export function Sheet({ title, onClose, footer, children }: Props) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      visible={!onGone}
+      onDismiss={onGone}
       onRequestClose={onClose}
     >
       <AboveKeyboard>
@@ -53,6 +60,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
                 <IconButton label={t`Close`} icon={IconX} variant="plain" onPress={onClose} />
               </View>
               <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+              {use(SheetNotice)}
               {footer && <View className="gap-2 px-4 pt-3">{footer}</View>}
             </View>
           </Reveal>
