@@ -7,6 +7,15 @@ const field = (page: Page) => page.getByRole("searchbox");
 const selectedTab = (page: Page, name: string) =>
   page.getByRole("tab", { name, exact: true, selected: true });
 
+test("the browser's Back returns to the search that the app was launched on", async ({ page }) => {
+  await page.goto("/search");
+  await page.getByRole("searchbox").fill("collateral");
+  await button(page, /^Collateral, Movie/).click();
+  await expect(button(page, "More actions")).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole("searchbox")).toHaveValue("collateral");
+});
+
 test("asks once the typing pauses, and from two characters", async ({ page }) => {
   const asked = new Set();
   page.on("request", (request) => {

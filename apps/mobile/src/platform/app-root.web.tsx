@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { type PropsWithChildren, useEffect } from "react";
 import { View } from "react-native";
 
@@ -15,11 +16,21 @@ function pressByKey(event: KeyboardEvent) {
   if (!repeat) target.click();
 }
 
+/**
+ * The router records the launch's history entry before its screens have keys, so going Back to it would
+ * rebuild the whole app and lose the viewer's place. Any change of state makes it record the entry again.
+ */
+function rerecordLaunch() {
+  const timer = setTimeout(() => router.setParams({}));
+  return () => clearTimeout(timer);
+}
+
 /** Browsers need neither a gesture root nor a keyboard provider, so the launch skips both libraries. */
 export function AppRoot({ children }: PropsWithChildren) {
   useEffect(() => {
     addEventListener("keydown", pressByKey, true);
     return () => removeEventListener("keydown", pressByKey, true);
   }, []);
+  useEffect(rerecordLaunch, []);
   return <View className="flex-1">{children}</View>;
 }
