@@ -12,6 +12,8 @@ export interface Screen {
   shows: Name;
   /** Its content is the server's, so without a cached copy it can only explain itself. */
   fromServer?: boolean;
+  /** Seen by a moderator. The other screens are seen signed out. */
+  signedIn?: boolean;
   /** Buttons that open a sheet. */
   sheets?: Name[];
 }

@@ -92,6 +92,7 @@ test.each([
 });
 
 test("every screen draws", async () => {
+  await fetch(`${address}/test/community`, { method: "POST" });
   await launch(appLink(""));
   await act(async () => {
     for (const [id, ...actions] of TRACKING) {
