@@ -145,6 +145,12 @@ test("catalog stories tell of premieres, returns and finales, and their pages ke
   });
   await server.load([
     show("<b>Fresh</b>", 2027, [episode(1, 1, "2027-03-12")]),
+    show("Nightly", 2027, [episode(2027, 1, "2027-03-13")]),
+    show("Weekly", 2026, [
+      episode(2026, 1, "2026-01-01"),
+      episode(2027, 1, "2027-01-01"),
+      episode(2027, 2, "2027-03-11"),
+    ]),
     show("Back", 2025, [episode(1, 1, "2025-01-01"), episode(2, 1, "2027-03-14")]),
     {
       ...show("Done", 2027, [episode(1, 1, "2027-02-01"), episode(1, 2, "2027-03-11")]),
@@ -155,13 +161,14 @@ test("catalog stories tell of premieres, returns and finales, and their pages ke
   expect(items.map(({ title }) => title)).toEqual(
     expect.arrayContaining([
       "New series ‘<b>Fresh</b>’ premieres on March 12",
+      "New series ‘Nightly’ premieres on March 13",
       "‘Back’ returns for season 2 on March 14",
       "Season 1 of ‘Done’ wraps up on March 11",
     ]),
   );
-  expect(JSON.stringify(items)).not.toContain("butler");
+  expect(JSON.stringify(items)).not.toMatch(/butler|Weekly/);
 
-  const { url } = items.find(({ kind }) => kind === "premiere")!;
+  const { url } = items.find(({ title }) => title.includes("Fresh"))!;
   server.setClock("2027-03-20T00:00:00Z");
   expect(await (await fetch(url)).text()).toContain("&lt;b&gt;Fresh&lt;/b&gt;");
   expect((await fetch(`${server.url}/api/news/2027-03-10/made-up`)).status).toBe(404);

@@ -60,6 +60,9 @@ function showsAiring(db: Db, { from, to }: Days, pick: typeof min, only?: SQL) {
 
 export type Airing = ReturnType<typeof showsAiring>[number];
 
+/** Seasons may be numbered by year, and then the first has the show's own. */
+export const isFirstSeason = ({ season, title }: Airing) => season === 1 || season === title.year;
+
 /** Each show with the date of its last episode in those days. */
 export const latestAirings = (db: Db, days: Days) => showsAiring(db, days, max);
 

@@ -1,5 +1,5 @@
 import type { ShelfTitle } from "@tracker/contract/shelves";
-import { seasonOpenings } from "@tracker/db/catalog/airings";
+import { isFirstSeason, seasonOpenings } from "@tracker/db/catalog/airings";
 import { unreleasedTitles } from "@tracker/db/catalog/rankings";
 import { addDays } from "@tracker/library/aired";
 
@@ -22,9 +22,9 @@ export const awaitedTitles = daily((catalog, today): ShelfTitle[] => {
   const listed = new Set(releases.map(({ id }) => id));
   const seasons = seasonOpenings(catalog, { from: today, to: addDays(today, 365) })
     .filter(({ title }) => !listed.has(title.id))
-    .map(({ title, date, season }) => ({
-      ...title,
-      arrival: { date, ...(season > 1 && { season }) },
+    .map((airing) => ({
+      ...airing.title,
+      arrival: { date: airing.date, season: isFirstSeason(airing) ? undefined : airing.season },
     }));
   return [...releases, ...seasons].sort((a, b) => (b.popularity ?? 0) - (a.popularity ?? 0));
 });

@@ -1,6 +1,11 @@
 import type { StoryKind } from "@tracker/contract/news";
 import type { TitleSummary } from "@tracker/contract/titles";
-import { type Airing, seasonClosings, seasonOpenings } from "@tracker/db/catalog/airings";
+import {
+  type Airing,
+  isFirstSeason,
+  seasonClosings,
+  seasonOpenings,
+} from "@tracker/db/catalog/airings";
 import { popularOfYear, titlesReleasedOn } from "@tracker/db/catalog/rankings";
 import type { Db } from "@tracker/db/open";
 import { addDays } from "@tracker/library/aired";
@@ -56,10 +61,7 @@ export function findOccasions(catalog: Db, today: string): Occasion[][] {
   return [
     titlesReleasedOn(catalog, days(week.from, 10), 10).map(opening),
     seasonOpenings(catalog, { ...week, to: addDays(today, 30) }).map((airing) =>
-      ofAiring(
-        airing.title.year < yearOf(airing.date) || airing.season > 1 ? "return" : "premiere",
-        airing,
-      ),
+      ofAiring(isFirstSeason(airing) ? "premiere" : "return", airing),
     ),
     seasonClosings(catalog, week).map((airing) => ofAiring("finale", airing)),
     titlesReleasedOn(catalog, thisDayBefore, 10).map((title) => ofTitle("anniversary", title)),

@@ -43,6 +43,8 @@ const episodesOf = (title: TitleDetail, season = 0) =>
 
 /** The last listed episode may only be the last announced, and a season released at once has no finale day. */
 function isFinale(title: TitleDetail, { season = 0, date }: Occasion): boolean {
+  // A season that is numbered by its year runs on, however few episodes are listed ahead.
+  if (season >= title.year && !title.ended) return false;
   const episodes = episodesOf(title, season);
   const usualLength = season > 1 ? episodesOf(title, season - 1).length : 6;
   return episodes[0]?.airDate !== date && (!!title.ended || episodes.length >= usualLength * 0.75);
