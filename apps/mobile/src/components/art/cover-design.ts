@@ -1,5 +1,16 @@
 import type { Ink, Layer, Motif } from "./motif";
-import { balloons, pair, slashes, soundwave, sunburst, tiles, vortex } from "./pattern-motifs";
+import {
+  balloons,
+  blinds,
+  pair,
+  slashes,
+  soundwave,
+  stairs,
+  sunburst,
+  tiles,
+  vortex,
+  windows,
+} from "./pattern-motifs";
 import {
   doorway,
   dunes,
@@ -40,7 +51,7 @@ const NEON: Scheme = [258, 325];
 const BLOOD: Scheme = [215, 4];
 
 const DRAMA: Style = {
-  motifs: [doorway, sea, dunes, spotlight, road, pair, peaks],
+  motifs: [doorway, sea, dunes, spotlight, road, pair, peaks, stairs, windows],
   schemes: [HARBOUR, DUSK, LAGOON, SAND, MOSS, EMBER, MIDNIGHT],
 };
 const MUSIC: Style = { motifs: [soundwave, spotlight], schemes: [NEON, DUSK, ROSE, MIDNIGHT] };
@@ -53,34 +64,47 @@ const FRONTIER: Style = { motifs: [peaks, dunes, road], schemes: [SAND, EMBER, M
 
 const STYLES: Record<string, Style> = {
   Action: {
-    motifs: [slashes, skyline, road, peaks],
+    motifs: [slashes, skyline, road, peaks, stairs],
     schemes: [EMBER, HARBOUR, SAND, BLOOD, LAGOON],
   },
   Adventure: { motifs: [peaks, dunes, sea, pines], schemes: [LAGOON, SAND, HARBOUR, MOSS, DUSK] },
   Animation: FAMILY,
   Comedy: {
-    motifs: [tiles, sunburst, balloons, skyline, tiles],
+    motifs: [tiles, sunburst, balloons, skyline, windows, stairs],
     schemes: [LAGOON, ROSE, HARBOUR, SAND, DUSK, MOSS],
     sunny: true,
   },
   Crime: {
-    motifs: [skyline, spotlight, road, doorway],
+    motifs: [skyline, spotlight, road, doorway, blinds, windows, stairs],
     schemes: [EMBER, HARBOUR, BLOOD, LAGOON, SAND, MOSS],
   },
   Documentary: { motifs: [sea, peaks, tiles, vortex], schemes: [LAGOON, MOSS, HARBOUR, SAND] },
   Family: FAMILY,
-  Fantasy: { motifs: [pines, peaks, doorway], schemes: [DUSK, MOSS, MIDNIGHT, NEON, LAGOON] },
-  Horror: { motifs: [pines, doorway, vortex, slashes], schemes: [BLOOD, EMBER, MOSS, MIDNIGHT] },
+  Fantasy: {
+    motifs: [pines, peaks, doorway, stairs, sea],
+    schemes: [DUSK, MOSS, MIDNIGHT, NEON, LAGOON],
+  },
+  Horror: {
+    motifs: [pines, doorway, vortex, slashes, stairs, blinds],
+    schemes: [BLOOD, EMBER, MOSS, MIDNIGHT],
+  },
   Music: MUSIC,
   Musical: MUSIC,
-  Mystery: { motifs: [vortex, doorway, pines, spotlight], schemes: [MIDNIGHT, LAGOON, DUSK, MOSS] },
-  Romance: { motifs: [pair, sea, dunes], schemes: [ROSE, DUSK, EMBER, HARBOUR], sunny: true },
+  Mystery: {
+    motifs: [vortex, doorway, pines, spotlight, blinds, windows],
+    schemes: [MIDNIGHT, LAGOON, DUSK, MOSS],
+  },
+  Romance: {
+    motifs: [pair, sea, dunes, skyline, windows],
+    schemes: [ROSE, DUSK, EMBER, HARBOUR],
+    sunny: true,
+  },
   "Sci-Fi": {
-    motifs: [planet, planet, vortex, dunes],
+    motifs: [planet, planet, vortex, dunes, skyline, peaks],
     schemes: [MIDNIGHT, NEON, LAGOON, HARBOUR, EMBER],
   },
   Thriller: {
-    motifs: [vortex, slashes, spotlight, road],
+    motifs: [vortex, slashes, spotlight, road, blinds, stairs],
     schemes: [BLOOD, EMBER, MIDNIGHT, LAGOON],
   },
   War: FRONTIER,
@@ -100,10 +124,11 @@ function styleOf({ id, genres = [] }: CoverSubject) {
   // The first genre sets the mood; the second sometimes lends its motif, which varies a shelf.
   const motif = dice.oneOf(dice.oneOf([first, first, second]).motifs);
   const [baseHue, lightHue] = dice.oneOf(first.schemes);
-  const [base, light] = [baseHue + dice.between(-12, 12), lightHue + dice.between(-8, 8)];
+  const [base, light] = [baseHue + dice.between(-18, 18), lightHue + dice.between(-8, 8)];
   const between =
     base + (((light - base + 540) % 360) - 180) * (Math.abs(light - base) % 270 < 90 ? 0.6 : 0.12);
-  const lift = first.sunny ? 12 : 0;
+  // From night to early evening.
+  const lift = Math.round(dice.between(-5, 11)) + (first.sunny ? 8 : 0);
   const palette: Record<Ink | "sky" | "haze", string> = {
     sky: hsl(base, 52, 15 + lift),
     haze: hsl(between, 56, 40 + lift),
@@ -123,7 +148,7 @@ export const coverPalette = (subject: CoverSubject) => styleOf(subject).palette;
 export function designCover(subject: CoverSubject, aspect: number) {
   const { dice, motif, palette, serif } = styleOf(subject);
   const [width, height] = aspect < 1 ? [200, 200 / aspect] : [200 * aspect, 200];
-  const focus = [width * dice.between(0.36, 0.64), height * dice.between(0.3, 0.38)] as const;
+  const focus = [width * dice.between(0.3, 0.7), height * dice.between(0.3, 0.38)] as const;
   const layers: Layer[] = motif({ ...dice, width, height, focus });
   return { width, height, palette, layers, serif };
 }

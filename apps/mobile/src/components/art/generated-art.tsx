@@ -1,5 +1,6 @@
 import { useId } from "react";
-import Svg, { Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
+
+import { Defs, LinearGradient, Path, Rect, Stop, Svg } from "@/platform/svg";
 
 import type { designCover } from "./cover-design";
 

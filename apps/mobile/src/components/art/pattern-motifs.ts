@@ -112,3 +112,61 @@ export const soundwave: Motif = ({ width, focus, between }) => {
     ["glow", bars(34)],
   ];
 };
+
+export const blinds: Motif = ({ width, height, focus: [x, y], between, oneOf }) => {
+  const [drop, pitch] = [oneOf([-1, 1]) * between(0, 110), between(12, 40)];
+  const slats = times((height * 0.56) / pitch, (slat) => {
+    const top = slat * pitch - drop / 2;
+    const foot = top + pitch * 0.55;
+    return polygon([0, top], [width, top + drop], [width, foot + drop], [0, foot]);
+  });
+  return [
+    ["shade", box(0, 0, width, height), 0.7],
+    [oneOf(["glow", "pop"]), slats.join(""), 0.85],
+    ["ground", figure([x + between(-30, 30), y + 150], between(150, 230))],
+  ];
+};
+
+export const stairs: Motif = ({ width, height, focus, between, oneOf }) => {
+  const [steps, rising] = [Math.round(between(6, 10)), oneOf([true, false])];
+  const tread = width / steps;
+  const level = (step: number) => height * (0.2 + (0.5 * (rising ? steps - step : step)) / steps);
+  const flight = (lower: number) =>
+    times(steps, (step) => box(step * tread, level(step) + lower, tread + 0.5, height)).join("");
+  const standing = Math.floor(focus[0] / tread);
+  return [
+    ["glow", disc([focus[0], level(standing) - 24], between(36, 56))],
+    ["pop", flight(0)],
+    ["shade", flight(16)],
+    ["ground", flight(44) + figure([(standing + 0.5) * tread, level(standing)], 48)],
+  ];
+};
+
+export const windows: Motif = ({ width, height, between, oneOf }) => {
+  const columns = Math.round(width / between(40, 68));
+  const pitch = width / columns;
+  const panes = times(columns * Math.ceil((height * 0.6) / (pitch * 1.2)), (pane) => {
+    const [x, y] = [(pane % columns) * pitch, Math.floor(pane / columns) * pitch * 1.2];
+    return {
+      shape: box(x + pitch * 0.18, y + pitch * 0.25, pitch * 0.64, pitch * 0.9),
+      tenant: figure([x + pitch * between(0.38, 0.62), y + pitch * 1.16], pitch * 0.68),
+      ink: oneOf(["glow", "pop", "mid", "mid", "mid"]),
+    };
+  });
+  const lit = (ink: Layer[0]) => panes.filter((pane) => pane.ink === ink);
+  return [
+    ["shade", box(0, 0, width, height)],
+    ...(["mid", "pop", "glow"] as const).map((ink): Layer => [
+      ink,
+      lit(ink)
+        .map(({ shape }) => shape)
+        .join(""),
+    ]),
+    [
+      "ground",
+      lit("glow")
+        .map(({ tenant }) => tenant)
+        .join(""),
+    ],
+  ];
+};

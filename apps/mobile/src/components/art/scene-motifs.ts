@@ -1,24 +1,9 @@
 import type { Canvas, Layer, Motif } from "./motif";
 import { arch, around, box, disc, figure, polygon, times, type Point } from "./paths";
+import { sky, stars } from "./skies";
 
 const land = ({ width, height }: Canvas, outline: Point[]) =>
   polygon([0, height], ...outline, [width, height]);
-
-function sun({ focus, between }: Canvas): Layer[] {
-  const radius = between(26, 46);
-  return [
-    ["glow", disc(focus, radius * 1.45), 0.14],
-    ["glow", disc(focus, radius)],
-  ];
-}
-
-const stars = ({ width, height, between }: Canvas): Layer => [
-  "glow",
-  times(width / 10, () =>
-    disc([between(0, width), between(0, height * 0.6)], between(0.5, 1.4)),
-  ).join(""),
-  0.7,
-];
 
 /** Three bands of scenery, each nearer, lower and darker than the last. */
 const depths = ({ height }: Canvas, draw: (level: number, depth: number) => string): Layer[] =>
@@ -34,7 +19,7 @@ export const peaks: Motif = (canvas) => {
       (step * canvas.width) / steps,
       level - ((step + depth) % 2) * canvas.between(10, 42 - depth * 10) + canvas.between(-6, 6),
     ]);
-  return [...sun(canvas), ...depths(canvas, (level, depth) => land(canvas, ridge(level, depth)))];
+  return [...sky(canvas), ...depths(canvas, (level, depth) => land(canvas, ridge(level, depth)))];
 };
 
 export const dunes: Motif = (canvas) => {
@@ -46,7 +31,7 @@ export const dunes: Motif = (canvas) => {
       return [x, level + Math.sin(phase + x / length) * rise];
     });
   };
-  return [...sun(canvas), ...depths(canvas, (level) => land(canvas, swell(level)))];
+  return [...sky(canvas), ...depths(canvas, (level) => land(canvas, swell(level)))];
 };
 
 export const skyline: Motif = (canvas) => {
@@ -58,7 +43,7 @@ export const skyline: Motif = (canvas) => {
   const windows = times(width / 9, () =>
     box(Math.floor(between(0, width / 6)) * 6, height * between(0.5, 0.66), 2, 3),
   );
-  return [...sun(canvas), ...depths(canvas, towers), ["glow", windows.join(""), 0.8]];
+  return [...sky(canvas), ...depths(canvas, towers), ["glow", windows.join(""), 0.8]];
 };
 
 export const pines: Motif = (canvas) => {
@@ -72,7 +57,7 @@ export const pines: Motif = (canvas) => {
         return polygon([x - half, foot], [x, foot - tall * 0.5], [x + half, foot]);
       }).join("");
     }).join("");
-  return [stars(canvas), ...sun(canvas), ...depths(canvas, trees)];
+  return [...sky(canvas), ...depths(canvas, trees)];
 };
 
 export const sea: Motif = (canvas) => {
@@ -83,22 +68,36 @@ export const sea: Motif = (canvas) => {
     return box(focus[0] - length / 2 + between(-6, 6), horizon + 5 + row * 8, length, 2.4);
   });
   return [
-    ...sun(canvas),
+    ...sky(canvas),
     ["shade", box(0, horizon, width, height)],
     ["glow", glints.join(""), 0.75],
   ];
 };
 
 export const road: Motif = (canvas) => {
-  const { width, height, focus } = canvas;
-  const [x, horizon] = [focus[0], focus[1] + 26];
-  const dashes = times(4, (dash) =>
-    box(x - 0.6 - dash * 0.5, horizon + 4 + dash ** 1.5 * 11, 1.2 + dash, 4 + dash * 4),
+  const { width, height, focus, between, oneOf } = canvas;
+  const [x, horizon, lean] = [focus[0], focus[1] + 26, between(-130, 130)];
+  /** A point across the road from its middle, `near` of the way from the horizon to the foot. */
+  const at = (near: number, across: number): Point => [
+    x + (lean + across) * near,
+    horizon + (height - horizon) * near,
+  ];
+  const dashes = [0.03, 0.1, 0.2, 0.34].map((near) =>
+    polygon(at(near, -5), at(near, 5), at(near * 1.3, 5), at(near * 1.3, -5)),
   );
+  const side = oneOf([-190, 190]);
+  const poles = [0.08, 0.18, 0.36].map((near) => {
+    const [[left, foot], tall] = [at(near, side), near * 380];
+    return (
+      box(left, foot - tall, near * 12, tall) +
+      box(left - near * 34, foot - tall * 0.92, near * 80, near * 8)
+    );
+  });
   return [
-    ...sun(canvas),
+    ...sky(canvas),
     ["mid", box(0, horizon, width, height)],
-    ["ground", polygon([x - 2, horizon], [x + 2, horizon], [x + 170, height], [x - 170, height])],
+    ["ground", polygon([x, horizon], at(1, 150), at(1, -150))],
+    ["ground", poles.join("")],
     ["glow", dashes.join(""), 0.9],
   ];
 };

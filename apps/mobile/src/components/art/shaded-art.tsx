@@ -18,7 +18,7 @@ export function ShadedArt({ overlay, children, ...art }: Props) {
       <Artwork {...art} />
       {overlay}
       <View className="absolute inset-x-0 bottom-0 px-3 pt-12 pb-3">
-        <LinearGradient colors={SHADE} locations={[0, 0.35, 1]} style={StyleSheet.absoluteFill} />
+        <LinearGradient colors={SHADE} locations={[0, 0.25, 1]} style={StyleSheet.absoluteFill} />
         {children}
       </View>
     </View>
