@@ -3,6 +3,8 @@ import { FlatList } from "react-native";
 
 import { GUTTER, useContentWidth } from "@/theme/layout";
 
+import { ShelfArrows } from "./shelf-arrows";
+
 const GAP = 12;
 
 interface Props<Item> {
@@ -17,17 +19,19 @@ export function Shelf<Item>({ items, itemWidth, keyOf, renderItem }: Props<Item>
   const step = itemWidth + GAP;
   const visible = Math.ceil(useContentWidth() / step);
   return (
-    <FlatList
-      horizontal
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={({ item }) => renderItem(item)}
-      initialNumToRender={visible}
-      maxToRenderPerBatch={2}
-      windowSize={3}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: GUTTER, gap: GAP }}
-    />
+    <ShelfArrows>
+      <FlatList
+        horizontal
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => renderItem(item)}
+        initialNumToRender={visible}
+        maxToRenderPerBatch={2}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: GUTTER, gap: GAP }}
+      />
+    </ShelfArrows>
   );
 }

@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 
 import { haptics } from "@/platform/haptics";
@@ -19,9 +19,16 @@ interface Props<Tab> {
 /** A screen's own tabs, underlined. They scroll sideways where they do not fit. */
 export function TabStrip<Tab extends string>({ tabs, selected, onSelect }: Props<Tab>) {
   const strip = useRef<ScrollView>(null);
-  const [starts, setStarts] = useState<Partial<Record<Tab, number>>>({});
-  const start = starts[selected] ?? 0;
-  useEffect(() => strip.current?.scrollTo({ x: Math.max(0, start - PEEK) }), [start]);
+  const row = useRef<View>(null);
+  const selectedTab = useRef<View>(null);
+  // Asked anew each time: a browser reports a tab's change of size, and not that it has moved.
+  function showSelected() {
+    if (!row.current) return;
+    selectedTab.current?.measureLayout(row.current, (start) =>
+      strip.current?.scrollTo({ x: Math.max(0, start - PEEK) }),
+    );
+  }
+  useEffect(showSelected, [selected]);
   return (
     <View className="border-b border-divider">
       <ScrollView
@@ -30,15 +37,13 @@ export function TabStrip<Tab extends string>({ tabs, selected, onSelect }: Props
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >
-        <View role="tablist" className="flex-row gap-5 px-4">
+        <View ref={row} onLayout={showSelected} role="tablist" className="flex-row gap-5 px-4">
           {tabs.map(({ tab, label, count }) => (
             <Pressable
               key={tab}
               role="tab"
               aria-selected={tab === selected}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setStarts((known) => ({ ...known, [tab]: layout.x }))
-              }
+              ref={tab === selected ? selectedTab : undefined}
               onPress={() => {
                 haptics.light();
                 onSelect(tab);
