@@ -145,6 +145,39 @@ test("a failing section retries alone, in its own space", async ({ page, server 
   expect((await buzz.boundingBox())?.height).toBe(height);
 });
 
+test("the shelves that share a request say once that it failed", async ({ page, server }) => {
+  await server.setFault("/api/shelves", 500);
+  await page.goto("/");
+  await expect(button(page, "Customize Home")).toBeVisible();
+  await expect(button(page, "Try again")).toHaveCount(1);
+  await server.setFault("/api/shelves", null);
+  await button(section(page, "Trending"), "Try again").click();
+  await expect(addButtons(section(page, "Popular shows")).first()).toBeVisible();
+});
+
+test("Buzz opened by its link is there later without the server", async ({ page, server }) => {
+  await page.goto("/buzz");
+  await expect(stories(page).first()).toContainText("Cinemas report a busy weekend");
+  // The cache is written at most once a second.
+  await page.waitForTimeout(2500);
+  await server.setFault("/api", 500);
+  await page.reload();
+  await expect(stories(page).first()).toContainText("Cinemas report a busy weekend");
+});
+
+test("in a wide window a mouse moves a shelf with arrows", async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto("/");
+  const trending = section(page, "Trending");
+  const first = addButtons(trending).first();
+  await first.hover();
+  await expect(button(trending, "Scroll back")).toHaveCount(0);
+  await button(trending, "Scroll on").click();
+  await expect(first).not.toBeInViewport();
+  await button(trending, "Scroll back").click();
+  await expect(first).toBeInViewport();
+});
+
 test("pulling down refreshes Home", async ({ page, server }) => {
   await page.goto("/");
   await expect(section(page, "Upcoming")).toContainText("Mar 19");

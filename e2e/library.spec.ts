@@ -197,3 +197,8 @@ test("a half-typed note survives a restart, and one that is too long is refused 
   await button(page, "Save note").click();
   await expect(button(page, "Add a note")).toBeVisible();
 });
+
+test("a link to a far tab brings that tab into view", async ({ page }) => {
+  await page.goto("/library?tab=lists");
+  await expect(page.getByRole("tab", { name: /^Custom Lists/ })).toBeInViewport({ ratio: 1 });
+});

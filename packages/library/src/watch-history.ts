@@ -19,8 +19,8 @@ const latestFirst = ({ view: a, watch: x }: HistoryEntry, { view: b, watch: y }:
   (y.season ?? 0) - (x.season ?? 0) ||
   (y.number ?? 0) - (x.number ?? 0);
 
-/** Every watch by day, newest first, with the undated ones last. */
-export function historyOf(library: readonly TrackedTitle[]): HistoryDay[] {
+/** The latest `most` watches by day, newest first, with the undated ones last. */
+export function historyOf(library: readonly TrackedTitle[], most = Infinity): HistoryDay[] {
   const byDay = new Map<number, HistoryEntry[]>();
   const dayOf = dayCounter();
   for (const view of library)
@@ -30,10 +30,13 @@ export function historyOf(library: readonly TrackedTitle[]): HistoryDay[] {
       if (entries) entries.push({ view, watch });
       else byDay.set(day, [{ view, watch }]);
     }
-  return [...byDay]
-    .sort(([a], [b]) => b - a)
-    .map(([day, entries]) => ({
-      date: day === -Infinity ? undefined : dateOfDay(day),
-      entries: entries.sort(latestFirst),
-    }));
+  const days: HistoryDay[] = [];
+  let room = most;
+  for (const [day, all] of [...byDay].sort(([a], [b]) => b - a)) {
+    if (room <= 0) break;
+    const entries = all.sort(latestFirst).slice(0, room);
+    days.push({ date: day === -Infinity ? undefined : dateOfDay(day), entries });
+    room -= entries.length;
+  }
+  return days;
 }

@@ -173,8 +173,8 @@ test("case 15: undated episodes raise the totals and no year's recap", async () 
 
 test("history lists days newest first and undated watches last, and follows a changed date", async () => {
   const viewer = await smallHistory();
-  const days = () =>
-    historyOf(viewer.titles()).map(({ date, entries }) => [
+  const days = (most?: number) =>
+    historyOf(viewer.titles(), most).map(({ date, entries }) => [
       date,
       entries.map(({ view, watch }) => view.id + (watch.number ?? "")).join(" "),
     ]);
@@ -184,6 +184,10 @@ test("history lists days newest first and undated watches last, and follows a ch
     ["2025-12-28", "harbor1"],
     ["2025-12-27", "moon heist"],
     [undefined, "reel"],
+  ]);
+  expect(days(3)).toEqual([
+    ["2026-01-02", "harbor1 heist"],
+    ["2026-01-01", "harbor3"],
   ]);
   await viewer.change(moon, changeWatchDate(viewer.title("moon").watches[0].key, null));
   expect(days().slice(-2)).toEqual([

@@ -30,7 +30,7 @@ export default function ComingUpRoute() {
           data={arrivals}
           keyExtractor={arrivalKey}
           renderItem={({ item, index }) => (
-            <ArrivalRow arrival={item} previous={arrivals[index - 1]} />
+            <ArrivalRow arrival={item} previous={arrivals[index - 1]} headingLevel={2} />
           )}
           contentContainerStyle={{ paddingTop: 8, paddingBottom: bottom + 32 }}
         />

@@ -67,6 +67,7 @@ export function BuzzList({ forYou, refresh }: { forYou: boolean; refresh: Refres
     <LongList
       key={String(forYou)}
       data={stories}
+      rowHeight={170}
       keyExtractor={({ id }) => id}
       getItemType={(_, index) => (index === 0 ? "lead" : "row")}
       renderItem={({ item, index }) =>

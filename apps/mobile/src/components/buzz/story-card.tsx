@@ -1,16 +1,21 @@
+import { useLingui } from "@lingui/react/macro";
+import IconArrowUpRight from "@tabler/icons-react-native/IconArrowUpRight";
 import { View } from "react-native";
 
 import { ShadedArt } from "@/components/art/shaded-art";
 import { Card } from "@/components/ui/card";
+import { Chip } from "@/components/ui/chip";
 import { Bone } from "@/components/ui/skeleton";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
+import { useTextScale } from "@/platform/text-scale";
 import type { Story } from "@tracker/contract/news";
 
 import { Byline, StoryFoot, Veil } from "./story-parts";
 import { useStoryView } from "./use-story-view";
 
-const PICTURE_HEIGHT = 216;
+/** The headline lies on the picture, which therefore grows with the text. */
+const usePictureHeight = () => 216 + (useTextScale() - 1) * 140;
 
 /** Two lines high whatever it holds, so that cards and their skeleton are one height at any text size. */
 function Summary({ text }: { text?: string }) {
@@ -25,7 +30,9 @@ function Summary({ text }: { text?: string }) {
 }
 
 export function StoryCard({ story, width }: { story: Story; width: number }) {
+  const { t } = useLingui();
   const view = useStoryView(story);
+  const height = usePictureHeight();
   return (
     <Card testID="story" style={{ width }}>
       <Tappable label={view.label} onPress={view.onPress} onLongPress={view.openMenu}>
@@ -33,7 +40,7 @@ export function StoryCard({ story, width }: { story: Story; width: number }) {
           subject={view.subject}
           imageUrl={view.imageUrl}
           width={width}
-          height={PICTURE_HEIGHT}
+          height={height}
           overlay={<Veil view={view} className="pt-12" />}
         >
           <Byline view={view} />
@@ -49,7 +56,14 @@ export function StoryCard({ story, width }: { story: Story; width: number }) {
         <Summary text={view.summary} />
       </Tappable>
       <View className="py-1 pl-3">
-        <StoryFoot view={view} chips={width > 400 ? 2 : 1} />
+        <StoryFoot view={view} chips={width > 400 ? 2 : 1}>
+          <Chip
+            label={t`Read the story`}
+            icon={IconArrowUpRight}
+            onPress={view.onPress}
+            className="shrink"
+          />
+        </StoryFoot>
       </View>
     </Card>
   );
@@ -58,7 +72,7 @@ export function StoryCard({ story, width }: { story: Story; width: number }) {
 export function StoryCardBones({ width }: { width: number }) {
   return (
     <Card style={{ width }}>
-      <Bone style={{ height: PICTURE_HEIGHT }} />
+      <Bone style={{ height: usePictureHeight() }} />
       <Summary />
       <View className="h-13" />
     </Card>

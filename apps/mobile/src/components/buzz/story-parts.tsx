@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import IconDots from "@tabler/icons-react-native/IconDots";
 import IconEyeOff from "@tabler/icons-react-native/IconEyeOff";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Chip } from "@/components/ui/chip";
@@ -18,7 +19,7 @@ export function Byline({ view }: { view: StoryView }) {
       <Text variant="badge" tone={tone} numberOfLines={1} className="shrink">
         {view.source}
       </Text>
-      <Text variant="badge" tone={tone}>{`· ${view.age}`}</Text>
+      <Text variant="badge" tone={tone} className="shrink-0">{`· ${view.age}`}</Text>
     </View>
   );
 }
@@ -33,8 +34,15 @@ export function Veil({ view, className }: { view: StoryView; className: string }
   );
 }
 
+interface FootProps {
+  view: StoryView;
+  chips: number;
+  /** In place of the chips of a story that names nothing in the catalog. */
+  children?: ReactNode;
+}
+
 /** Chips for what the story is about, and the button of its menu, which lists them all. */
-export function StoryFoot({ view, chips }: { view: StoryView; chips: number }) {
+export function StoryFoot({ view, chips, children }: FootProps) {
   const { t } = useLingui();
   const { headline, links, openMenu } = view;
   return (
@@ -43,6 +51,7 @@ export function StoryFoot({ view, chips }: { view: StoryView; chips: number }) {
         {links.slice(0, chips).map(({ id, ...link }) => (
           <Chip key={id} {...link} className="shrink" />
         ))}
+        {links.length === 0 && children}
       </View>
       {openMenu && (
         <IconButton label={t`More: ${headline}`} icon={IconDots} tone="quiet" onPress={openMenu} />

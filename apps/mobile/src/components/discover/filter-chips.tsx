@@ -23,7 +23,7 @@ export function FilterChips({ filter, genres }: { filter: Filter; genres: string
   // The chosen genre leads, so that it is in view even when a link chose it.
   const offered = [...new Set([filter.genre ?? [], genres].flat())];
   return (
-    <View className="pb-2">
+    <View>
       <ChipStrip role="radiogroup">
         {types.map(({ type, label }) => (
           <Chip

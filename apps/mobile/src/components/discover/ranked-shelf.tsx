@@ -43,7 +43,10 @@ export function RankedShelf({ ranking, filter }: { ranking: Ranking; filter: Fil
       />
     );
 
-  const titles = query.isPlaceholderData ? undefined : pages?.flatMap(({ items }) => items);
+  const fetched = query.isPlaceholderData ? undefined : pages?.flatMap(({ items }) => items);
+  // Home holds the start of the whole shelf, which shows while the rest is on its way.
+  const isWhole = ranking !== "popular" && !filter.type && !filter.genre;
+  const titles = fetched ?? (isWhole ? homePart : undefined);
   return (
     <>
       <FilterChips filter={filter} genres={pages?.[0]?.genres ?? []} />

@@ -1,21 +1,19 @@
 import { useLingui } from "@lingui/react/macro";
 import IconMovieOff from "@tabler/icons-react-native/IconMovieOff";
 import { useAtomValue } from "jotai";
-import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { TitleCard, titleCardHeight } from "@/components/title/title-card";
+import { GridPlace, useCardGrid } from "@/components/title/card-grid";
+import { TitleCard } from "@/components/title/title-card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { LongList } from "@/components/ui/long-list";
 import { Bone, Skeleton } from "@/components/ui/skeleton";
 import { todayAtom } from "@/state/clock";
-import { GUTTER, useContentWidth } from "@/theme/layout";
 import type { ShelfTitle } from "@tracker/contract/shelves";
 
 import { shelfCaption } from "./caption";
 import { type Filter, setFilter } from "./filter-chips";
 import { type Pages, PagingFoot } from "./paging-foot";
-
-const GAP = 8;
 
 function NoTitles({ filter }: { filter: Filter }) {
   const { t } = useLingui();
@@ -44,15 +42,14 @@ interface Props {
 
 export function TitleGrid({ titles, filter, pages }: Props) {
   const today = useAtomValue(todayAtom);
-  const room = useContentWidth() - 2 * GUTTER + GAP;
-  const columns = Math.max(3, Math.floor(room / 136));
-  const width = Math.floor(room / columns) - GAP;
+  const { columns, cardWidth: width, rowHeight } = useCardGrid();
+  const { bottom } = useSafeAreaInsets();
 
   if (!titles)
     return (
-      <Skeleton className="flex-row flex-wrap gap-x-2 gap-y-15 px-4">
+      <Skeleton className="flex-row flex-wrap gap-x-2 gap-y-15 px-4 pt-2">
         {Array.from({ length: columns * 3 }, (_, place) => (
-          <Bone key={place} style={{ width, height: width * 1.5 }} />
+          <Bone key={place} style={{ width: Math.floor(width), height: width * 1.5 }} />
         ))}
       </Skeleton>
     );
@@ -60,15 +57,15 @@ export function TitleGrid({ titles, filter, pages }: Props) {
     <LongList
       key={`${filter.type} ${filter.genre}`}
       data={titles}
-      rowHeight={titleCardHeight(width)}
+      rowHeight={rowHeight}
       numColumns={columns}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <View className="items-center pb-4">
+      renderItem={({ item, index }) => (
+        <GridPlace index={index}>
           <TitleCard title={item} width={width} caption={shelfCaption(item, today)} />
-        </View>
+        </GridPlace>
       )}
-      contentContainerStyle={{ paddingHorizontal: GUTTER - GAP / 2 }}
+      contentContainerStyle={{ paddingBottom: bottom }}
       onEndReached={() => pages?.hasNextPage && !pages.isFetchingNextPage && pages.fetchNextPage()}
       ListEmptyComponent={<NoTitles filter={filter} />}
       ListFooterComponent={<PagingFoot pages={pages} />}

@@ -1,5 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import IconHistory from "@tabler/icons-react-native/IconHistory";
+import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useDeferredValue, useState } from "react";
 import { View } from "react-native";
@@ -24,16 +25,6 @@ const ROWS_AT_A_TIME = 400;
 
 type Line = HistoryDay | HistoryEntry;
 
-function firstLines(days: readonly HistoryDay[], count: number) {
-  const lines: Line[] = [];
-  for (const day of days) {
-    if (lines.length >= count) break;
-    lines.push(day);
-    for (const entry of day.entries.slice(0, count)) lines.push(entry);
-  }
-  return lines.slice(0, count);
-}
-
 const keyOf = (line: Line) =>
   "watch" in line ? `${line.view.id}/${line.watch.key}` : (line.date ?? "undated");
 
@@ -57,8 +48,9 @@ export function HistoryList({ titleId }: { titleId?: string }) {
   const titles = useFocusedAtom(trackedTitlesAtom);
   const days = historyOf(
     titleId ? titles.filter(({ id }) => id === titleId) : filterItems(titles, { text }),
+    count,
   );
-  const lines = firstLines(days, count);
+  const lines = days.flatMap((day): Line[] => [day, ...day.entries]);
   return (
     <>
       {!titleId && (lines.length > 0 || typed !== "") && (
@@ -69,13 +61,14 @@ export function HistoryList({ titleId }: { titleId?: string }) {
       <LongList
         key={text}
         data={lines}
-        rowHeight={60}
         keyExtractor={keyOf}
         getItemType={(line) => ("watch" in line ? "watch" : "day")}
         renderItem={({ item }) =>
           "watch" in item ? <HistoryRow {...item} /> : <DayHeading {...item} />
         }
-        onEndReached={() => lines.length === count && setCount(count + ROWS_AT_A_TIME)}
+        onEndReached={() =>
+          lines.length - days.length === count && setCount(count + ROWS_AT_A_TIME)
+        }
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom: bottom + 24 }}
         ListEmptyComponent={
@@ -86,6 +79,11 @@ export function HistoryList({ titleId }: { titleId?: string }) {
               text
                 ? t`You haven't watched a title with that name.`
                 : t`What you mark watched is listed here by day.`
+            }
+            action={
+              text
+                ? { label: t`Show everything`, onPress: () => setTyped("") }
+                : { label: t`See what's ready to watch`, onPress: () => router.dismissTo("/ready") }
             }
           />
         }

@@ -3,14 +3,11 @@ import { View } from "react-native";
 
 import { coverPalette } from "@/components/art/cover-design";
 import { ShadedArt } from "@/components/art/shaded-art";
-import { StatusDisc } from "@/components/title/status-disc";
-import { spokenTitle, typeAndYear } from "@/components/title/wording";
+import { TitleTile } from "@/components/title/title-tile";
+import { typeAndYear } from "@/components/title/wording";
 import { Bone, Skeleton } from "@/components/ui/skeleton";
-import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { useTrackedTitle } from "@/state/library/hooks";
-import { showTitleMenu } from "@/state/library/title-menu";
-import { openTitle } from "@/state/open-title";
 import { GUTTER, useContentWidth } from "@/theme/layout";
 import type { FeaturedTitle } from "@tracker/contract/shelves";
 import { formatDuration } from "@tracker/i18n/format";
@@ -21,7 +18,6 @@ export function Featured({ title }: { title: FeaturedTitle }) {
   const { t } = useLingui();
   const width = useContentWidth() - 2 * GUTTER;
   const tracked = useTrackedTitle(title.id);
-  const openMenu = () => showTitleMenu(title);
   const facts = [
     typeAndYear(title),
     title.genres[0],
@@ -29,13 +25,14 @@ export function Featured({ title }: { title: FeaturedTitle }) {
     title.score && `★ ${title.score.toFixed(1)}`,
   ];
   return (
-    <View role="region" aria-label={t`Featured today`} className="mx-4">
-      <Tappable
-        label={spokenTitle(title, tracked)}
-        onPress={() => openTitle(title)}
-        onLongPress={openMenu}
-        className="overflow-hidden rounded-2xl"
-      >
+    <TitleTile
+      title={title}
+      tracked={tracked}
+      role="region"
+      aria-label={t`Featured today`}
+      className="mx-4"
+    >
+      <View className="overflow-hidden rounded-2xl">
         <ShadedArt
           subject={title}
           imageUrl={title.backdropUrl ?? title.posterUrl}
@@ -60,15 +57,8 @@ export function Featured({ title }: { title: FeaturedTitle }) {
           </View>
         </ShadedArt>
         <View className="absolute inset-0 rounded-2xl border border-divider" />
-      </Tappable>
-      <StatusDisc
-        title={title}
-        tracked={tracked}
-        variant="glass"
-        onOpenMenu={openMenu}
-        className="absolute top-1.5 right-1.5"
-      />
-    </View>
+      </View>
+    </TitleTile>
   );
 }
 

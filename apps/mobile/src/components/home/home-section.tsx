@@ -5,7 +5,7 @@ import { BuzzShelf } from "@/components/buzz/buzz-shelf";
 import { ComingUp } from "@/components/queue/coming-up";
 import { UpNextShelf } from "@/components/queue/up-next-shelf";
 import { type Discovery, PERSONAL_FROM } from "@/state/home/discovery";
-import type { SectionId } from "@/state/home/layout";
+import { type SectionId, shownSectionsAtom } from "@/state/home/layout";
 import { visitAtom } from "@/state/home/visit";
 
 import { Featured, FeaturedSkeleton } from "./featured";
@@ -22,10 +22,13 @@ const GRIDS = {
   services: "/discover/services",
 };
 
+const HELD_PLACES = new Set<SectionId>(["trending", "upcoming", "popularShows"]);
+
 /** A section that nearly always has titles holds its place while it loads. The others come when they have some. */
 export function HomeSection({ id, discovery }: { id: SectionId; discovery: Discovery }) {
   const { t } = useLingui();
   const trackedCount = useAtomValue(visitAtom)?.tracked.size;
+  const sections = useAtomValue(shownSectionsAtom);
   const { shelves, catalogFailure, personalFailure, spotlightGenre: genre } = discovery;
   const isNewcomer = trackedCount !== undefined && trackedCount < PERSONAL_FROM;
 
@@ -47,6 +50,8 @@ export function HomeSection({ id, discovery }: { id: SectionId; discovery: Disco
     case "trending":
     case "upcoming":
     case "popularShows":
+      // They share a request, so the first of them says for all that it failed.
+      if (catalogFailure && id !== sections.find((each) => HELD_PLACES.has(each))) return null;
       return (
         <ShelfSection id={id} titles={shelves?.[id]} failure={catalogFailure} seeAll={GRIDS[id]} />
       );

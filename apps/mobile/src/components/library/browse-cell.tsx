@@ -1,15 +1,13 @@
 import { View } from "react-native";
 
+import { GridPlace, useCardGrid } from "@/components/title/card-grid";
 import { TitleCard } from "@/components/title/title-card";
 import { TitleRow } from "@/components/title/title-row";
 import { Button } from "@/components/ui/button";
 import { useTextWidth } from "@/hooks/use-text-width";
 import type { Command } from "@/state/library/command";
-import { GUTTER, useContentWidth } from "@/theme/layout";
 import type { BrowseItem } from "@tracker/library/browse";
 
-const GAP = 8;
-const NARROWEST_CARD = 130;
 /** With less room than this, a row's button goes below it. */
 const NARROWEST_ROW = 208;
 
@@ -25,14 +23,6 @@ export interface ItemDetails {
 interface Props {
   item: BrowseItem;
   details: ItemDetails;
-}
-
-/** Three columns on most phones, two on the narrowest, and more where there is room. */
-export function useGrid() {
-  const width = useContentWidth();
-  const columns = Math.max(width < 360 ? 2 : 3, Math.floor((width - 2 * GUTTER) / NARROWEST_CARD));
-  const cardWidth = (width - 2 * GUTTER - GAP * (columns - 1)) / columns;
-  return { columns, cardWidth, cellWidth: width / columns };
 }
 
 function ActionButton(props: { action: Command; name: string; className: string }) {
@@ -67,15 +57,13 @@ export function RowCell({ item: { title, rating }, details }: Props) {
   );
 }
 
-export function GridCell({ item: { title }, details, column }: Props & { column: number }) {
+export function GridCell({ item: { title }, details, index }: Props & { index: number }) {
   const { standing, action, menuExtras } = details;
-  const { cardWidth, cellWidth } = useGrid();
-  // The list cuts its whole width into equal cells, so each card moves to where gutters and gaps put it.
-  const marginStart = GUTTER + column * (cardWidth + GAP - cellWidth);
+  const { cardWidth } = useCardGrid();
   return (
-    <View className="py-2" style={{ width: cardWidth, marginStart }}>
+    <GridPlace index={index}>
       <TitleCard title={title} width={cardWidth} caption={standing?.[0]} menuExtras={menuExtras} />
       {action && <ActionButton action={action} name={title.name} className="mt-2" />}
-    </View>
+    </GridPlace>
   );
 }

@@ -8,7 +8,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ScreenScroll } from "@/components/shell/screen";
-import { titleCardHeight } from "@/components/title/title-card";
+import { useCardGrid } from "@/components/title/card-grid";
 import { ChipStrip } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
@@ -22,7 +22,7 @@ import {
   sortItems,
 } from "@tracker/library/browse";
 
-import { GridCell, type ItemDetails, RowCell, useGrid } from "./browse-cell";
+import { GridCell, type ItemDetails, RowCell } from "./browse-cell";
 import { FilterChips } from "./filter-chips";
 import { NameFilter } from "./name-filter";
 import { naturalSort, SortButton } from "./sort-button";
@@ -48,7 +48,7 @@ export function TitleBrowser<Item extends BrowseItem>(props: Props<Item>) {
   const { items, filterKey, sortKey, firstSort, detailsOf, header, empty } = props;
   const { t } = useLingui();
   const insets = useSafeAreaInsets();
-  const grid = useGrid();
+  const grid = useCardGrid();
   const [layout, setLayout] = useAtom(layoutAtom);
   const [filters, setFilters] = useAtom(filtersAtom);
   const [sorts, setSorts] = useAtom(sortsAtom);
@@ -71,12 +71,12 @@ export function TitleBrowser<Item extends BrowseItem>(props: Props<Item>) {
     <LongList
       testID="title-browser"
       data={shown}
-      rowHeight={asGrid ? titleCardHeight(grid.cardWidth) : undefined}
+      rowHeight={asGrid ? grid.rowHeight : undefined}
       numColumns={asGrid ? grid.columns : 1}
       keyExtractor={({ title }) => title.id}
       renderItem={({ item, index }) =>
         asGrid ? (
-          <GridCell item={item} details={detailsOf(item)} column={index % grid.columns} />
+          <GridCell item={item} details={detailsOf(item)} index={index} />
         ) : (
           <RowCell item={item} details={detailsOf(item)} />
         )

@@ -2,12 +2,10 @@ import { plural, t } from "@lingui/core/macro";
 import { useAtomValue } from "jotai";
 import { View } from "react-native";
 
-import { Cover } from "@/components/art/cover";
-import { Tappable } from "@/components/ui/tappable";
+import { CoverRow } from "@/components/title/cover-row";
 import { Text } from "@/components/ui/text";
 import { todayAtom } from "@/state/clock";
 import { showTitleMenu } from "@/state/library/title-menu";
-import { openTitle } from "@/state/open-title";
 import { regionAtom } from "@/state/region";
 import { formatDay, formatEpisodeCode, formatInstant } from "@tracker/i18n/format";
 import { addDays, isFullDate } from "@tracker/library/aired";
@@ -34,8 +32,14 @@ function whatArrives({ episodes }: Arrival) {
   return plural(episodes.length, { other: `# episodes from ${code}` });
 }
 
+interface Props {
+  arrival: Arrival;
+  previous?: Arrival;
+  headingLevel: number;
+}
+
 /** One title on one day, under the day's heading if it is that day's first. */
-export function ArrivalRow({ arrival, previous }: { arrival: Arrival; previous?: Arrival }) {
+export function ArrivalRow({ arrival, previous, headingLevel }: Props) {
   const today = useAtomValue(todayAtom);
   const region = useAtomValue(regionAtom);
   const { day, item, episodes } = arrival;
@@ -48,40 +52,33 @@ export function ArrivalRow({ arrival, previous }: { arrival: Arrival; previous?:
     providersOf(item, region)[0],
   );
   return (
-    <View className="px-4">
+    <View>
       {day !== previous?.day && (
         <Text
           role="heading"
-          aria-level={3}
+          aria-level={headingLevel}
           variant="caps"
           tone={day === today ? "accent" : "quiet"}
-          className={previous ? "pt-4 pb-1" : "pb-1"}
+          className={previous ? "px-4 pt-3" : "px-4"}
         >
           {when}
         </Text>
       )}
-      <Tappable
+      <CoverRow
+        title={title}
         label={[title.name, what, when, facts].filter(Boolean).join(", ")}
-        onPress={() => openTitle(title)}
         onLongPress={() => showTitleMenu(title)}
-        className="flex-row items-center gap-3 py-1.5"
+        end={milestone && <HighlightBadges highlights={[milestone]} />}
       >
-        <Cover title={title} width={44} />
-        <View className="flex-1">
-          <Text variant="row" numberOfLines={2}>
-            {title.name}
+        <Text tone="quiet" numberOfLines={1}>
+          {what}
+        </Text>
+        {!!facts && (
+          <Text variant="meta" tone="quiet" numberOfLines={1}>
+            {facts}
           </Text>
-          <Text tone="quiet" numberOfLines={1}>
-            {what}
-          </Text>
-          {!!facts && (
-            <Text variant="meta" tone="quiet" numberOfLines={1}>
-              {facts}
-            </Text>
-          )}
-        </View>
-        {milestone && <HighlightBadges highlights={[milestone]} />}
-      </Tappable>
+        )}
+      </CoverRow>
     </View>
   );
 }

@@ -27,7 +27,12 @@ export function ComingUp({ days, most = 8 }: { days?: number; most?: number }) {
         onSeeAll={all.length > arrivals.length ? () => router.push("/coming-up") : undefined}
       />
       {arrivals.map((arrival, index) => (
-        <ArrivalRow key={arrivalKey(arrival)} arrival={arrival} previous={arrivals[index - 1]} />
+        <ArrivalRow
+          key={arrivalKey(arrival)}
+          arrival={arrival}
+          previous={arrivals[index - 1]}
+          headingLevel={3}
+        />
       ))}
     </View>
   );

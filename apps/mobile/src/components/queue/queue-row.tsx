@@ -8,7 +8,9 @@ import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
+import { useTextScale } from "@/platform/text-scale";
 import { useTrackedTitle } from "@/state/library/hooks";
+import { useContentWidth } from "@/theme/layout";
 import type { TrackedTitle } from "@tracker/library/title-view";
 
 import { MarkButton } from "./mark-button";
@@ -17,12 +19,15 @@ import { SwipeRow } from "./swipe-row";
 import { useQueueItem } from "./use-queue-item";
 
 const ROW_COVER_WIDTH = 64;
+/** With less width than this for each unit of text size, the words need the cover's room. */
+const NARROWEST_WITH_COVER = 280;
 
 function Row({ item, hold }: { item: TrackedTitle; hold: () => void }) {
   const { t } = useLingui();
   const { words, mark, tappable } = useQueueItem(item, hold);
   const { title, progress } = item;
   const { name } = title;
+  const hasCover = useContentWidth() / useTextScale() >= NARROWEST_WITH_COVER;
   return (
     <SwipeRow onSwipeRight={mark} onSwipeLeft={tappable.onLongPress}>
       <View
@@ -32,7 +37,7 @@ function Row({ item, hold }: { item: TrackedTitle; hold: () => void }) {
         )}
       >
         <Tappable {...tappable} className="flex-1 flex-row items-center gap-3 py-2.5 pl-2.5">
-          <Cover title={title} width={ROW_COVER_WIDTH} />
+          {hasCover && <Cover title={title} width={ROW_COVER_WIDTH} />}
           <View className="flex-1 gap-0.5">
             <Text variant="row" numberOfLines={2}>
               {name}

@@ -13,7 +13,7 @@ export const highlightLabel = (highlight: Highlight) =>
   ({ new: t`New`, premiere: t`Premiere`, finale: t`Finale` })[highlight];
 
 /** Past this many hours, minutes are noise. */
-const MANY_HOURS = 100;
+const MANY_HOURS = 10;
 
 export function timeLeft(minutes: number) {
   const hours = formatNumber(Math.round(minutes / 60));

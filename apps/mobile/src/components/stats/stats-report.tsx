@@ -1,6 +1,7 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import IconCalendarStats from "@tabler/icons-react-native/IconCalendarStats";
+import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import IconDna2 from "@tabler/icons-react-native/IconDna2";
 import { router } from "expo-router";
 import { useDeferredValue } from "react";
@@ -53,6 +54,7 @@ function RecapYears({ years }: Pick<Stats, "years">) {
             key={year}
             label={String(year)}
             aria-label={t`${year} recap`}
+            endIcon={IconChevronRight}
             onPress={() => router.push(`/recap/${year}`)}
           />
         ))}

@@ -5,21 +5,15 @@ import { Cover } from "@/components/art/cover";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Shelf } from "@/components/ui/shelf";
 import { Bone, Skeleton } from "@/components/ui/skeleton";
-import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { useTrackedTitle } from "@/state/library/hooks";
-import { showTitleMenu } from "@/state/library/title-menu";
 import type { MenuItem } from "@/state/menu";
-import { openTitle } from "@/state/open-title";
 import type { TitleSummary } from "@tracker/contract/titles";
 
-import { StatusDisc } from "./status-disc";
-import { spokenTitle, typeAndYear } from "./wording";
+import { TitleTile } from "./title-tile";
+import { typeAndYear } from "./wording";
 
 const SHELF_CARD_WIDTH = 140;
-
-/** About how high a row of cards is, with their words and the gap below. */
-export const titleCardHeight = (width: number) => width * 1.5 + 60;
 
 interface Props {
   title: TitleSummary;
@@ -32,45 +26,37 @@ interface Props {
 
 export function TitleCard({ title, width = SHELF_CARD_WIDTH, caption, menuExtras }: Props) {
   const tracked = useTrackedTitle(title.id);
-  const openMenu = () => showTitleMenu(title, menuExtras);
   const score = title.score ? ` · ★ ${title.score.toFixed(1)}` : "";
   return (
-    <View style={{ width }}>
-      <Tappable
-        label={spokenTitle(title, tracked, caption)}
-        onPress={() => openTitle(title)}
-        onLongPress={openMenu}
-      >
-        <View className="overflow-hidden rounded-xl">
-          <Cover title={title} width={width} />
-          <View
-            className={clsx(
-              "absolute inset-0 rounded-xl border",
-              tracked ? "border-accent/25" : "border-edge",
-            )}
-          />
-          {tracked?.status === "watching" && (
-            <ProgressBar
-              value={tracked.progress.watched / tracked.progress.total}
-              className="absolute inset-x-0 bottom-0"
-            />
+    <TitleTile
+      title={title}
+      tracked={tracked}
+      caption={caption}
+      menuExtras={menuExtras}
+      style={{ width }}
+    >
+      <View className="overflow-hidden rounded-xl">
+        <Cover title={title} width={width} />
+        <View
+          className={clsx(
+            "absolute inset-0 rounded-xl border",
+            tracked ? "border-accent/25" : "border-edge",
           )}
-        </View>
-        <Text variant="label" numberOfLines={1} className="mt-2">
-          {title.name}
-        </Text>
-        <Text variant="meta" tone="quiet" numberOfLines={1}>
-          {caption ?? typeAndYear(title) + score}
-        </Text>
-      </Tappable>
-      <StatusDisc
-        title={title}
-        tracked={tracked}
-        variant="glass"
-        onOpenMenu={openMenu}
-        className="absolute top-0 right-0"
-      />
-    </View>
+        />
+        {tracked?.status === "watching" && (
+          <ProgressBar
+            value={tracked.progress.watched / tracked.progress.total}
+            className="absolute inset-x-0 bottom-0"
+          />
+        )}
+      </View>
+      <Text variant="label" numberOfLines={1} className="mt-2">
+        {title.name}
+      </Text>
+      <Text variant="meta" tone="quiet" numberOfLines={1}>
+        {caption ?? typeAndYear(title) + score}
+      </Text>
+    </TitleTile>
   );
 }
 

@@ -61,7 +61,7 @@ export function LongList<Item>(props: LongListProps<Item>) {
     count,
     getScrollElement: (): Element | null => scroller.current?.getScrollableNode() ?? null,
     getItemKey: useCallback(
-      (row: number) => `${numColumns} ${keyExtractor(data[row * numColumns]!)}`,
+      (row: number) => keyExtractor(data[row * numColumns]!),
       [data, keyExtractor, numColumns],
     ),
     estimateSize: () => rowHeight,

@@ -5,7 +5,7 @@ import { useEffect, useState, useSyncExternalStore } from "react";
 import type { Story } from "@tracker/contract/news";
 import { spoiledShow } from "@tracker/recommend/home/spoilers";
 
-import { queries } from "../api";
+import { api, queries } from "../api";
 import { viewerAtom, type Visit, visitAtom } from "../home/visit";
 import { library } from "../library/library";
 import { queryClient } from "../query-client";
@@ -24,15 +24,17 @@ export const useTitleStories = (titleId: string) =>
 /** Every story, page by page. The first page is Home's, so it is there at once and offline. */
 export function useStoryPages() {
   const home = useQuery({ ...latest(), enabled: false });
-  const pages = useInfiniteQuery(
-    queries.news.infiniteOptions({
-      input: (cursor: string | undefined) => ({ limit: PAGE_SIZE, cursor }),
-      initialPageParam: undefined,
-      getNextPageParam: ({ nextCursor }) => nextCursor,
-      gcTime: 0,
-      meta: { persist: false },
-    }),
-  );
+  const pages = useInfiniteQuery({
+    queryKey: queries.news.key({ type: "infinite" }),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      cursor
+        ? api.news({ limit: PAGE_SIZE, cursor }, { signal })
+        : queryClient.fetchQuery(latest()),
+    initialPageParam: "",
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    gcTime: 0,
+    meta: { persist: false },
+  });
   return { pages, stories: pages.data?.pages.flatMap(({ items }) => items) ?? home.data?.items };
 }
 
