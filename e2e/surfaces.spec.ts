@@ -80,6 +80,16 @@ test("marking the episode anywhere ends Watching now, and stopping it marks noth
   await expect(queueRow(page, "Breaking Bad")).toContainText("S1E3");
 });
 
+test("Watching now starts and stops in every window", async ({ page, context }) => {
+  const other = await context.newPage();
+  await other.goto("/ready");
+  await expect(queueRow(other, "Heat")).toBeVisible();
+  await watchFromQueue(page, "Heat");
+  await button(bar(other), "Stop without marking").click();
+  await expect(bar(page)).toBeHidden();
+  await expect(page).toHaveTitle(APP_TITLE);
+});
+
 test("a title's page starts Watching now, tracks the title, and makes the offer without the bar", async ({
   page,
 }) => {

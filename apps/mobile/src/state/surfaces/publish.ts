@@ -19,7 +19,7 @@ import { snapshotAtom } from "./snapshot";
 const SETTLE_MS = 500;
 const atoms = getDefaultStore();
 
-const receiptsAtom = preferenceAtom("watch-receipts", z.array(z.string()), []);
+const receiptsAtom = preferenceAtom("watch-receipts", z.array(z.string()), [], { silent: true });
 
 /** Keeps the widgets and the watch in step with the queue, and takes the watch's marks. */
 export function keepSurfacesCurrent() {

@@ -24,7 +24,9 @@ const TIDY_AFTER_MS = 1000;
 const atoms = getDefaultStore();
 
 /** What is being watched on this device. It outlives the app being closed, and is not synced. */
-export const watchingAtom = preferenceAtom("watching-now", rules.watchingSchema.nullable(), null);
+export const watchingAtom = preferenceAtom("watching-now", rules.watchingSchema.nullable(), null, {
+  inAllWindows: true,
+});
 
 const checkedAtAtom = atom(Date.now());
 
