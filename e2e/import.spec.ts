@@ -3,8 +3,12 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { strToU8, zipSync } from "fflate";
 
+import { markTitle } from "@tracker/library/actions/marks";
+
 import { startMediaTracker, TOKEN } from "../packages/importers/test/support/media-tracker";
+import { readStore } from "./support/device";
 import { chooseFiles } from "./support/importing";
+import { seedLibrary } from "./support/library";
 import { button, shown } from "./support/steps";
 import { expect, test } from "./support/test";
 
@@ -36,7 +40,9 @@ test("an import is previewed, fills the queue, adds nothing twice, and is undone
   await page.goto("/settings");
   await button(page, /Import your history/).click();
   await chooseFiles(page, { "trakt.zip": TRAKT });
-  await expect(shown(page, "Found in the catalog: 2. Not found: 1.")).toBeVisible();
+  await expect(
+    shown(page, "2 titles are in the catalog. The catalog lacks 1 title,"),
+  ).toBeVisible();
   await expect(shown(page, "Der Ursprung")).toBeVisible();
   await button(page, "Cancel").click();
 
@@ -94,7 +100,7 @@ test("an unmatched title is still listed after a restart, and is resolved by han
   await expect(shown(page, "Completed")).toBeVisible();
 });
 
-test("an import made while the server is down matches once it is back", async ({
+test("an import made while the server is down matches once it is back, and can still be undone", async ({
   page,
   server,
 }) => {
@@ -108,6 +114,17 @@ test("an import made while the server is down matches once it is back", async ({
   await server.setFault("/api", null);
   await page.goto("/ready");
   await expect(shown(page, /S1E2/)).toBeVisible({ timeout: 20_000 });
+
+  // Once its undo, which now has the merges too, is stored again.
+  await expect
+    .poll(async () => JSON.stringify(await readStore(page, "import-undo")))
+    .toContain("mergedInto");
+  await page.goto("/import");
+  await button(page, /Undo last import/).click();
+  await page.getByRole("dialog").getByText("Undo import").click();
+  await expect(shown(page, "The import was undone")).toBeVisible();
+  await page.goto("/ready");
+  await expect(shown(page, "Search to add your first title")).toBeVisible();
 });
 
 test("an exported library imports on another device", async ({ page, newDevice }) => {
@@ -169,8 +186,9 @@ test("MediaTracker is connected, and watches go both ways", async ({ page }) => 
     await button(page, "Connect and sync").click();
   }
   try {
-    await page.goto("/outside-tracker");
+    await seedLibrary(page, [["up-2009", markTitle()]], "/outside-tracker");
     await button(page, "Connect").click();
+    await expect(page.getByRole("dialog")).toContainText("Your 1 watch here is sent");
     await connect(plain.address, TOKEN);
     await expect(shown(page, /allow this site \(CORS\)/)).toBeVisible();
     await connect(proxied.address, "mistyped");

@@ -99,7 +99,7 @@ describe("our own export", () => {
     const csv = (await exportHistory(device.library, () => {})).join("");
     expect(csv).toContain(`movie,"'=SUM(A1)"`);
     const other = await openDevice(server);
-    await other.bring({ "h.csv": csv });
+    await other.bring({ "h.csv": `${csv}Total,,,9,9,,,,,,1234,,` });
     expect(other.shelf()).toEqual(device.shelf());
     expect((await device.bring({ "h.csv": csv })).summary.newWatches).toBe(0);
   });

@@ -64,5 +64,8 @@ export async function previewImport(
     }),
     unmatched: summary.unmatched,
   };
-  return { result, omissions: summary.omissions.flatMap(describe) };
+  const omissions = summary.omissions.flatMap(describe);
+  const ratings = summary.omissions.filter(({ kind }) => kind === "episode-rating").length;
+  if (ratings > 0) omissions.push(`Ratings of episodes and seasons left out: ${ratings}.`);
+  return { result, omissions };
 }

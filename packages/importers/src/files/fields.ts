@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { readDate } from "./dates";
-import { readFlag, readIds, readName, readNumber, readYear } from "./values";
+import { columnKey, readFlag, readIds, readName, readNumber, readYear } from "./values";
 
 /** Fields of other trackers' JSON, any of which may be absent, null or of another type. */
 const loose = <T>(read: (value: unknown) => T) => z.transform(read);
@@ -9,6 +9,8 @@ const asText = (value: unknown) =>
   typeof value === "string" || typeof value === "number" ? String(value) : undefined;
 
 export const text = loose((value) => asText(value)?.trim() || undefined);
+/** A code such as `plantowatch`, however it is cased or spaced. */
+export const word = loose((value) => columnKey(asText(value) ?? "") || undefined);
 export const name = loose((value) => readName(asText(value)));
 export const number = loose(readNumber);
 export const year = loose(readYear);

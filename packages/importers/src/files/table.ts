@@ -4,20 +4,13 @@ import type { Omission } from "../history";
 import { ImportError } from "../import-error";
 import type { Pause } from "../pause";
 import { type DateOrder, inferDateOrder, ownDateOrder, readDate } from "./dates";
-import { readFlag, readNumber } from "./values";
+import { columnKey, readFlag, readNumber } from "./values";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 /** How far below titles and blank lines a header may sit. */
 const HEADER_DEPTH = 30;
 const CHUNK_LENGTH = 100_000;
 const MISSING = /^(?:null|n\/a|#n\/a|na|nan|none|-|–|—|\\n)$/i;
-
-/** "Watched Date", "watched_date" and "WATCHEDDATE" are one column. */
-export const columnKey = (name: string) =>
-  name
-    .normalize("NFKC")
-    .toLowerCase()
-    .replace(/[^a-z0-9]/g, "");
 
 export interface Header {
   delimiter: string;

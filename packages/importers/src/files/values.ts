@@ -48,3 +48,10 @@ export function readYear(value: unknown): number | undefined {
 export function readName(value: string | undefined): string | undefined {
   return value?.replace(/\s+/g, " ").trim().normalize("NFC") || undefined;
 }
+
+/** "Watched Date", "watched_date" and "WATCHEDDATE" are one column. */
+export const columnKey = (name: string) =>
+  name
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, "");

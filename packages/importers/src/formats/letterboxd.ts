@@ -1,6 +1,6 @@
 import { baseName } from "../files/select";
-import { columnKey, type Row } from "../files/table";
-import { readName, readYear, scaleRating } from "../files/values";
+import type { Row } from "../files/table";
+import { columnKey, readName, readYear, scaleRating } from "../files/values";
 import type { TitleRef } from "../history";
 import { ImportError } from "../import-error";
 import type { Reading, TableFormat } from "./format";

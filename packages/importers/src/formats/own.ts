@@ -61,7 +61,7 @@ export const ownTableFormat: TableFormat = {
         year: readYear(row.text("year")),
         ids: readIds({ imdb: row.text("imdb"), tmdb: row.text("tmdb"), tvdb: row.text("tvdb") }),
       };
-      if (!row.text("type") || !isNamed(title)) return row.skip();
+      if (row.word("type") !== title.type || !isNamed(title)) return row.skip();
       const [name, number] = [unescaped(row.text("episodename")), row.number("episode")];
       // An episode known only by its place in the whole show is written as "#12".
       const ordinal = number === undefined ? Number(/^#(\d+)$/.exec(name ?? "")?.[1]) : NaN;

@@ -23,8 +23,8 @@ const season = z.object({
 const entrySchema = z.object({
   movie: item,
   show: item,
-  anime_type: is.text,
-  status: is.text,
+  anime_type: is.word,
+  status: is.word,
   user_rating: is.number,
   added_to_watchlist_at: is.instant,
   last_watched_at: is.instant,

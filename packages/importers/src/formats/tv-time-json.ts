@@ -22,7 +22,7 @@ const season = z.object({
 const titleSchema = watchable.extend({
   title: is.name,
   year: is.year,
-  status: is.text,
+  status: is.word,
   created_at: is.instant,
   seasons: z.array(season).nullish(),
 });

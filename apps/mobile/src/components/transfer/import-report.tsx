@@ -4,22 +4,22 @@ import { clsx } from "clsx";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
-import { Row, RowGroup } from "@/components/ui/row-group";
+import { RowGroup } from "@/components/ui/row-group";
 import { Text } from "@/components/ui/text";
 import { omissionNotes } from "@/state/transfer/import-wording";
 import { formatNumber } from "@tracker/i18n/format";
 import type { ImportSummary } from "@tracker/importers/plan/plan";
 
-const NAMES_SHOWN = 20;
+import { NameGroup } from "./name-group";
 
 export function ImportCounts({ summary }: { summary: ImportSummary }) {
-  const { t } = useLingui();
+  const { movies, shows, watches, ratings, lists } = summary;
   const all = [
-    [t`Movies`, summary.movies],
-    [t`Shows`, summary.shows],
-    [t`Watches`, summary.watches],
-    [t`Ratings`, summary.ratings],
-    [t`Lists`, summary.lists],
+    [plural(movies, { one: "Movie", other: "Movies" }), movies],
+    [plural(shows, { one: "Show", other: "Shows" }), shows],
+    [plural(watches, { one: "Watch", other: "Watches" }), watches],
+    [plural(ratings, { one: "Rating", other: "Ratings" }), ratings],
+    [plural(lists, { one: "List", other: "Lists" }), lists],
   ] as const;
   const counts = all.filter(([, count]) => count > 0);
   return (
@@ -30,7 +30,10 @@ export function ImportCounts({ summary }: { summary: ImportSummary }) {
           accessible
           role="group"
           aria-label={`${label}: ${count}`}
-          className={clsx("grow p-3", counts.length === 4 ? "basis-2/5" : "basis-1/4")}
+          className={clsx(
+            "min-w-[5.5rem] grow p-3",
+            counts.length === 4 ? "basis-2/5" : "basis-1/4",
+          )}
         >
           <Text variant="hero">{formatNumber(count)}</Text>
           <Text variant="meta" tone="quiet">
@@ -56,7 +59,6 @@ export function ImportLeftovers({ summary }: { summary: ImportSummary }) {
       }),
     );
   }
-  const more = unmatched.length - NAMES_SHOWN;
   return (
     <>
       {notes.length > 0 && (
@@ -68,17 +70,11 @@ export function ImportLeftovers({ summary }: { summary: ImportSummary }) {
           ))}
         </RowGroup>
       )}
-      {unmatched.length > 0 && (
-        <RowGroup
-          title={t`Not in the catalog`}
-          footer={t`These are kept as private titles with their watches, and match by themselves when the catalog gains them.`}
-        >
-          {[...new Set(unmatched.slice(0, NAMES_SHOWN))].map((name) => (
-            <Row key={name} label={name} />
-          ))}
-          {more > 0 && <Row label={plural(more, { one: "and # more", other: "and # more" })} />}
-        </RowGroup>
-      )}
+      <NameGroup
+        title={t`Not in the catalog`}
+        names={unmatched}
+        footer={t`These are kept as private titles with their watches, and match by themselves when the catalog gains them.`}
+      />
     </>
   );
 }

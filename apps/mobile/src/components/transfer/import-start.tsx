@@ -22,7 +22,7 @@ function LastImport() {
   const day = formatInstant(last.at);
   const confirm = () =>
     showMenu({
-      title: t`Undo the import from ${source}?`,
+      title: t`Undo the last import?`,
       message: t`What it added is taken out again. What you marked, rated or wrote since then stays.`,
       items: [{ label: t`Undo import`, destructive: true, onPress: () => undo.mutate() }],
     });

@@ -17,10 +17,8 @@ import {
   readFiles,
   resetImport,
 } from "@/state/transfer/import-flow";
-import { sourceName } from "@/state/transfer/import-wording";
+import { additions, matchOutcome, sourceName } from "@/state/transfer/import-wording";
 import { undoLastImport } from "@/state/transfer/last-import";
-import { formatNumber } from "@tracker/i18n/format";
-import type { ImportSummary } from "@tracker/importers/plan/plan";
 
 import { ImportCounts, ImportLeftovers } from "./import-report";
 import { ImportStart } from "./import-start";
@@ -31,12 +29,6 @@ type At<Name extends ImportStep["step"]> = Extract<ImportStep, { step: Name }>;
 function Cancel() {
   const { t } = useLingui();
   return <Button variant="plain" label={t`Cancel`} onPress={resetImport} />;
-}
-
-function additions({ newTitles, newWatches }: ImportSummary) {
-  const titles = plural(newTitles, { one: "# title", other: "# titles" });
-  const watches = plural(newWatches, { one: "# watch", other: "# watches" });
-  return { titles, watches };
 }
 
 function Working({ stage, share }: At<"working">) {
@@ -101,18 +93,14 @@ function Preview({ plan }: At<"preview">) {
   const { t } = useLingui();
   const { summary } = plan;
   const source = sourceName(summary.formats);
-  const { titles, watches } = additions(summary);
-  const [matched, unmatched] = [summary.matched, summary.unmatched.length].map(formatNumber);
+  const added = additions(summary);
   return (
     <>
-      <Panel
-        title={t`From ${source}`}
-        message={t`Found in the catalog: ${matched}. Not found: ${unmatched}.`}
-      >
+      <Panel title={t`From ${source}`} message={matchOutcome(summary)}>
         <ImportCounts summary={summary} />
         {plan.edits.length > 0 ? (
           <>
-            <Text>{t`Importing adds ${titles} and ${watches} to your library.`}</Text>
+            <Text>{t`Importing adds ${added} to your library.`}</Text>
             <Button label={t`Import`} onPress={() => carryOut(plan)} />
             <Cancel />
           </>
@@ -135,14 +123,14 @@ function Done({ summary }: At<"done">) {
     networkMode: "always",
     onSuccess: (undone) => undone && resetImport(),
   });
-  const { titles, watches } = additions(summary);
+  const added = additions(summary);
   const unmatched = summary.unmatched.length;
   function openQueue() {
     router.dismissTo("/ready");
     resetImport();
   }
   return (
-    <Panel title={t`Your history is here`} message={t`Added ${titles} and ${watches}.`}>
+    <Panel title={t`Your history is here`} message={t`Added ${added}.`}>
       <ImportCounts summary={summary} />
       <Button label={t`See what's next`} onPress={openQueue} />
       {unmatched > 0 && (

@@ -26,6 +26,7 @@ import {
 } from "@/state/transfer/outside-tracker";
 import { formatAge } from "@tracker/i18n/format";
 
+import { NameGroup } from "./name-group";
 import { Failure, Panel } from "./panel";
 
 const ROWS_SHOWN = 50;
@@ -86,6 +87,7 @@ function Connected({ connection, onEdit }: { connection: TrackerConnection; onEd
   const { now } = useAtomValue(momentAtom);
   const { account, address, syncedAt, mismatches, unsent } = connection;
   const age = syncedAt && formatAge(syncedAt, now);
+  const synced = failure ? t`Last synced ${age}` : t`Synced ${age}`;
   const isSyncing = share !== undefined;
   const confirmDisconnect = () =>
     showMenu({
@@ -95,7 +97,7 @@ function Connected({ connection, onEdit }: { connection: TrackerConnection; onEd
     });
   return (
     <>
-      <Panel title="MediaTracker" message={age ? t`Synced ${age}` : t`Not synced yet`}>
+      <Panel title="MediaTracker" message={age ? synced : t`Not synced yet`}>
         {failure && <Failure message={failure} />}
         {isSyncing && <ProgressBar label={t`Syncing`} value={share} />}
         <Button
@@ -123,16 +125,11 @@ function Connected({ connection, onEdit }: { connection: TrackerConnection; onEd
           ))}
         </RowGroup>
       )}
-      {unsent.length > 0 && (
-        <RowGroup
-          title={t`Not sent`}
-          footer={t`MediaTracker takes only titles that it can find by a TMDB or IMDb id.`}
-        >
-          {unsent.slice(0, ROWS_SHOWN).map((name) => (
-            <Row key={name} label={name} />
-          ))}
-        </RowGroup>
-      )}
+      <NameGroup
+        title={t`Not sent`}
+        names={unsent}
+        footer={t`MediaTracker takes only titles that it can find by a TMDB or IMDb id.`}
+      />
     </>
   );
 }

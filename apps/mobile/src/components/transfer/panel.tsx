@@ -14,7 +14,11 @@ export function Panel({
       <Text role="heading" aria-level={2} variant="hero">
         {title}
       </Text>
-      {message && <Text tone="quiet">{message}</Text>}
+      {message && (
+        <Text tone="quiet" className="pb-1">
+          {message}
+        </Text>
+      )}
       {children}
     </View>
   );

@@ -2,11 +2,33 @@ import { plural, t } from "@lingui/core/macro";
 
 import type { FormatName, Omission } from "@tracker/importers/history";
 import { ImportError, MAX_UNPACKED_MB } from "@tracker/importers/import-error";
+import type { ImportSummary } from "@tracker/importers/plan/plan";
 
 const MAX_ROWS_NAMED = 5;
 
 export const sourceName = (formats: FormatName[]) =>
   formats.map((format) => (format === "Tracker" ? t`your export` : format)).join(", ");
+
+export function additions({ newTitles, newWatches }: ImportSummary) {
+  const titles = plural(newTitles, { one: "# title", other: "# titles" });
+  const watches = plural(newWatches, { one: "# watch", other: "# watches" });
+  if (newTitles > 0) return newWatches > 0 ? t`${titles} and ${watches}` : titles;
+  return newWatches > 0 ? watches : t`lists and other details`;
+}
+
+export function matchOutcome({ matched, unmatched }: ImportSummary) {
+  const found = plural(matched, {
+    0: "",
+    one: "# title is in the catalog.",
+    other: "# titles are in the catalog.",
+  });
+  const missing = plural(unmatched.length, {
+    0: "",
+    one: "The catalog lacks # title, which is kept all the same.",
+    other: "The catalog lacks # titles, which are kept all the same.",
+  });
+  return `${found} ${missing}`.trim() || undefined;
+}
 
 export function refusalMessage(error: unknown): string {
   if (!(error instanceof ImportError)) return t`That file couldn't be read. Nothing was changed.`;
@@ -27,7 +49,7 @@ export function refusalMessage(error: unknown): string {
     case "newer-version":
       return t`${file} was written by a newer version. Update the app to import it.`;
     default:
-      return t`${file} isn't an export from any of the trackers below.`;
+      return t`${file} isn't an export from any of the trackers below, or its columns were changed.`;
   }
 }
 
