@@ -26,14 +26,21 @@ export interface BulkOptions {
   onProgress?: (share: number) => void;
 }
 
-type Step = { edit: Edit } | { title: KnownTitle };
+/** An edit with its title's facts, or facts alone. */
+type Step = { edit?: Edit; title?: KnownTitle };
 
-const weigh = (step: Step) =>
-  "edit" in step
-    ? countEntries(step.edit)
-    : "episodes" in step.title
-      ? step.title.episodes.length
-      : 0;
+const weigh = ({ edit, title }: Step) =>
+  (edit ? countEntries(edit) : 0) + (title && "episodes" in title ? title.episodes.length : 0);
+
+function stepsOf(edits: readonly Edit[], titles: readonly KnownTitle[]): Step[] {
+  const unused = new Map(titles.map((title) => [title.id, title]));
+  const steps = edits.map((edit) => {
+    const title = edit.kind === "title" ? unused.get(edit.id) : undefined;
+    if (title) unused.delete(title.id);
+    return { edit, title };
+  });
+  return [...steps, ...[...unused.values()].map((title) => ({ title }))];
+}
 
 interface EditorParts {
   storage: KeyValueStorage;
@@ -82,15 +89,15 @@ export function createEditor({
   }
 
   const keysOf = (steps: readonly Step[]) =>
-    steps.flatMap((step) => ("edit" in step ? recordKey(step.edit) : []));
+    steps.flatMap(({ edit }) => (edit ? recordKey(edit) : []));
 
   async function applyStage(key: string, steps: readonly Step[]) {
     const undo: Edit[] = [];
     await vault.transact([key, ...keysOf(steps)], (draft) => {
       if (draft.text(key) === undefined) return;
-      for (const step of steps) {
-        if ("edit" in step) undo.push(writeEdit(draft, step.edit));
-        else writeNewFacts(draft, step.title);
+      for (const { edit, title } of steps) {
+        if (title) writeNewFacts(draft, title);
+        if (edit) undo.push(writeEdit(draft, edit));
       }
       draft.write([key, null]);
     });
@@ -116,12 +123,19 @@ export function createEditor({
     };
     let committed = false;
     try {
+      let storing = Promise.resolve();
       for (const { key, steps } of stages) {
-        for (const step of steps) if ("edit" in step) checked(step.edit, name);
-        await put(key, JSON.stringify(steps));
+        for (const { edit } of steps) if (edit) checked(edit, name);
+        // Facts are left out, since after a crash the catalog can send them again.
+        const text = JSON.stringify(steps.map(({ edit }) => ({ edit })));
+        // One stage is stored while the next is checked; its failure is met at the next `await`.
+        await storing;
+        (storing = put(key, text)).catch(() => {});
         await advance();
         if (signal?.aborted) return undefined;
       }
+      await storing;
+      if (signal?.aborted) return undefined;
       await put(COMMITS + name, "");
       committed = true;
     } finally {
@@ -150,12 +164,8 @@ export function createEditor({
       const [only] = edits;
       const { titles = [], signal } = options;
       if (signal?.aborted) return undefined;
-      if (!only || edits.length > 1 || titles.length > 1) {
-        return applyStaged(
-          [...titles.map((title) => ({ title })), ...edits.map((edit) => ({ edit }))],
-          options,
-        );
-      }
+      if (!only || edits.length > 1 || titles.length > 1)
+        return applyStaged(stepsOf(edits, titles), options);
       const undo: Edit[] = [];
       await vault.transact([recordKey(only)], (draft) => {
         for (const title of titles) writeNewFacts(draft, title);
