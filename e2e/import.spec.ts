@@ -6,8 +6,9 @@ import { strToU8, zipSync } from "fflate";
 import { markTitle } from "@tracker/library/actions/marks";
 
 import { startMediaTracker, TOKEN } from "../packages/importers/test/support/media-tracker";
+import { signIn, switchOn } from "./support/account";
 import { readStore } from "./support/device";
-import { chooseFiles } from "./support/importing";
+import { chooseFiles, undoLastImport } from "./support/importing";
 import { seedLibrary } from "./support/library";
 import { button, shown } from "./support/steps";
 import { expect, test } from "./support/test";
@@ -56,9 +57,7 @@ test("an import is previewed, fills the queue, adds nothing twice, and is undone
   await chooseFiles(page, { "trakt.zip": TRAKT });
   await expect(shown(page, "All of this is in your library already.")).toBeVisible();
   await button(page, "Done").click();
-  await button(page, /Undo last import/).click();
-  await page.getByRole("dialog").getByText("Undo import").click();
-  await expect(shown(page, "The import was undone")).toBeVisible();
+  await undoLastImport(page);
   await chooseFiles(page, { "trakt.zip": TRAKT });
   await expect(shown(page, "Importing adds 3 titles and 3 watches")).toBeVisible();
 });
@@ -84,7 +83,7 @@ test("a bad file is refused by name, and doubtful dates are asked about", async 
   );
 });
 
-test("an unmatched title is still listed after a restart, and is resolved by hand", async ({
+test("case 17: an unmatched title is still listed after a restart, and is resolved by hand", async ({
   page,
 }) => {
   await importFiles(page, { "trakt.zip": TRAKT });
@@ -120,11 +119,27 @@ test("an import made while the server is down matches once it is back, and can s
     .poll(async () => JSON.stringify(await readStore(page, "import-undo")))
     .toContain("mergedInto");
   await page.goto("/import");
-  await button(page, /Undo last import/).click();
-  await page.getByRole("dialog").getByText("Undo import").click();
-  await expect(shown(page, "The import was undone")).toBeVisible();
+  await undoLastImport(page);
   await page.goto("/ready");
   await expect(shown(page, "Search to add your first title")).toBeVisible();
+});
+
+test("nothing is matched while the account's library is still to come", async ({
+  page,
+  server,
+}) => {
+  await importFiles(page, { "trakt.zip": TRAKT });
+  await signIn(page, { email: "ada@example.com", name: "Ada" });
+  await server.setFault("/api/sync", 403);
+  await switchOn(page, "Cloud sync");
+  await server.load([{ id: "ursprung", type: "movie", name: "Der Ursprung", year: 2010 }]);
+  await page.goto("/unmatched");
+  // Past the moment after a launch at which the catalog is asked.
+  await page.waitForTimeout(6000);
+  await expect(button(page, "Find Der Ursprung in the catalog")).toBeVisible();
+
+  await server.setFault("/api/sync", null);
+  await expect(shown(page, "Everything matches")).toBeVisible({ timeout: 40_000 });
 });
 
 test("an exported library imports on another device", async ({ page, newDevice }) => {

@@ -5,7 +5,7 @@ import { markNext } from "@tracker/library/actions/marks";
 import { signIn, switchOn } from "./support/account";
 import { pickNames, say, picks } from "./support/assistant";
 import { readStore, restoreDevice } from "./support/device";
-import { chooseFiles } from "./support/importing";
+import { chooseFiles, undoLastImport } from "./support/importing";
 import { markButton, queueRow, seedLibrary } from "./support/library";
 import { button, openTab, shown } from "./support/steps";
 import { expect, test } from "./support/test";
@@ -54,9 +54,7 @@ test("all that release 1 stored on a device opens, with no server to help", asyn
   await expect.poll(() => pickNames(page)).toContain("The Town");
 
   await page.goto("/import");
-  await button(page, /Undo last import/).click();
-  await page.getByRole("dialog").getByText("Undo import").click();
-  await expect(shown(page, "The import was undone")).toBeVisible();
+  await undoLastImport(page);
   await page.goto("/history");
   await expect(shown(page, "Heat")).toBeVisible();
   await expect(page.getByText("Alien")).toHaveCount(0);

@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { markNext } from "@tracker/library/actions/marks";
 
 import { signIn, switchOn } from "./support/account";
-import { chooseFiles } from "./support/importing";
+import { chooseFiles, undoLastImport } from "./support/importing";
 import { markButton, queueRow, seedLibrary } from "./support/library";
 import { button, shown } from "./support/steps";
 import { expect, test } from "./support/test";
@@ -77,8 +77,7 @@ test("each tab undoes the last import, whichever made it", async ({ page, contex
     await button(tab, "Import more").click();
     await expect(button(tab, /Undo last import/)).toBeVisible();
   }
-  await button(page, /Undo last import/).click();
-  await page.getByRole("dialog").getByText("Undo import").click();
+  await undoLastImport(page);
   await expect(button(other, /Undo last import/)).toHaveCount(0);
   await other.goto("/history");
   await expect(shown(other, "Heat")).toBeVisible();

@@ -11,3 +11,10 @@ export async function chooseFiles(page: Page, contents: Record<string, string | 
   }));
   await (await chooser).setFiles(files);
 }
+
+/** From the Import screen. */
+export async function undoLastImport(page: Page) {
+  await page.getByRole("button", { name: /Undo last import/ }).click();
+  await page.getByRole("dialog").getByText("Undo import").click();
+  await page.getByText("The import was undone").waitFor();
+}

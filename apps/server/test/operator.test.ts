@@ -6,7 +6,7 @@ import { afterEach, beforeEach, expect, test } from "vitest";
 
 import { markTitle } from "@tracker/library/actions/marks";
 
-import { movie } from "../../../packages/library/test/support/device";
+import { movie } from "../../../packages/library/test/support/titles";
 import { clientFor } from "./client";
 import { runCli, spawnCli } from "./command-line";
 import { PASSWORD, watchOn } from "./members";

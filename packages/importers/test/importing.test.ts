@@ -146,10 +146,13 @@ describe("an import", () => {
       "hidden-progress-watched.json": [
         { hidden_at: "2027-03-09T00:00:00Z", type: "show", show: show(0) },
       ],
+      "tvtime-series.json": [{ id: { tvdb: 101 }, title: "?", status: "stopped" }],
+      "simkl.json": { shows: [{ status: "Dropped", show: show(2) }] },
     });
     const queue = device.library.queue().map(({ id }) => id);
     expect(queue.slice(0, 3)).toEqual(["s42", "s41", "s40"]);
-    expect(queue).toHaveLength(82);
+    expect(queue).toHaveLength(80);
+    expect(queue.filter((id) => ["s0", "s1", "s2"].includes(id))).toEqual([]);
   });
 
   it("dates an undated watch, and keeps the viewer's own rating", async () => {

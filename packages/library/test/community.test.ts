@@ -7,7 +7,8 @@ import { countSeen, furthestWatched, hasSeen } from "@tracker/library/community/
 import { listOf } from "@tracker/library/lists";
 import { latestStamp } from "@tracker/library/merge";
 
-import { at, code, exchange, movie, openDevice, seasons, show } from "./support/device";
+import { exchange, openDevice } from "./support/device";
+import { at, code, movie, seasons, show } from "./support/titles";
 
 const SHOW = show("show", seasons(4, 4));
 const S2E3 = at(SHOW, 2, 3);

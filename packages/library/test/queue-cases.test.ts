@@ -14,18 +14,8 @@ import { airDay, airedTest } from "@tracker/library/aired";
 import { refOf } from "@tracker/library/title-facts";
 import { watchesOf } from "@tracker/library/title-view";
 
-import {
-  at,
-  code,
-  DAY,
-  episode,
-  movie,
-  NOW,
-  openDevice,
-  queued,
-  seasons,
-  show,
-} from "./support/device";
+import { DAY, NOW, openDevice, queued } from "./support/device";
+import { at, code, episode, movie, seasons, show } from "./support/titles";
 
 async function lateStarter() {
   const library = await openDevice();

@@ -8,7 +8,8 @@ import { buildQueue, DEFAULT_SORT, QUEUE_SORT_KEYS } from "@tracker/library/queu
 import { factsOf } from "@tracker/library/title-facts";
 import { isTracked, viewTitle } from "@tracker/library/title-view";
 
-import { DAY, episode, movie, NOW, openDevice, queued, show } from "./support/device";
+import { DAY, NOW, openDevice, queued } from "./support/device";
+import { episode, movie, show } from "./support/titles";
 
 const iso = (days) => new Date(NOW + days * DAY).toISOString();
 const dates = fc.oneof(

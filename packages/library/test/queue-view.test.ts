@@ -12,7 +12,8 @@ import {
   NO_FILTERS,
 } from "@tracker/library/queue-filters";
 
-import { code, DAY, episode, movie, NOW, openDevice, seasons, show } from "./support/device";
+import { DAY, NOW, openDevice } from "./support/device";
+import { code, episode, movie, seasons, show } from "./support/titles";
 
 const on = (...providers) => ({ providers: { US: providers } });
 const TITLES = {

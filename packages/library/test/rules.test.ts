@@ -7,19 +7,8 @@ import * as rewatches from "@tracker/library/actions/rewatches";
 import { airedTest } from "@tracker/library/aired";
 import { watchesOf } from "@tracker/library/title-view";
 
-import {
-  at,
-  code,
-  DAY,
-  episode,
-  exchange,
-  movie,
-  NOW,
-  openDevice,
-  queued,
-  seasons,
-  show,
-} from "./support/device";
+import { DAY, exchange, NOW, openDevice, queued } from "./support/device";
+import { at, code, episode, movie, seasons, show } from "./support/titles";
 
 describe("aired", () => {
   const moment = { now: NOW, today: "2027-03-10" };

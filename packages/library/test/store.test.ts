@@ -5,17 +5,8 @@ import { markNext, markTitle, unmarkTitle } from "@tracker/library/actions/marks
 import { storageOver } from "@tracker/library/store/storage";
 import { refOf } from "@tracker/library/title-facts";
 
-import {
-  DAY,
-  episode,
-  exchange,
-  movie,
-  NOW,
-  openDevice,
-  queued,
-  seasons,
-  show,
-} from "./support/device";
+import { DAY, exchange, NOW, openDevice, queued } from "./support/device";
+import { episode, movie, seasons, show } from "./support/titles";
 
 const [heat, wire] = [movie("heat"), show("wire", seasons(5))];
 

@@ -13,18 +13,8 @@ import { snapshotAt, snapshotOf, snapshotSchema } from "@tracker/library/surface
 import { createMarkReceiver } from "@tracker/library/surfaces/watch-marks";
 import * as watching from "@tracker/library/surfaces/watching";
 
-import {
-  at,
-  code,
-  DAY,
-  episode,
-  movie,
-  NOW,
-  openDevice,
-  queued,
-  seasons,
-  show,
-} from "./support/device";
+import { DAY, NOW, openDevice, queued } from "./support/device";
+import { at, code, episode, movie, seasons, show } from "./support/titles";
 
 const MINUTE = 60_000;
 const snapshotFrom = (device, sort = DEFAULT_SORT) =>

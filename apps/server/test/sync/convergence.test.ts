@@ -11,7 +11,8 @@ import {
 } from "@tracker/library/actions/marks";
 import { watchesOf } from "@tracker/library/title-view";
 
-import { DAY, movie, NOW, seasons, show } from "../../../../packages/library/test/support/device";
+import { DAY, NOW } from "../../../../packages/library/test/support/device";
+import { movie, seasons, show } from "../../../../packages/library/test/support/titles";
 import { addMember } from "../members";
 import { startStandIn } from "../stand-in";
 import { backUp, phoneOf, syncAll } from "./devices";

@@ -15,15 +15,8 @@ import { addToList, listOf } from "@tracker/library/lists";
 import { AppTooOldError } from "@tracker/library/sync/round";
 import { privateId } from "@tracker/library/title-facts";
 
-import {
-  at,
-  DAY,
-  movie,
-  NOW,
-  queued,
-  seasons,
-  show,
-} from "../../../../packages/library/test/support/device";
+import { DAY, NOW, queued } from "../../../../packages/library/test/support/device";
+import { at, movie, seasons, show } from "../../../../packages/library/test/support/titles";
 import { addMember } from "../members";
 import { startStandIn } from "../stand-in";
 import { backUp, openPhone, phoneOf, syncAll } from "./devices";

@@ -1,10 +1,7 @@
 import { strToU8, zipSync } from "fflate";
 
-import { momentAt } from "@tracker/library/aired";
-import { createLibrary } from "@tracker/library/store/library";
-import { memoryStorage } from "@tracker/library/store/storage";
-
-import { NOW, type StandIn } from "../../../../apps/server/test/stand-in";
+import type { StandIn } from "../../../../apps/server/test/stand-in";
+import { openDevice as openLibrary } from "../../../library/test/support/device";
 import { planImport } from "../../src/plan/plan-import";
 import { readHistory } from "../../src/read-history";
 
@@ -24,14 +21,11 @@ export const lines = (...rows: string[]) => `${rows.join("\r\n")}\r\n`;
 
 /** A real library in memory that matches against `server`, or against no catalog at all. */
 export async function openDevice(server?: StandIn) {
-  const moment = momentAt(Date.parse(NOW));
-  const newId = () => crypto.randomUUID();
-  const library = createLibrary({ storage: memoryStorage(), moment: () => moment, newId });
-  await library.open();
+  const library = await openLibrary();
   const context = {
     library,
-    moment,
-    newId,
+    moment: library.moment(),
+    newId: () => crypto.randomUUID(),
     pause() {},
     matcher: async (queries) =>
       server ? (await server.client.matching.match({ queries })).items : queries.map(() => null),

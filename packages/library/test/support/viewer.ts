@@ -1,4 +1,5 @@
-import { movie, openDevice } from "./device";
+import { openDevice } from "./device";
+import { movie } from "./titles";
 
 /** A real library in memory, on a clock that the test moves. */
 export async function openViewer(start: string) {

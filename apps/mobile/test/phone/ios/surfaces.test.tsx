@@ -7,7 +7,8 @@ import { library } from "@/state/library/library";
 import { markNext } from "@tracker/library/actions/marks";
 import { watchMarkSchema } from "@tracker/library/surfaces/watch-marks";
 
-import { DAY, episode, show } from "../../../../../packages/library/test/support/device";
+import { DAY } from "../../../../../packages/library/test/support/device";
+import { episode, show } from "../../../../../packages/library/test/support/titles";
 import {
   choose,
   HEAT,

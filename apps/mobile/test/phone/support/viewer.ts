@@ -6,7 +6,7 @@ import { keepWatchingNowCurrent } from "@/state/surfaces/watching-now";
 import { addTitle, startWatching } from "@tracker/library/actions/choices";
 import { markTitle } from "@tracker/library/actions/marks";
 
-import { episode, movie, seasons, show } from "../../../../../packages/library/test/support/device";
+import { episode, movie, seasons, show } from "../../../../../packages/library/test/support/titles";
 
 /** On the device's own clock, so that the tests hold in every time zone. */
 export const time = (dayAndHour) => new Date(`2027-03-${dayAndHour}:00`).getTime();
