@@ -138,7 +138,7 @@ test("an overlay sets providers and trailers by any id, and outlasts a reload", 
   const sheet = [
     "Availability, March",
     "IMDb;TMDB;Type;Region;Providers;Trailer URL",
-    "tt0000001;;;us;Netflix|Hulu;https://example.com/m",
+    "tt0000001;;;us;Netflix|Prime\u00a0Video;https://example.com/m",
     "tt0000001;;;US;Ciné+;",
     ";;;;;",
     ";7;Show;US;;",
@@ -158,7 +158,7 @@ test("an overlay sets providers and trailers by any id, and outlasts a reload", 
   await bench.load({ "titles.jsonl": titles });
   const [m, s] = [await bench.title("m"), await bench.title("s")];
   expect([m.providers, m.trailerUrl]).toEqual([
-    { US: ["Netflix", "Hulu", "Ciné+"], FR: ["Canal+"] },
+    { US: ["Netflix", "Prime Video", "Ciné+"], FR: ["Canal+"] },
     "https://example.com/m",
   ]);
   expect([s.providers, s.trailerUrl]).toEqual([{ US: [] }, "https://example.com/s"]);

@@ -54,7 +54,10 @@ export const region = z
   .regex(/^[a-z]{2}$/i, "must be a two-letter region code such as US")
   .transform((code) => (/^uk$/i.test(code) ? "GB" : code.toUpperCase()));
 
-export const providers = z.record(region, z.array(text(100)).max(200), {
+/** Viewers filter by it, so a spreadsheet's no-break space must not make a second one. */
+const providerName = text(100).transform((given) => given.replace(/\s+/g, " "));
+
+export const providers = z.record(region, z.array(providerName).max(200), {
   error: 'must list providers by two-letter region, as in {"US": ["Netflix"]}',
 });
 

@@ -38,16 +38,16 @@ export const titleStore = perDatabase((db: Db) => {
     .orderBy(asc(episodes.season), asc(episodes.number))
     .prepare();
   const creditsOf = db
-    .select({
-      personKey: credits.personKey,
-      role: credits.role,
-      character: credits.character,
-      name: people.name,
-    })
+    .select({ personKey: credits.personKey, role: credits.role, character: credits.character })
+    .from(credits)
+    .where(eq(credits.titleKey, key))
+    .orderBy(asc(credits.position))
+    .prepare();
+  const peopleOf = db
+    .select({ name: people.name, role: credits.role })
     .from(credits)
     .innerJoin(people, eq(people.key, credits.personKey))
     .where(eq(credits.titleKey, key))
-    .orderBy(asc(credits.position))
     .prepare();
   const dropName = db
     .delete(titleNames)
@@ -91,6 +91,8 @@ export const titleStore = perDatabase((db: Db) => {
     sources: (titleKey: number) => sourcesOf.all({ key: titleKey }).map(withoutNulls),
 
     credits: (titleKey: number) => creditsOf.all({ key: titleKey }).map(withoutNulls),
+
+    creditedPeople: (titleKey: number) => peopleOf.all({ key: titleKey }),
 
     episodes: (titleKey: number): StoredEpisode[] =>
       episodesOf

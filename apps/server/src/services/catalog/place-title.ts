@@ -21,7 +21,7 @@ function namesakePairs(step: Step, given: TitleRecord) {
     .namesakeKeys(given, step.source, step.others.titles.mayHave)
     .filter((held) => mayBe(step, held, given))
     .map((held) => {
-      const namesake = { ...store.get(held).title, credits: store.credits(held) };
+      const namesake = { ...store.get(held).title, credits: store.creditedPeople(held) };
       return { given, held, likeness: likeness(given, namesake) };
     })
     .filter((pair) => pair.likeness > 0);
