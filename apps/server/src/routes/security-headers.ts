@@ -20,6 +20,7 @@ const HEADERS = Object.entries({
   "Cross-Origin-Opener-Policy": "same-origin-allow-popups",
   "Cross-Origin-Resource-Policy": "same-origin",
   "Permissions-Policy": "camera=(), microphone=(), geolocation=()",
+  // Under "no-referrer" the sign-in form would post `Origin: null`, which Expo's development server refuses.
   "Referrer-Policy": "same-origin",
   "X-Content-Type-Options": "nosniff",
   "X-Frame-Options": "DENY",

@@ -25,7 +25,6 @@ function pageHeaders(request: AuthorizationRequest | undefined) {
   return {
     "Content-Security-Policy": `default-src 'none'; style-src 'sha256-${STYLE_HASH}'; font-src 'self'; img-src 'self'; form-action 'self' ${app}; frame-ancestors 'none'; base-uri 'none'`,
     "Cache-Control": "no-store",
-    "Referrer-Policy": "no-referrer",
     "X-Content-Type-Options": "nosniff",
   };
 }
