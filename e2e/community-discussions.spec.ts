@@ -36,7 +36,7 @@ test("check 10: a comment tagged S2E3 is collapsed for members who have not watc
   await page.goto(`/title/${LIGHTHOUSE.id}`);
   await button(page, /^Discussion/).click();
   await commentBox(page).fill("The keeper was the ghost all along.");
-  await button(page, "Contains spoilers").click();
+  await button(page, "Contains spoilers?").click();
   await page.getByRole("radio", { name: "Season 2" }).click();
   await page.getByRole("radio", { name: "E3" }).click();
   await button(page, "Tag S2E3").click();
@@ -84,8 +84,22 @@ test("a visitor's comment leads through sign-in and is posted, tagged for a whol
   newDevice,
 }) => {
   await page.goto(HEAT);
+  await expect(shown(page, "No comments yet")).toBeVisible();
+  // Signing in asks for the thread again. That answer is from before the post, and comes after it.
+  const posted = page.waitForResponse(
+    (response) => response.url().endsWith("/comments") && response.request().method() === "POST",
+  );
+  await page.route(
+    "**/comments",
+    async (route) => {
+      if (route.request().method() === "POST") return route.fallback();
+      await posted;
+      await route.fulfill({ json: { items: [] } });
+    },
+    { times: 1 },
+  );
   await commentBox(page).fill("<b>He doesn't walk away.</b>");
-  await page.getByRole("checkbox", { name: "Contains spoilers" }).click();
+  await page.getByRole("checkbox", { name: "Contains spoilers?" }).click();
   await signInFrom(button(page, "Post"), ADA);
   await expect(comments(page)).toContainText(["<b>He doesn't walk away.</b>"]);
 
@@ -109,10 +123,10 @@ test("a comment begun from an episode is tagged with it, also where the episodes
   await button(page, /^Discussion/).click();
   await button(page, "Spoilers for S1E4").click();
   await button(page, "No spoilers").click();
-  await expect(button(page, "Contains spoilers")).toBeVisible();
+  await expect(button(page, "Contains spoilers?")).toBeVisible();
 
   await page.goto("/community/thread/columbo-1971");
-  await button(page, "Contains spoilers").click();
+  await button(page, "Contains spoilers?").click();
   await button(page, "Later season").click();
   await button(page, "Tag S2E1").click();
   await expect(button(page, "Spoilers for S2E1")).toBeVisible();
@@ -191,7 +205,7 @@ test("with a keyboard's worth of screen gone, the box, its tag and a comment sta
   await page.setViewportSize({ width: 375, height: 400 });
   await page.goto(HEAT);
   await commentBox(page).fill("A line\n".repeat(20));
-  const tag = page.getByRole("checkbox", { name: "Contains spoilers" });
+  const tag = page.getByRole("checkbox", { name: "Contains spoilers?" });
   for (const part of [commentBox(page), button(page, "Post"), tag])
     await expect(part).toBeInViewport({ ratio: 1 });
   await expect(comments(page)).toBeInViewport();

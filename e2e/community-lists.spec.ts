@@ -5,7 +5,7 @@ import { privateId } from "@tracker/library/title-facts";
 
 import { clientFor } from "../apps/server/test/client";
 import { putInBrowser } from "../bench/support/libraries";
-import { signInFrom } from "./support/account";
+import { PASSWORD, signIn, signInFrom, switchOn } from "./support/account";
 import { actAs, addMember } from "./support/community";
 import { seedLibrary, storedLibrary } from "./support/library";
 import type { Server } from "./support/server";
@@ -146,6 +146,67 @@ test("a list is unpublished from a device that lacks it, and its own device lear
   await rename(page, "Still private");
   await expect(page.getByText(/^Public/)).toHaveCount(0);
   await expectPublic(server, []);
+});
+
+test("an edit on a second device that syncs reaches the public copy", async ({
+  page,
+  server,
+  newDevice,
+}) => {
+  const ada = await addMember(server, "Ada");
+  await seedLists(page);
+  await actAs(page, ada, LIST);
+  await publish(page);
+  await page.goto("/settings");
+  await switchOn(page, "Cloud sync");
+  await expect(shown(page, /^Synced/)).toBeVisible();
+  await page.close();
+
+  const other = await newDevice();
+  await actAs(other, ada, "/settings");
+  await switchOn(other, "Cloud sync");
+  await expect(shown(other, /^Synced/)).toBeVisible();
+  await other.goto(LIST);
+  await rename(other, "Capers");
+  await expectPublic(server, ["Capers by Ada: 1"]);
+});
+
+test("deleting the account takes the public copy, and the list stays as a private one", async ({
+  page,
+  server,
+}) => {
+  await seedLists(page);
+  await signIn(page, { email: "ada@example.com", name: "Ada" });
+  await page.goto(LIST);
+  await publish(page);
+
+  await page.goto("/settings");
+  await choose(page, "Delete my account");
+  await page.getByLabel(/password/i).fill(PASSWORD);
+  await choose(page, "Delete account");
+  await expect(shown(page, "Your account is deleted.")).toBeVisible();
+  await expectPublic(server, []);
+  await page.goto("/library?tab=lists");
+  await expect(button(page, "Heists, 2 titles")).toBeVisible();
+});
+
+test("followed lists are there offline, and leave with the member", async ({ page, server }) => {
+  const bob = await addMember(server, "Bob");
+  await bob.lists.follow(await (await addMember(server, "Ada")).publish("Heists", ["heat-1995"]));
+  const row = button(page, "Heists, 1 title, Seen 0 of 1");
+  await actAs(page, bob, "/library?tab=lists");
+  await expect(row).toBeVisible();
+  await server.setFault("/api", 500);
+  // The cache is saved at most once a second.
+  await page.waitForTimeout(2500);
+  await page.reload();
+  await expect(shown(page, "Offline")).toBeVisible();
+  await expect(row).toBeVisible();
+
+  await page.goto("/settings");
+  await choose(page, "Sign out");
+  await page.goto("/library?tab=lists");
+  await expect(shown(page, "No lists yet")).toBeVisible();
 });
 
 test("a followed list is counted, and shows in the Library with how much was seen", async ({

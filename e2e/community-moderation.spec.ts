@@ -96,6 +96,7 @@ test("a blocked member's comments and lists go, also from screens seen before, u
   await expect(button(page, "Try again")).toBeVisible();
   await server.setFault("/api/community/lists", null);
 
+  await button(page, "Community options").click();
   await button(page, "Blocked members").click();
   await button(page, "Unblock Troll").click();
   await expect(shown(page, "You haven't blocked anyone")).toBeVisible();

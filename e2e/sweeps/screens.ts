@@ -106,7 +106,7 @@ export const SCREENS: Screen[] = [
     path: "/community/thread/breaking-bad-2008",
     shows: "Worth the slow start.",
     fromServer: true,
-    sheets: ["Contains spoilers"],
+    sheets: ["Contains spoilers?"],
   },
   { route: "community/moderation", path: "/community/moderation", shows: "Sign in to see this" },
   { route: "community/blocked", path: "/community/blocked", shows: "Sign in to see this" },

@@ -21,9 +21,11 @@ function BlockedRow({ member }: { member: Author }) {
   return (
     <View className="flex-row items-center gap-3 px-4 py-2">
       <Avatar name={displayName} size={40} />
-      <Text variant="row" numberOfLines={2} className="flex-1">
-        {displayName}
-      </Text>
+      <View className="flex-1">
+        <Text variant="row" numberOfLines={2}>
+          {displayName}
+        </Text>
+      </View>
       <Button
         small
         variant="plain"

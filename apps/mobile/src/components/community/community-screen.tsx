@@ -1,4 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
+import IconDots from "@tabler/icons-react-native/IconDots";
+import IconSettings from "@tabler/icons-react-native/IconSettings";
 import IconShield from "@tabler/icons-react-native/IconShield";
 import IconUserOff from "@tabler/icons-react-native/IconUserOff";
 import { router, useLocalSearchParams } from "expo-router";
@@ -10,6 +12,8 @@ import { IconButton } from "@/components/ui/icon-button";
 import { TabStrip } from "@/components/ui/tab-strip";
 import { memberAtom } from "@/state/account/session";
 import { signIn } from "@/state/account/sign-in";
+import { command } from "@/state/library/command";
+import { showMenu } from "@/state/menu";
 
 import { Threads } from "./discussions/threads";
 import { Leaderboard } from "./leaderboard/leaderboard";
@@ -18,6 +22,14 @@ import { PublicLists } from "./lists/public-lists";
 function HeaderActions() {
   const { t } = useLingui();
   const member = useAtomValue(memberAtom);
+  const openMenu = () =>
+    showMenu({
+      title: t`Community`,
+      items: [
+        command(t`Blocked members`, IconUserOff, () => router.push("/community/blocked")),
+        command(t`Account settings`, IconSettings, () => router.push("/settings")),
+      ],
+    });
   if (!member) return <Button small variant="ghost" label={t`Sign in`} onPress={() => signIn()} />;
   return (
     <>
@@ -28,11 +40,7 @@ function HeaderActions() {
           onPress={() => router.push("/community/moderation")}
         />
       )}
-      <IconButton
-        label={t`Blocked members`}
-        icon={IconUserOff}
-        onPress={() => router.push("/community/blocked")}
-      />
+      <IconButton label={t`Community options`} icon={IconDots} onPress={openMenu} />
     </>
   );
 }

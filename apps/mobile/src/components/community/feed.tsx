@@ -2,11 +2,12 @@ import type { InfiniteData } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 
 import { type Pages, PagingFoot } from "@/components/discover/paging-foot";
-import { RowsSkeleton } from "@/components/search/rows-skeleton";
 import { LoadFailure } from "@/components/shell/load-failure";
 import { LongList, type LongListProps } from "@/components/ui/long-list";
 import { PullToRefresh } from "@/components/ui/pull-to-refresh";
 import { refreshCommunity } from "@/state/community/queries";
+
+import { PeopleSkeleton } from "./people-skeleton";
 
 interface Query<Item> extends Partial<Pages> {
   data: { items: Item[] } | InfiniteData<{ items: Item[] }> | undefined;
@@ -22,13 +23,15 @@ interface Props<Item> extends Pick<LongListProps<Item>, "ref" | "rowHeight"> {
   renderItem: (item: Item) => ReactElement;
   header?: ReactElement;
   empty: ReactElement;
+  skeleton?: ReactElement;
 }
 
 const isPaged = <Item,>(query: Query<Item>): query is Query<Item> & Pages =>
   query.fetchNextPage !== undefined;
 
 /** Rows from the server, with their loading, failed and empty states, paging and pull to refresh. */
-export function Feed<Item>({ query, keyOf, renderItem, header, empty, ...list }: Props<Item>) {
+export function Feed<Item>(props: Props<Item>) {
+  const { query, keyOf, renderItem, header, empty, skeleton = <PeopleSkeleton />, ...list } = props;
   const [refreshing, setRefreshing] = useState(false);
   const { data, error, isFetching } = query;
   const pages = !data ? [] : "pages" in data ? data.pages : [data];
@@ -50,7 +53,7 @@ export function Feed<Item>({ query, keyOf, renderItem, header, empty, ...list }:
       onEndReached={() => query.hasNextPage && !isFetching && !error && query.fetchNextPage?.()}
       refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}
       ListHeaderComponent={header}
-      ListEmptyComponent={data ? empty : error ? <LoadFailure query={query} /> : <RowsSkeleton />}
+      ListEmptyComponent={data ? empty : error ? <LoadFailure query={query} /> : skeleton}
       ListFooterComponent={<PagingFoot pages={isPaged(query) ? query : undefined} />}
     />
   );

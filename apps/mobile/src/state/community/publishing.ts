@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { ORPCError } from "@orpc/client";
 import IconLock from "@tabler/icons-react-native/IconLock";
 import IconWorld from "@tabler/icons-react-native/IconWorld";
 import IconX from "@tabler/icons-react-native/IconX";
@@ -78,7 +79,9 @@ async function unpublish(listId: string, name: string) {
     return t`${name} is private again`;
   } catch (error) {
     if (!isMarked) throw error;
-    return t`${name} turns private as soon as the server answers.`;
+    return error instanceof ORPCError && [401, 404].includes(error.status)
+      ? t`${name} turns private when the account that published it next signs in here.`
+      : t`${name} turns private as soon as the server answers.`;
   }
 }
 

@@ -1,5 +1,5 @@
 import { ORPCError } from "@orpc/client";
-import { queryOptions, useQuery } from "@tanstack/react-query";
+import { type QueryKey, queryOptions, useQuery } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 
 import type { Page } from "@tracker/contract/community/common";
@@ -18,8 +18,12 @@ const PAGED = {
   getNextPageParam: ({ nextCursor }: Page<unknown>) => nextCursor,
 };
 
-export const refreshCommunity = () =>
-  queryClient.invalidateQueries({ queryKey: queries.community.key() });
+export async function refreshCommunity() {
+  const all = { queryKey: queries.community.key() };
+  // A first fetch under way, as after signing in, would be kept and could predate the change.
+  await queryClient.cancelQueries(all);
+  await queryClient.invalidateQueries(all);
+}
 
 /** Drops the answers that no screen shows, which would otherwise be drawn while they are asked anew. */
 export const forgetUnshownAnswers = () =>
@@ -74,14 +78,21 @@ export const casePages = (view: QueueView) =>
 
 export const blockedQuery = () => queries.community.moderation.blocked.queryOptions(LIVE);
 
-/** Has no data while signed out. */
-export function usePublications() {
-  const enabled = useAtomValue(memberAtom) !== null;
-  return useQuery(queries.community.lists.own.queryOptions({ ...LIVE, enabled }));
+/**
+ * For a call that only members can make. Signed out it is never asked, so nothing would replace an
+ * earlier member's saved answer if that had the same key.
+ */
+function useMembersKey(key: QueryKey) {
+  const memberId = useAtomValue(memberAtom)?.id;
+  return { ...LIVE, queryKey: [...key, memberId], enabled: memberId !== undefined };
 }
 
-/** Has no data while signed out. */
+export function usePublications() {
+  const { own } = queries.community.lists;
+  return useQuery(own.queryOptions(useMembersKey(own.queryKey())));
+}
+
 export function useFollowedLists() {
-  const enabled = useAtomValue(memberAtom) !== null;
-  return useQuery(queries.community.lists.followed.queryOptions({ ...LIVE, enabled }));
+  const { followed } = queries.community.lists;
+  return useQuery(followed.queryOptions(useMembersKey(followed.queryKey())));
 }

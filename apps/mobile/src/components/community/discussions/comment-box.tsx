@@ -21,20 +21,20 @@ import type { KnownTitle } from "@tracker/library/store/editor";
 
 import { SpoilerSelector } from "./spoiler-selector";
 
-/** The count shows only near the limit. */
-const COUNTED_FROM = MAX_COMMENT_LENGTH - 200;
+/** The room that is left shows once it is this little. */
+const COUNTED_FROM = 200;
 
 /** One line that grows to four or so, which leaves the thread in view above a keyboard. */
 const GROWING: TextStyle = {
   minHeight: 48,
   maxHeight: 120,
   outlineWidth: 0,
-  ...Platform.select({ web: { fieldSizing: "content" } }),
+  ...Platform.select({ web: { fieldSizing: "content", resize: "none" } }),
 };
 
-function tooLong(length: number) {
+function tooLong(excess: number) {
   const limit = formatNumber(MAX_COMMENT_LENGTH);
-  return plural(length - MAX_COMMENT_LENGTH, {
+  return plural(excess, {
     one: `# character too long. The limit is ${limit}.`,
     other: `# characters too long. The limit is ${limit}.`,
   });
@@ -81,7 +81,7 @@ export function CommentBox({ title, presetTag, onPosted }: Props) {
   const body = useStore(form.store, ({ values }) => values.body);
   const isPosting = useStore(form.store, ({ isSubmitting }) => isSubmitting);
   // As the server counts: an emoji is one character, not two.
-  const { length } = Array.from(body.trim());
+  const room = MAX_COMMENT_LENGTH - Array.from(body.trim()).length;
 
   return (
     <View className="border-t border-divider bg-page px-4 pb-2">
@@ -91,10 +91,8 @@ export function CommentBox({ title, presetTag, onPosted }: Props) {
             <SpoilerSelector title={title} value={state.value} onChange={handleChange} />
           )}
         </form.Field>
-        {length >= COUNTED_FROM && (
-          <Text variant="meta" tone={length > MAX_COMMENT_LENGTH ? "danger" : "quiet"}>
-            {`${formatNumber(length)} / ${formatNumber(MAX_COMMENT_LENGTH)}`}
-          </Text>
+        {room >= 0 && room <= COUNTED_FROM && (
+          <Text variant="meta" tone="quiet" className="shrink-0">{t`${room} left`}</Text>
         )}
       </View>
       <form.Field name="body">
@@ -107,7 +105,7 @@ export function CommentBox({ title, presetTag, onPosted }: Props) {
             value={state.value}
             onChangeText={handleChange}
             readOnly={isPosting}
-            error={length > MAX_COMMENT_LENGTH ? tooLong(length) : failure}
+            error={room < 0 ? tooLong(-room) : failure}
             style={GROWING}
           >
             <View className="m-0.5 size-11 justify-center self-end">

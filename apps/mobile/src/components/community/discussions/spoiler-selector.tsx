@@ -26,7 +26,7 @@ export function SpoilerSelector({ title, value, onChange }: Props) {
   const [picking, setPicking] = useState(false);
   const chip = {
     icon: IconEyeOff,
-    label: value ? spoilerLabel(value) : t`Contains spoilers`,
+    label: value ? spoilerLabel(value) : t`Contains spoilers?`,
     selected: value !== null,
     className: "shrink",
   };

@@ -6,6 +6,7 @@ import { useAtomValue } from "jotai";
 import { View } from "react-native";
 
 import { Cover } from "@/components/art/cover";
+import { RowsSkeleton } from "@/components/search/rows-skeleton";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
@@ -56,6 +57,7 @@ export function Threads() {
       keyOf={({ title }) => title.id}
       renderItem={(thread) => <ThreadRow thread={thread} />}
       header={<View className="h-2" />}
+      skeleton={<RowsSkeleton />}
       empty={
         <EmptyState
           icon={IconMessages}

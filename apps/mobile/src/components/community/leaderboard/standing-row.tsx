@@ -28,9 +28,11 @@ export function StandingRow({ standing, isOwn }: { standing: Standing; isOwn: bo
         {rank}
       </Text>
       <Avatar name={displayName} size={36} />
-      <Text variant="row" numberOfLines={2} className="flex-1">
-        {displayName}
-      </Text>
+      <View className="flex-1">
+        <Text variant="row" numberOfLines={2}>
+          {displayName}
+        </Text>
+      </View>
       <Text variant="row" tone={isOwn ? "accent" : "ink"}>
         {score}
       </Text>

@@ -8,6 +8,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { ListRow } from "@/components/lists/list-row";
+import { RowsSkeleton } from "@/components/search/rows-skeleton";
 import { Chip, ChipStrip } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
@@ -75,6 +76,7 @@ export function PublicLists() {
         query={showsOwn ? { data: own, error, isFetching, refetch } : everyones}
         keyOf={({ id }) => id}
         renderItem={(list) => <PublicListRow list={list} onMenu={() => openMenu(list)} />}
+        skeleton={<RowsSkeleton />}
         empty={
           <EmptyState
             icon={IconPlaylist}

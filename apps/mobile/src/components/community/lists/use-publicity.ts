@@ -33,7 +33,7 @@ function publicityOf(
   }
   if (!isMember) return { status: t`Public · Edits follow once you sign in`, actions: [unpublish] };
   if (publications && !publication)
-    return { status: t`Published from another account`, actions: [publish] };
+    return { status: t`Published from another account`, actions: [publish, unpublish] };
   if (!copy) return { status: t`Public`, actions: [unpublish] };
   const followers = followerCount(copy.followerCount);
   const status =
