@@ -49,7 +49,7 @@ export function TabStrip<Tab extends string>({ tabs, selected, onSelect }: Props
                 onSelect(tab);
               }}
               className={clsx(
-                "min-h-11 flex-row items-center gap-1.5 border-b-2 active:opacity-70",
+                "min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 border-b-2 active:opacity-70",
                 tab === selected ? "border-accent" : "border-transparent",
               )}
             >
