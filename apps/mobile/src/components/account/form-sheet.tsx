@@ -37,16 +37,23 @@ export function FormSheet<Name extends string>(props: Props<Name>) {
   const submit = () => void form.handleSubmit();
 
   const footer = (
-    <form.Subscribe selector={(state) => state.isSubmitting}>
-      {(busy) => (
-        <Button
-          label={action}
-          variant={destructive ? "danger" : "solid"}
-          busy={busy}
-          onPress={submit}
-        />
+    <>
+      {failure && (
+        <Text role="alert" tone="danger">
+          {failure}
+        </Text>
       )}
-    </form.Subscribe>
+      <form.Subscribe selector={(state) => state.isSubmitting}>
+        {(busy) => (
+          <Button
+            label={action}
+            variant={destructive ? "danger" : "solid"}
+            busy={busy}
+            onPress={submit}
+          />
+        )}
+      </form.Subscribe>
+    </>
   );
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
@@ -55,11 +62,6 @@ export function FormSheet<Name extends string>(props: Props<Name>) {
         {fields.map(([name, { initial: _initial, ...field }]) => (
           <CheckedField key={name} form={form} name={name} {...field} />
         ))}
-        {failure && (
-          <Text role="alert" tone="danger">
-            {failure}
-          </Text>
-        )}
       </View>
     </Sheet>
   );

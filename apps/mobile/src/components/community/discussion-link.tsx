@@ -7,6 +7,7 @@ import { openThread } from "@/state/community/links";
 import { threadQuery } from "@/state/community/queries";
 import type { Position } from "@tracker/contract/records";
 
+import { preloadScreens } from "./lazy-screen";
 import { commentCount } from "./wording";
 
 /** Leads from a catalog title's page, or an episode's, to the title's thread. It quotes no comment. */
@@ -19,6 +20,7 @@ export function DiscussionLink({ titleId, episode }: { titleId: string; episode?
         icon={IconMessages}
         label={t`Discussion`}
         value={count ? commentCount(count) : undefined}
+        onPressIn={preloadScreens}
         onPress={() => openThread(titleId, episode)}
       />
     </RowGroup>

@@ -4,6 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import { RowsSkeleton } from "@/components/search/rows-skeleton";
 import { LoadFailure } from "@/components/shell/load-failure";
 import { Screen } from "@/components/shell/screen";
+import { queryClient } from "@/state/query-client";
 
 import type { SCREENS } from "./screens";
 
@@ -14,6 +15,9 @@ const screensQuery = {
   staleTime: Infinity,
   meta: { persist: false },
 };
+
+/** Call it as a finger comes down on a way into Community, so that the code is there when it lifts. */
+export const preloadScreens = () => void queryClient.prefetchQuery(screensQuery);
 
 /** One of Community's screens, whose code stays out of the launch. */
 export function LazyScreen({ name }: { name: keyof typeof SCREENS }) {

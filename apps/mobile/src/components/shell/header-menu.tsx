@@ -2,9 +2,9 @@ import { useLingui } from "@lingui/react/macro";
 import IconChartPie from "@tabler/icons-react-native/IconChartPie";
 import IconSettings from "@tabler/icons-react-native/IconSettings";
 import IconUser from "@tabler/icons-react-native/IconUser";
-import IconUsers from "@tabler/icons-react-native/IconUsers";
 import { router } from "expo-router";
 
+import { CommunityButton } from "@/components/community/community-button";
 import { IconButton } from "@/components/ui/icon-button";
 import { showMenu } from "@/state/menu";
 
@@ -21,7 +21,7 @@ export function HeaderMenu() {
     });
   return (
     <>
-      <IconButton label={t`Community`} icon={IconUsers} onPress={() => router.push("/community")} />
+      <CommunityButton />
       <IconButton label={t`Account`} icon={IconUser} variant="plain" onPress={openAccountMenu} />
     </>
   );
