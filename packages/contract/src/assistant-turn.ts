@@ -43,6 +43,9 @@ export const namesSchema = z.object({
       genres: z.array(z.string()),
       /** Its directors or creators. */
       makers: z.array(z.string()).optional(),
+      leads: z.array(z.string()).optional(),
+      /** Set when a word of what was said has no everyday meaning, as "Amelie" has none. */
+      isUnusual: z.boolean().optional(),
     }),
   ),
   people: z.array(

@@ -1,5 +1,6 @@
 import type { Names, TitleRef } from "@tracker/contract/assistant-turn";
 import type { Candidate } from "@tracker/contract/candidates";
+import type { CreditRole } from "@tracker/contract/titles";
 
 import { canEndPart, initialsOf, isTelling, keyOf, shortTitleKeys, wordsOf } from "./name-keys";
 import { best, createNameTable, type Fit } from "./name-table";
@@ -9,7 +10,7 @@ const LONGEST_MISSPELT = 10;
 /** In a shorter name, one wrong letter makes another name: Hamnet and Hamlet. */
 const ROOM_FOR_A_TYPO = 7;
 const KNOWN_BY_INITIALS = 70;
-const MOST_MAKERS = 3;
+const MOST_CREDITED = 2;
 
 /** How much less a partial or misspelt match counts, in points of popularity. */
 export const FIT_COST: Record<Fit, number> = { whole: 0, part: 25, typo: 25 };
@@ -31,10 +32,10 @@ export const toTitleRef = ({ id, type, name, year, runtimeMin }: TitleRef): Titl
 
 const figuresIn = (key: string) => key.replace(/\D/g, "").replace(/^1$/, "");
 
-const makersOf = ({ people }: Candidate) =>
+const credited = ({ people }: Candidate, ...roles: CreditRole[]) =>
   people
-    .filter(({ role }) => role === "director" || role === "creator")
-    .slice(0, MOST_MAKERS)
+    .filter(({ role }) => roles.includes(role))
+    .slice(0, MOST_CREDITED)
     .map(({ name }) => name);
 
 /**
@@ -84,6 +85,7 @@ export function createTitleNames(plots: PlotWords, isSpelt: (word: string) => bo
     if (named.length === 0 && endsWell && span.length <= LONGEST_MISSPELT) {
       found.push(...table.findMisspelt(key, (meant, isPart) => isMisspelling(span, meant, isPart)));
     }
+    const isUnusual = found.length > 0 && span.some((word) => !plots.isEveryday(word));
     return best(found, ({ item, fit }) => (item.popularity ?? 0) - FIT_COST[fit]).map(
       ({ item, fit }) => ({
         ...toTitleRef(item),
@@ -91,7 +93,9 @@ export function createTitleNames(plots: PlotWords, isSpelt: (word: string) => bo
         fit,
         popularity: item.popularity ?? 0,
         genres: item.genres,
-        makers: makersOf(item),
+        makers: credited(item, "director", "creator"),
+        leads: credited(item, "cast"),
+        isUnusual,
       }),
     );
   }

@@ -62,8 +62,7 @@ export function passesThrough(marks: Mark[], last: number, at: number): boolean 
 /** "Comedy or drama", and also "comedies and dramas": either will do. */
 export function offersChoice(marks: Mark[], last: number, at: number): boolean {
   const link = linkTo(marks, last, at);
-  const isPlural = (index: number) => marks[index]?.words.at(-1)!.spelt.endsWith("s") === true;
-  const areSorts =
-    isKind(marks[at], "type") || (isKind(marks[at], "genre") && isPlural(at) && isPlural(at - 2));
+  const isPlural = marks[at]!.words.at(-1)!.spelt.endsWith("s");
+  const areSorts = isKind(marks[at], "type") || (isKind(marks[at], "genre") && isPlural);
   return link === "or" || (link === "and" && areSorts);
 }

@@ -10,6 +10,7 @@ export type Cue =
   | "more"
   | "like" // similar to Heat
   | "madeBy" // from the director of Heat
+  | "castOf" // the guy from Heat
   | "liked" // I loved Heat
   | "disliked"
   | "seen"

@@ -4,7 +4,7 @@ import { isVocabulary, readPhrase } from "./lexicon/lexicon";
 import type { Cue } from "./meaning";
 import { startsClause, startsSentence, textOf, type Word } from "./words";
 
-const BEFORE_A_TITLE = new Set<Cue>(["like", "madeBy", "liked", "disliked", "seen"]);
+const BEFORE_A_TITLE = new Set<Cue>(["like", "madeBy", "castOf", "liked", "disliked", "seen"]);
 const AFTER_A_TITLE = new Set<Cue>(["alike", "but"]);
 
 /**

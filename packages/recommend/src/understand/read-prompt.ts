@@ -1,6 +1,7 @@
 import type { Wish } from "@tracker/contract/assistant-request";
 import type { Conversation, Names } from "@tracker/contract/assistant-turn";
 
+import { inContext } from "./in-context";
 import { isCue, isKind, type Mark } from "./mark";
 import { takeUnknownNames } from "./read-strange-words";
 import { absorbHints, chooseAlternative, readTitle } from "./read-titles";
@@ -10,22 +11,16 @@ import { asksForSomething, emptyReading, type Reading } from "./reading";
 import { scan } from "./scan";
 import { readStances, type Said } from "./stance";
 import { either, isAgainst, isContent, likeWish, opposite } from "./wish-logic";
-import { startsClause, textOf, type Word } from "./words";
+import { textOf, type Word } from "./words";
 
 function readManner(reading: Reading, marks: Mark[]): void {
-  const [opening, second] = marks;
-  const refuses =
-    textOf(opening?.words ?? []) === "no" && second !== undefined && startsClause(second.words[0]!);
+  const [opening] = marks;
   const says = (pattern: RegExp) => marks.some(({ words }) => pattern.test(textOf(words)));
   const isComparative = marks.some(
     (mark) => isKind(mark, "mood") && textOf(mark.words).endsWith("er"),
   );
   if (marks.some((mark) => isCue(mark, "restart"))) reading.manner = "restart";
-  else if (
-    refuses ||
-    marks.some((mark) => isCue(mark, "swap")) ||
-    says(/^(?:instead of|rather than)$/)
-  )
+  else if (marks.some((mark) => isCue(mark, "swap")) || says(/^(?:instead of|rather than)$/))
     reading.manner = "swap";
   else if (
     isComparative ||
@@ -82,7 +77,10 @@ function readMark(reading: Reading, said: Said, marks: Mark[], previous?: Conver
     case "ordinal": {
       const title = previous?.shown[mark.index];
       if (title && stance !== "for") reading.excludeIds.push(title.id);
-      else if (title && said.frame?.startsWith("like")) {
+      else if (
+        title &&
+        (said.frame?.startsWith("like") || marks.some((other) => isCue(other, "like")))
+      ) {
         reading.wishes.push(likeWish(title));
         reading.seeds.push(title);
       }
@@ -112,7 +110,8 @@ export function readPrompt(
   previous: Conversation | undefined,
 ): Reading {
   const reading = emptyReading();
-  const scanned = scan(words, names, year);
+  const held = previous?.request.wishes ?? [];
+  const scanned = inContext(scan(words, names, year), held);
   const meant = previous && chooseAlternative(scanned, previous);
   if (meant) return { ...reading, wishes: [likeWish(meant)], seeds: [meant], manner: "swap" };
 
@@ -125,6 +124,6 @@ export function readPrompt(
   const marks = takeUnknownNames(absorbHints(scanned.slice(start)), names, reading);
   for (const said of readStances(marks)) readMark(reading, said, marks, previous);
   readManner(reading, marks);
-  if (isCue(marks[0], "or")) widen(reading, previous?.request.wishes ?? []);
+  if (isCue(marks[0], "or")) widen(reading, held);
   return reading;
 }

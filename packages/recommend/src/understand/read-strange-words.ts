@@ -110,7 +110,7 @@ function isTopical(said: Said, marks: Mark[]): boolean {
       /^(?:stor|adaptation|stuff|theme)/.test(next.words[0]!.spelt));
   const isBare = marks.every(
     (other) =>
-      other.is === "keyword" ||
+      isStrange(other) ||
       other.is === "cue" ||
       (other.is === "filler" && !QUESTION.test(other.words[0]!.text)),
   );
@@ -136,6 +136,8 @@ export function subjectIn(said: Said, marks: Mark[]): Wish | undefined {
   }
   // Beside a known subject, a word that labels no title is only narration: "a teacher who inspires".
   const hasSubject = marks.some((other) => other.is === "keyword" || isKind(other, "subject"));
-  const isPlace = mark.words[0]!.proper && isPlaceWord(leadInOf(said, marks));
+  const leadIn = leadInOf(said, marks);
+  const isSetting = textOf(leadIn?.words ?? []).startsWith("set ");
+  const isPlace = mark.words[0]!.proper ? isPlaceWord(leadIn) : isSetting;
   return isPlace || (frame === "about" && !hasSubject) ? subject(typed) : undefined;
 }

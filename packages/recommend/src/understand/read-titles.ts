@@ -114,6 +114,16 @@ export function addSeed(
   reading.notes.push({ kind: "ambiguous", chosen: toTitleRef(chosen), others });
 }
 
+/** Those whom "the director of Heat" or "the guy from Heat" means, if the catalog credits any. */
+function peopleBehind(matches: Names["titles"], frame: Said["frame"]): Wish | undefined {
+  if (frame !== "madeBy" && frame !== "castOf") return undefined;
+  const anyOf = matches
+    .filter(({ fit }) => fit === matches[0]!.fit)
+    .map(({ makers, leads }) => (frame === "madeBy" ? makers : leads))
+    .find((names) => names?.length);
+  return anyOf && { kind: "person", anyOf, role: frame === "madeBy" ? "director" : "cast" };
+}
+
 export function readTitle(
   reading: Reading,
   said: Said,
@@ -126,19 +136,17 @@ export function readTitle(
   const isBeforeKind = next !== undefined && !startsClause(next.words[0]!) && isKind(next, "type");
   // "Batman movies" and "not Star Wars" speak of a series, not of one title.
   const isSeries =
-    !["like", "liked", "madeBy"].includes(frame ?? "") &&
+    !["like", "liked", "madeBy", "castOf"].includes(frame ?? "") &&
     matches.length > 2 &&
     (isBeforeKind || stance === "against");
   const asked = marks
     .flatMap((other) => (other.is === "wishes" ? other.wishes : []))
     .find((wish) => wish.kind === "type");
 
-  const { makers } =
-    matches.find(({ fit, makers: names }) => fit === title.fit && names?.length) ?? {};
+  const people = peopleBehind(matches, frame);
 
-  if (frame === "madeBy" && makers) {
-    const wish: Wish = { kind: "person", anyOf: makers, role: "director" };
-    reading.wishes.push(...(stance === "against" ? opposite(wish) : [wish]));
+  if (people) {
+    reading.wishes.push(...(stance === "against" ? opposite(people) : [people]));
     reading.excludeIds.push(
       ...matches.filter(({ name }) => name === title.name).map(({ id }) => id),
     );

@@ -1,6 +1,7 @@
 import type { Wish } from "@tracker/contract/assistant-request";
 import type { Names } from "@tracker/contract/assistant-turn";
 
+import { isTurnedDown } from "./in-context";
 import { isCue, isKind, isStrange, type Mark } from "./mark";
 import { subject } from "./meaning";
 import { subjectIn } from "./read-strange-words";
@@ -27,6 +28,8 @@ function wishesIn(said: Said, marks: Mark[]): Wish[] {
   const { mark, at, frame } = said;
   const next = marks[at + 1];
   if (mark.is === "person") {
+    const isWriter = textOf(marks[at - 1]?.words ?? []) === "written by";
+    if (isWriter) return [personWish(mark.matches, "with")];
     const isFamily = SIBLINGS.test(textOf(next?.words ?? []));
     const wish = personWish(
       mark.matches,
@@ -118,8 +121,7 @@ export function addWishes(reading: Reading, said: Said, marks: Mark[], held: Wis
     if (isStrange(mark)) reading.unread.push(rawOf(mark.words));
     return;
   }
-  const after = marks.slice(at + 1).find((later) => !isKind(later, "type"));
-  const isUnwanted = isCue(after, "unwanted") && isContent(first);
+  const isUnwanted = isContent(first) && isTurnedDown(marks, at);
   if (takesBack(said, first, marks, held)) reading.drops.push(first);
   else if (stance === "against" || stance === "drop" || isUnwanted)
     addRefusal(reading, mark, first, held);

@@ -5,7 +5,7 @@ import type { Mark } from "./mark";
 import { readQuantity } from "./quantities";
 import { spotKeyword, spotPerson } from "./spot-names";
 import { spotTitle } from "./spot-title";
-import { startsClause, textOf, type Word } from "./words";
+import { startsClause, type Word } from "./words";
 
 const BUDGET = /^(?:have|got|ive|only|spare|kill|left|free|fits?|finish|before|until)$/;
 
@@ -50,10 +50,6 @@ export function scan(typed: Word[], names: Names, year: number): Mark[] {
       next && next.length > (best?.length ?? 0) ? next : best,
     );
     const { length, meaning } = longest ?? { length: 1, meaning: { is: "unknown" } };
-    // "Early Spielberg" is his old work.
-    if (meaning.is === "person" && textOf(marks.at(-1)?.words ?? []) === "early") {
-      marks.push({ is: "vague", vague: "old", words: marks.pop()!.words });
-    }
     marks.push({ ...meaning, words: words.slice(0, length) });
     at += length;
   }

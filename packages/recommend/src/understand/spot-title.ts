@@ -1,5 +1,6 @@
 import type { Names } from "@tracker/contract/assistant-turn";
 
+import { isTelling } from "../names/name-keys";
 import { FIT_COST } from "../names/title-names";
 import { meaningOf, readPhrase } from "./lexicon/lexicon";
 import { isCue, isKind, isName, isPlaceWord, type Mark } from "./mark";
@@ -26,7 +27,7 @@ export function titleCue(before: Mark[], word: Word): "firm" | "weak" | undefine
   )
     at--;
   const mark = before[at];
-  if (isCue(mark, "like", "madeBy")) return "firm";
+  if (isCue(mark, "like", "madeBy", "castOf")) return "firm";
   if (isCue(mark, "liked", "disliked", "seen")) return "weak";
   const listOpener = before.slice(0, at).findLast((item) => !isName(item) && item.is !== "filler");
   const isListed = isCue(mark, "and", "or", "alike")
@@ -145,14 +146,22 @@ export function spotTitle({ words, before, names }: Place): Found | undefined {
       ({ said, fit }) => said === span.at(-1)!.text && fit === "whole",
     );
     // One word stands for a longer title only if it means nothing else, and the title is well known.
-    const isOneWord = span.filter(({ text }) => text !== "the").length === 1;
+    const isOneWord = span.filter(({ text }) => isTelling(text)).length === 1;
     if (isOneWord && matches[0].fit === "part" && (it.sense || isKeyword || !it.isFamous)) continue;
     if (isOneWord && !it.isWhole && !standsClear(after)) continue;
 
-    const isUnwanted = isRefused(before) && it.isWhole && it.isFamous && !it.isPlain && !isKeyword;
+    const isUnmistakable =
+      matches[0].isUnusual &&
+      it.isFamous &&
+      !it.isMisspelt &&
+      !it.isPlain &&
+      !isKeyword &&
+      (it.isWhole || it.isLong);
+    const isUnwanted =
+      isRefused(before) && (it.isWhole || it.isLong) && it.isFamous && !it.isPlain && !isKeyword;
     const isMeant = cue
       ? isTitleAfterCue(cue, it)
-      : isUnwanted || (!isTopic(before) && isTitleByItself(it));
+      : isUnwanted || (!isTopic(before) && (isUnmistakable || isTitleByItself(it)));
     if (isMeant && endsCleanly(after, it)) return title;
   }
   return undefined;

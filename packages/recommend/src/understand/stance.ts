@@ -25,7 +25,7 @@ const STANCES: Partial<Record<Cue, Said["stance"]>> = {
   drop: "drop",
   seen: "seen",
 };
-const FRAMES: Cue[] = ["about", "with", "starring", "by", "like", "liked", "madeBy"];
+const FRAMES: Cue[] = ["about", "with", "starring", "by", "like", "liked", "madeBy", "castOf"];
 
 /** What is in force at a point of the prompt. */
 interface Scope {
@@ -59,6 +59,9 @@ function afterCue(scope: Scope, cue: Cue, marks: Mark[], at: number): Scope {
   const { opener, reached, frame } = scope;
   const words = marks[at]!.words.map(({ spelt }) => spelt);
   const endsClause = !marks[at + 1] || startsClause(marks[at + 1]!.words[0]!);
+  // "I don't hate romance" is no wish against it.
+  if (cue === "disliked" && opener?.cue === "not" && reached === undefined)
+    return { opener: { ...opener, cue: "whatever" } };
   if (STANCES[cue] && !(cue === "too" && endsClause)) {
     // "Not too long" keeps its "not", so that it is no complaint about the last answer.
     const keepsOpener = opener && reached === undefined && cue === "too";

@@ -6,9 +6,10 @@ interface Period {
   max: number;
 }
 
-const DECADE = /^(?:the )?(?:(early|mid|late) )?(19|20)?(\d0)(?:s| s|ies)\b/;
+const DECADE =
+  /^(?:the )?(?:(early|mid|late) (?:(?:to |or )?(mid|late) )?)?(19|20)?(\d0)(?:s| s|ies)\b/;
 const YEAR = /^(?:the year )?(18\d\d|19\d\d|20\d\d)\b/;
-const PARTS = { early: [0, 4], mid: [3, 7], late: [5, 9] } as const;
+const PARTS: Record<string, [number, number]> = { early: [0, 4], mid: [3, 7], late: [5, 9] };
 
 const BEFORE =
   /^(?:(before|pre|prior to|older than|earlier than)|(until|till|up to|up until|through)|(after|post|newer than|later than|more recent than)|(since|starting(?: from| in)?)|(around|circa)|between|from) /;
@@ -18,9 +19,9 @@ const AFTER =
 function readPeriod(line: string, thisYear: number): Period | undefined {
   const decade = DECADE.exec(line);
   if (decade) {
-    const [text, part, century, tens] = decade;
+    const [text, part, lastPart = part, century, tens] = decade;
     const start = Number(`${century ?? (2000 + Number(tens) <= thisYear ? 20 : 19)}${tens}`);
-    const [from, to] = part ? PARTS[part as keyof typeof PARTS] : [0, 9];
+    const [from, to] = [PARTS[part ?? "early"]![0], PARTS[lastPart ?? "late"]![1]];
     return { text, min: start + from, max: start + to };
   }
   const year = YEAR.exec(line);
@@ -80,7 +81,8 @@ export function readYears(line: string, thisYear: number): Quantity | undefined 
       first.min + ((Number(ending) - (first.min % 100) + 100) % 100),
     );
 
-  const [link] = /^(?:-|\/| (?:to|through|thru|until|till|and|or) | (?=\d\d+s))/.exec(rest) ?? [];
+  const [link] =
+    /^(?:-|\/| (?:to|through|thru|until|till|and|or) | (?=\d\d+s|early|mid))/.exec(rest) ?? [];
   const second = link && readPeriod(rest.slice(link.length), thisYear);
   if (second)
     return years(

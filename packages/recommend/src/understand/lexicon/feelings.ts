@@ -38,13 +38,13 @@ export const FEELINGS: Entry[] = [
   ],
   [
     `cozy, cosy, comfort, comforting, comfy, gentle, calm, calming, relax, relaxing, chill, soothing,
-     mellow, warm, rainy day, rainy sunday, rainy afternoon, lazy sunday, sick day, sick in bed,
+     mellow, warm, raining, rainy, blanket, snuggle, rainy day, rainy sunday, rainy afternoon, lazy sunday, sick day, sick in bed,
      home sick, curl up, fall asleep, before bed, bedtime, grandma, grandmother, grandparent`,
     wishes(mood("cozy")),
   ],
   [
     `romantic, date night, first date, a date, my date, valentine, valentines day, anniversary, swoon, swoony,
-     fall in love, falling in love, about love, steamy, sexy`,
+     fall in love, falling in love, about love, enemies to lovers, friends to lovers, meet cute, steamy, sexy`,
     wishes(mood("romantic")),
   ],
   [

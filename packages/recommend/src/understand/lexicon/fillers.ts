@@ -30,7 +30,8 @@ const WORDS = `a an the i im ive id ill me my mine myself we weve were wed us ou
   man woman men women guy girl boy young group life lives world tries try finds finding must becomes
   living falls fall against into across among behind turns happens wrong whole famous experience
   ugh lol lmao haha idk idc imo tbh ngl rn omg btw bro dude mate gf bf fam eps yall anyways anyway
-  any1 some1 sum sumthin summat hell damn crap shit heck literally lowkey r y wat wut kthx ty cheers`;
+  any1 some1 sum sumthin summat hell damn crap shit heck literally lowkey r y wat wut kthx ty cheers
+  times half tier thereabouts yikes month`;
 
 const PHRASES = `dont know, do not know, dunno, no idea, not sure, cant decide, cant sleep, cant wait,
   why not, havent seen, have not seen, havent watched, never seen, not seen, if not, no matter,
@@ -40,7 +41,8 @@ const PHRASES = `dont know, do not know, dunno, no idea, not sure, cant decide, 
   each other, no one, come over, coming over, look like, sounds like, long time, old friend, real good,
   make sure, not only, at all, good time, by myself, by the way, that like, i think, you think, dont think,
   my best friend, watch on a plane, watch on the plane, watch on the train, year old, years old, year olds, long running, cant go wrong, who doesnt love, who doesnt like,  later tonight, for later,
-  earlier today, last night, last week, next week, no one else, in ages, in a while, in forever,
+  earlier today, last night, last week, next week, no one else, please god, oh god, my god, thank god, for gods sake, hear me out, sit through,
+  my teenager, my teen, next month, in ages, in a while, in forever,
   in years, in bed, in general, in mind, in particular, in fact, in common, in the end`;
 
 /** Wording that asks for nothing. */

@@ -46,7 +46,11 @@ export const GENRES: Entry[] = [
   ["action, action packed, shoot em up", wishes(genre("Action"))],
   ["adventure, adventurous", wishes(genre("Adventure"))],
   ["animation, animated, cartoon, cartoony, toon, hand drawn", wishes(genre("Animation"))],
-  ["pixar, disney, dreamworks", wishes(genre("Animation"), genre("Family"))],
+  // Few catalogs name a studio, so ruling one out must not take every cartoon with it.
+  ...["Pixar", "Disney", "DreamWorks"].map((studio): Entry => [
+    studio.toLowerCase(),
+    { ...wishes(genre("Animation"), genre("Family")), negated: [no(subject(studio))] },
+  ]),
   ["live action", wishes(no(genre("Animation")))],
   [
     "adult animation, adult cartoon, adult animated",

@@ -78,6 +78,9 @@ export const isVocabulary = (word: string): boolean =>
 /** The word of ours that was probably meant, if any. */
 export function respell(typed: string): string | undefined {
   const { vocabulary, speller } = lexicon();
+  // "Scaaaary", "gooood".
+  const unstretched = ["$1", "$1$1"].map((letters) => typed.replace(/(.)\1{2,}/g, letters));
+  if (unstretched[0] !== typed) return unstretched.find(isVocabulary);
   const near = speller.nearest(typed);
   // A letter missed, doubled or swapped is a likelier slip than a wrong one, which often makes
   // another real word: "somthing" is not "soothing", nor "worm" "warm".

@@ -1,0 +1,56 @@
+import type { Wish } from "@tracker/contract/assistant-request";
+
+import { isCue, isKind, isStrange, type Mark } from "./mark";
+import type { Meaning } from "./meaning";
+import { isAgainst } from "./wish-logic";
+import { startsClause, textOf } from "./words";
+
+const CORRECTS =
+  /^(?:the|an?|something|like|from|with|i|we|just|only|make|wait|actually|sorry|no)$/;
+const VERB = /^(?:is|are|isnt|arent|was|were|makes?|gives?|puts?|bores?|sucks?)$/;
+const SCORN =
+  /\b(?:boring|dull|awful|terrible|overrated|annoying|gross|lame|trash|rubbish|the worst|for babies|to sleep|to die|cringe|a headache)\b/;
+
+const firstWord = (mark: Mark | undefined) => mark?.words[0]!.spelt ?? "";
+
+/** What a word means beside its neighbours and the wishes `held`, where that differs from its entry. */
+function senseOf(mark: Mark, at: number, marks: Mark[], held: Wish[]): Meaning | undefined {
+  const [text, next] = [textOf(mark.words), marks[at + 1]];
+  // "No the 70s" corrects, where "no 70s" rules out.
+  if (
+    text === "no" &&
+    next &&
+    (startsClause(next.words[0]!) ? at === 0 : CORRECTS.test(firstWord(next)))
+  )
+    return { is: "cue", cue: "swap" };
+  // "Or war" goes on with the "no horror" before it.
+  if (at === 0 && isCue(mark, "or") && held.length > 0 && isAgainst(held.at(-1)!))
+    return { is: "cue", cue: "not" };
+  if (/^(?:early|young)$/.test(text) && next?.is === "person") return { is: "vague", vague: "old" };
+  // "Longer is fine" lifts a limit.
+  if (isCue(next, "allowed") && (mark.is === "step" || mark.is === "vague")) {
+    const isLength = /short|long/.test(mark.is === "step" ? mark.step : mark.vague);
+    return { is: "any", kinds: [isLength ? "runtime" : "years"] };
+  }
+  return undefined;
+}
+
+export const inContext = (marks: Mark[], held: Wish[]): Mark[] =>
+  marks.map((mark, at) => {
+    const sense = senseOf(mark, at, marks, held);
+    return sense ? { ...sense, words: mark.words } : mark;
+  });
+
+/** Whether the rest of its clause turns a mark down: "horror is a hard no", "musicals are boring". */
+export function isTurnedDown(marks: Mark[], at: number): boolean {
+  const rest = marks.slice(at + 1);
+  const end = rest.findIndex(({ words }) => startsClause(words[0]!));
+  const verdict = (end < 0 ? rest : rest.slice(0, end)).filter((mark) => !isKind(mark, "type"));
+  if (isCue(verdict[0], "unwanted")) return true;
+  if (!VERB.test(firstWord(verdict[0])) || isCue(verdict[0], "allowed")) return false;
+  const isScorned = SCORN.test(textOf(verdict.flatMap(({ words }) => words)));
+  const isDenied = verdict.some((mark) => isCue(mark, "not", "disliked", "unwanted"));
+  const asksNothing = verdict.every((mark) => /filler|cue/.test(mark.is) || isStrange(mark));
+  // "Isn't boring" is praise.
+  return isScorned ? !isDenied : isDenied && asksNothing;
+}
