@@ -54,6 +54,23 @@ test("it says what it understood and why, and quick actions and chips refine it"
   await expect(chips(page)).toHaveCount(0);
 });
 
+test.describe("with a real keyboard", () => {
+  test.use({ isMobile: false, hasTouch: false });
+
+  test("typing goes on after each answer, and a refinement can be taken back", async ({ page }) => {
+    const field = page.getByLabel("Ask the assistant");
+    await page.goto("/assistant");
+    await say(page, "thrillers, no comedy");
+    await expect(field).toBeFocused();
+
+    await button(page, "Remove No Comedy").press("Enter");
+    await expect(chips(page)).toHaveText(["Thriller"]);
+    await expect(field).toBeFocused();
+    await say(page, "undo that");
+    await expect(chips(page)).toHaveText(["Thriller", "No Comedy"]);
+  });
+});
+
 test("it names what is in the way and offers to drop it, and admits what it does not know", async ({
   page,
 }) => {

@@ -53,7 +53,7 @@ const { index, add, findNames } = createCorpus();
 runAtOnce(add(candidates));
 
 export const PORTS: TurnPorts = {
-  year: 2027,
+  today: "2027-03-10",
   findNames: async (phrases) => findNames(phrases),
   recommend: async (request) =>
     recommend({ request, index, taste: NO_TASTE, region: "US", today: "2027-03-10" }),

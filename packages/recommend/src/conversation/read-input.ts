@@ -3,6 +3,7 @@ import type { Conversation, Names, TurnInput } from "@tracker/contract/assistant
 import type { LanguageModel } from "../model/language-model";
 import { readWithModel } from "../model/read-with-model";
 import { wordsOf } from "../names/name-keys";
+import { yearOf } from "../rank/filters";
 import { phrasesToLookUp } from "../understand/phrases";
 import { readPrompt } from "../understand/read-prompt";
 import { asksForSomething, emptyReading, type Reading } from "../understand/reading";
@@ -10,8 +11,8 @@ import { splitWords } from "../understand/words";
 
 export interface ReadingPorts {
   findNames: (phrases: string[]) => Promise<Names>;
-  /** The current year. */
-  year: number;
+  /** The viewer's date, as `YYYY-MM-DD`. */
+  today: string;
   model?: LanguageModel;
 }
 
@@ -36,7 +37,7 @@ export async function readInput(
   const words = splitWords(input.text);
   const phrases = phrasesToLookUp(words);
   const names = phrases.length > 0 ? await ports.findNames(phrases) : NO_NAMES;
-  const parsed = readPrompt(words, names, ports.year, previous);
+  const parsed = readPrompt(words, names, yearOf(ports.today), previous);
   if (words.length === 0) parsed.unread.push(input.text);
   const reading = ports.model
     ? await readWithModel(ports.model, input.text, parsed, {

@@ -13,6 +13,7 @@ import {
 import type { Picks } from "@tracker/contract/picks";
 
 import { toTitleRef } from "../names/title-names";
+import { yearOf } from "../rank/filters";
 import { asksForSomething, type Reading } from "../understand/reading";
 import { isContent } from "../understand/wish-logic";
 import { attempts } from "./attempts";
@@ -79,7 +80,7 @@ async function answer(previous: Conversation, held: Wish[], reading: Reading, po
   ].slice(-MAX_EXCLUDED);
   const ask = (base: Wish[], read: Reading) =>
     firstWithChoice(
-      attempts(base, read, isNew ? [] : previous.shown, ports.year),
+      attempts(base, read, isNew ? [] : previous.shown, yearOf(ports.today)),
       excludeIds,
       ports,
     );

@@ -45,8 +45,9 @@ export async function openLocalEngine(pool: PoolCache, catalog: Catalog, pacer: 
   const add = (titles: Candidate[], offered: boolean) =>
     inTurn(() => runInSlices(corpus.add(titles, offered), pacer));
 
-  /** Indexes the viewer's titles that the pool lacks. */
-  async function learn(viewer: Viewer, titleIds: string[]) {
+  /** Indexes the seeds and the viewer's titles that the pool lacks. */
+  async function learn(viewer: Viewer, seedIds: string[] = []) {
+    const titleIds = [...seedIds, ...viewer.taste.opinions.map(({ titleId }) => titleId)];
     const titles: Candidate[] = [];
     for (const titleId of titleIds.filter((id) => !byId.has(id))) {
       const title = await viewer.describe(titleId);
@@ -72,8 +73,7 @@ export async function openLocalEngine(pool: PoolCache, catalog: Catalog, pacer: 
 
   /** Ranks what is on the device, and asks nobody. */
   async function pick(viewer: Viewer, request: AssistantRequest, count = MAX_CARDS) {
-    const seedIds = seedIdsOf(request.wishes);
-    await learn(viewer, [...seedIds, ...viewer.taste.opinions.map(({ titleId }) => titleId)]);
+    await learn(viewer, seedIdsOf(request.wishes));
     return inTurn(() => recommend({ ...viewer, request, index: corpus.index }, count));
   }
 
@@ -89,12 +89,11 @@ export async function openLocalEngine(pool: PoolCache, catalog: Catalog, pacer: 
 
     /** What a turn of a conversation needs. Online, names and rare wishes are looked up. */
     portsFor: (viewer: Viewer) => ({
+      today: viewer.today,
+
       async findNames(phrases: string[]): Promise<Names> {
         const remote = catalog.names({ phrases }).catch(() => undefined);
-        await learn(
-          viewer,
-          viewer.taste.opinions.map(({ titleId }) => titleId),
-        );
+        await learn(viewer);
         const cached = await inTurn(() => corpus.findNames(phrases));
         const found = await remote;
         return found ? mergeNames(found, cached) : cached;

@@ -2,6 +2,7 @@ import type { Wish } from "@tracker/contract/assistant-request";
 import type { TitleSummary } from "@tracker/contract/titles";
 
 import { CLEARLY_LIKED } from "../rank/taste";
+import { likeWish } from "../understand/wish-logic";
 import type { LocalEngine, Viewer } from "./local-engine";
 
 const SHELF_LENGTH = 40;
@@ -30,9 +31,8 @@ export async function personalShelves(
     if (becauseYouWatched.length === SEEDS) break;
     const seed = watched && liking >= CLEARLY_LIKED && (await viewer.describe(titleId));
     if (!seed || (seed.genres.length === 0 && !seed.plot)) continue;
-    const { id, name, year } = seed;
-    const titles = await shelf({ kind: "like", id, name, year });
-    becauseYouWatched.push({ seed: { id, name }, titles });
+    const titles = await shelf(likeWish(seed));
+    becauseYouWatched.push({ seed: { id: seed.id, name: seed.name }, titles });
   }
   return {
     picks: opinions.some(({ liking }) => liking > 0) ? await shelf() : [],

@@ -1,12 +1,11 @@
 import type { Audience } from "../audience/audience";
 import type { CandidateIndex } from "../candidates/candidate-index";
-import { FAVOURED, grounds, logShare, type Signal } from "./signal";
+import { FAVOURED, grounds, logShare, NOTABLE_CO_LIKING, type Signal } from "./signal";
 import { CLEARLY_LIKED, type Known } from "./taste";
 
 const WEIGHT = 2.5;
 /** A title that nobody in the audience knows stands in by its fame, beside 1 for the best known. */
 const UNKNOWN_SHARE = 0.7;
-const NOTABLE_CO_LIKING = 0.3;
 const MOST_CITED = 8;
 
 /** What people with a like history went on to like. */

@@ -98,9 +98,11 @@ export function filterOf(wish: Wish, setting: Setting): Filter | undefined {
   return test && ((entry) => test(entry) === wanted);
 }
 
+export const yearOf = (day: string) => Number(day.slice(0, 4));
+
 /** What is not out yet is offered only to someone who asks for this year or later. */
 export function releaseFilter(wishes: Wish[], today: string): Filter {
-  const year = Number(today.slice(0, 4));
+  const year = yearOf(today);
   if (wishes.some((wish) => wish.kind === "years" && !wish.not && (wish.min ?? 0) >= year)) {
     return () => true;
   }

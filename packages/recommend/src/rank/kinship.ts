@@ -50,12 +50,15 @@ function sharedSubjects(entry: Entry, seed: Entry): string[] {
   return subjects.slice(0, MOST_NAMED);
 }
 
+/** How much of a title's tone one genre makes. */
+export const markedness = (entry: Entry, genre: string, axes: Map<string, number>) =>
+  entry.tone[axes.get(genre) ?? -1] ?? 0;
+
 /** The genres of `among` that a title has, its most marked first. */
 export function markedGenres(entry: Entry, among: string[], axes: Map<string, number>): string[] {
-  const markedness = (genre: string) => entry.tone[axes.get(genre) ?? -1] ?? 0;
   return entry.title.genres
     .filter((genre) => among.includes(genre))
-    .sort((a, b) => markedness(b) - markedness(a))
+    .sort((a, b) => markedness(entry, b, axes) - markedness(entry, a, axes))
     .slice(0, MOST_NAMED);
 }
 

@@ -1,9 +1,9 @@
 import type { Audience } from "../audience/audience";
 import { byGenres, type CandidateIndex, type Entry } from "../candidates/candidate-index";
 import { spinsOff } from "./franchise";
-import { kinship } from "./kinship";
+import { kinship, markedness } from "./kinship";
 import { topIndexes } from "./selection";
-import { grounds, type Signal } from "./signal";
+import { grounds, NOTABLE_CO_LIKING, type Signal } from "./signal";
 import { likenessTo, REGISTERS } from "./similarity";
 
 const LIKE = 2;
@@ -18,14 +18,13 @@ const SAME_TYPE = 5;
 const ALL_OF_THEM = 0.3;
 /** Among like titles it helps to be known and good, but not to be a blockbuster. */
 const STANDING = { fame: 0.8, wellKnown: -2.3, merit: 0.6 };
-const NOTABLE_CO_LIKING = 0.3;
 
 /** Likeness, as someone who asks for more of `seed` means it: a comedy for a comedy, and its spin-offs. */
 function appealTo(index: CandidateIndex, seed: Entry, audience?: Audience) {
   const { likeness, story, people } = likenessTo(index, seed, audience);
   const telling = seed.title.genres.map((genre) => {
-    const markedness = seed.tone[index.genres.axes.get(genre) ?? -1] ?? 0;
-    return { genre, weight: markedness ** 2 + (REGISTERS.includes(genre) ? markedness : 0) };
+    const marked = markedness(seed, genre, index.genres.axes);
+    return { genre, weight: marked ** 2 + (REGISTERS.includes(genre) ? marked : 0) };
   });
   const lack = byGenres((genres) =>
     telling.reduce((sum, { genre, weight }) => sum + (genres.includes(genre) ? 0 : weight), 0),

@@ -21,6 +21,9 @@ export interface Signal {
 export const grounds = (...maybe: (Ground | false | undefined)[]) =>
   maybe.filter((ground): ground is Ground => Boolean(ground));
 
+/** From this co-liking on, shared fans are worth naming as a reason. */
+export const NOTABLE_CO_LIKING = 0.3;
+
 /** What `logShare` gives a value two thirds as high as the best. */
 export const FAVOURED = 2;
 

@@ -2,7 +2,7 @@ import type { Wish } from "@tracker/contract/assistant-request";
 import type { Names } from "@tracker/contract/assistant-turn";
 
 import { isTurnedDown } from "./in-context";
-import { isCue, isKind, isStrange, type Mark } from "./mark";
+import { isCue, isStrange, type Mark } from "./mark";
 import { subject } from "./meaning";
 import { subjectIn } from "./read-strange-words";
 import type { Reading } from "./reading";

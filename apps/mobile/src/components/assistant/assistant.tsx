@@ -11,6 +11,7 @@ import { View } from "react-native";
 
 import { Screen } from "@/components/shell/screen";
 import { IconButton } from "@/components/ui/icon-button";
+import { useToastsOnTop } from "@/hooks/use-toasts-on-top";
 import { AboveKeyboard } from "@/platform/keyboard";
 import { openQuestionAtom, openSession, warmUp } from "@/state/assistant/ask";
 import { checkDeviceModel } from "@/state/assistant/engines";
@@ -36,6 +37,7 @@ export function Assistant() {
   const [showsHistory, setShowsHistory] = useState(false);
   const hasBegun = exchanges.length > 0 || question !== undefined;
 
+  useToastsOnTop();
   useEffect(() => {
     void loadSessions();
     void checkDeviceModel();

@@ -29,6 +29,8 @@ import { engineName } from "./reply-words";
 
 const atoms = getDefaultStore();
 const ROOM_FOR_NAME = 350;
+/** The heading, the menu button and the gutters. */
+const REST_OF_HEADER = 205;
 const ICONS = { device: IconCpu, cloud: IconCloud, local: IconDeviceMobile };
 
 const option = (engine: Engine, hint: string, disabled = false): MenuItem => ({
@@ -103,7 +105,7 @@ export function EnginePicker() {
       aria-label={t`Engine: ${name}`}
       endIcon={IconChevronDown}
       onPress={showEngines}
-      className="max-w-[36%]"
+      style={{ maxWidth: width - REST_OF_HEADER }}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { TitleCard } from "@/components/title/title-card";
 import { typeAndYear } from "@/components/title/wording";
@@ -10,6 +10,13 @@ import { useTrackedTitle } from "@/state/library/hooks";
 import { formatDuration } from "@tracker/i18n/format";
 
 import { type Pick, pickActions } from "./pick-actions";
+
+const CARD_WIDTH = 164;
+const MOST_GROWTH = 1.2;
+
+/** A card widens a little with the reader's text. */
+export const usePickWidth = () =>
+  Math.round(CARD_WIDTH * Math.min(useWindowDimensions().fontScale, MOST_GROWTH));
 
 function Action({ label, icon, onPress, name, done }: Command & { name: string; done?: boolean }) {
   const tone = done ? "completed" : "quiet";
@@ -30,7 +37,7 @@ function Action({ label, icon, onPress, name, done }: Command & { name: string; 
         tone={tone}
         className="text-center"
         style={{ fontSize: 11, lineHeight: 13 }}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MOST_GROWTH}
       >
         {label}
       </Text>

@@ -7,10 +7,12 @@ import { useEffect } from "react";
 import { Screen, ScreenScroll } from "@/components/shell/screen";
 import { TitleRow } from "@/components/title/title-row";
 import { EmptyState } from "@/components/ui/empty-state";
+import { Text } from "@/components/ui/text";
 import { loadSessions, sessionsAtom } from "@/state/assistant/sessions";
 import type { Exchange } from "@tracker/recommend/conversation/sessions";
 
 import { pickActions, usePicks } from "./pick-actions";
+import { quoted } from "./reply-words";
 
 const toAssistant = () => router.dismissTo("/assistant");
 
@@ -39,8 +41,13 @@ export function PickList({ id }: { id: string }) {
   const exchange = sessions?.flatMap(({ exchanges }) => exchanges).find((held) => held.id === id);
   useEffect(() => void loadSessions(), []);
   return (
-    <Screen title={exchange?.said ?? t`Picks`}>
+    <Screen title={t`Picks`}>
       <ScreenScroll contentContainerStyle={{ gap: 0 }}>
+        {exchange && (
+          <Text tone="quiet" numberOfLines={3} className="px-4 pb-2">
+            {quoted([exchange.said])}
+          </Text>
+        )}
         {exchange && <Rows exchange={exchange} />}
         {sessions && !exchange && (
           <EmptyState

@@ -20,12 +20,7 @@ export function QuickActions({ hasAnswer }: { hasAnswer: boolean }) {
   return (
     <>
       <ChipStrip>
-        <Chip
-          label={t`Similar to…`}
-
-          disabled={disabled}
-          onPress={() => setPicking(true)}
-        />
+        <Chip label={t`Similar to…`} disabled={disabled} onPress={() => setPicking(true)} />
         <Chip {...asking(t`Shorter`, { kind: "step", step: "shorter" })} />
         <Chip
           {...asking(t`Only movies`, { kind: "wish", wish: { kind: "type", type: "movie" } })}

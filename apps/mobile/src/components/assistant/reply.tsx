@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
 import IconX from "@tabler/icons-react-native/IconX";
 import { router } from "expo-router";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { typeAndYear } from "@/components/title/wording";
 import { Button } from "@/components/ui/button";
@@ -15,11 +15,10 @@ import type { Exchange } from "@tracker/recommend/conversation/sessions";
 import { likeWish } from "@tracker/recommend/understand/wish-logic";
 
 import { usePicks } from "./pick-actions";
-import { PickCard } from "./pick-card";
+import { PickCard, usePickWidth } from "./pick-card";
 import { engineNotice, quoted, replyText } from "./reply-words";
 import { wishLabel } from "./wish-words";
 
-const CARD_WIDTH = 164;
 const MOST_OFFERS = 3;
 
 function useDrop({ conversation }: Exchange) {
@@ -113,8 +112,10 @@ export function Reply({ exchange, isLatest }: { exchange: Exchange; isLatest: bo
   const { t } = useLingui();
   const picks = usePicks(exchange);
   const notice = engineNotice(exchange);
-  const width = Math.round(CARD_WIDTH * Math.min(useWindowDimensions().fontScale, 1.2));
+  const width = usePickWidth();
   const count = picks.length;
+  const { conversation, result } = exchange;
+  const wasRefused = result.cards.length === 0 && !result.obstacle;
   return (
     <View testID={isLatest ? "latest-reply" : "reply"} className="gap-2 pt-1 pb-4">
       {notice && (
@@ -125,8 +126,8 @@ export function Reply({ exchange, isLatest }: { exchange: Exchange; isLatest: bo
           </Text>
         </View>
       )}
-      <View className="flex-row items-center pr-1 pl-4">
-        <Text variant="row" className="flex-1 pr-3">
+      <View className="flex-row flex-wrap items-center justify-end gap-y-2 pr-1 pl-4">
+        <Text variant="row" className="max-w-full grow pr-3">
           {replyText(exchange)}
         </Text>
         {count > 2 && (
@@ -140,6 +141,9 @@ export function Reply({ exchange, isLatest }: { exchange: Exchange; isLatest: bo
         )}
       </View>
       {isLatest && <Alternatives exchange={exchange} />}
+      {isLatest && wasRefused && conversation.request.wishes.length > 0 && (
+        <Text tone="quiet" className="px-4">{t`Your last request still stands:`}</Text>
+      )}
       {isLatest && <Wishes exchange={exchange} />}
       {isLatest && <WaysOut exchange={exchange} />}
       {count > 0 && (

@@ -8,7 +8,6 @@ import { takeTurn } from "@tracker/recommend/conversation/take-turn";
 import { type LanguageModel, MODEL_TIMEOUT_MS } from "@tracker/recommend/model/language-model";
 
 import { refreshProfile } from "../account/profile";
-import { todayAtom } from "../clock";
 import { hasNetworkAtom } from "../connection";
 import { askCloud, localPorts } from "../picks/ports";
 import {
@@ -69,7 +68,6 @@ export async function answer(
 
   const turn = await takeTurn(conversation, input, {
     ...(await localPorts()),
-    year: Number(atoms.get(todayAtom).slice(0, 4)),
     model: engine === "device" ? onDevice : undefined,
   });
   return { ...turn, engine, fallback };

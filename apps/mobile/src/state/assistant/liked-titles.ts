@@ -1,5 +1,6 @@
 import { atom } from "jotai";
 
+import { isPrivateId } from "@tracker/library/title-facts";
 import { likingOf } from "@tracker/recommend/rank/taste";
 
 import { trackedTitlesAtom } from "../library/atoms";
@@ -7,6 +8,8 @@ import { trackedTitlesAtom } from "../library/atoms";
 /** The tracked titles that the viewer thinks well of: favorites first, then by rating and recency. */
 export const likedTitlesAtom = atom((get) =>
   get(trackedTitlesAtom)
+    // Nothing is known of a private title that another could resemble.
+    .filter(({ id }) => !isPrivateId(id))
     .map(({ title, status, rating, favorite, activeAt }) => ({
       title,
       activeAt,

@@ -40,28 +40,33 @@ function store(saved: Session[], deleted: Session[]) {
     ...deleted.map(({ id }): Write => [PREFIX + id, null]),
     ...saved.map((session): Write => [PREFIX + session.id, JSON.stringify(session)]),
   ];
-  return storage
-    .update([], () => writes)
-    .catch(() =>
-      showToast({
-        tone: "error",
-        message: t`This device couldn't save the conversation. Free some space.`,
-      }),
-    );
+  return storage.update([], () => writes);
 }
+
+const reportUnsaved = () =>
+  showToast({
+    tone: "error",
+    message: t`This device couldn't save the conversation. Free some space.`,
+  });
 
 export function saveSession(session: Session) {
   const { kept, expired } = withSession(atoms.get(sessionsAtom) ?? [], session);
   atoms.set(sessionsAtom, kept);
-  return store([session], expired);
+  return store([session], expired).catch(reportUnsaved);
 }
 
 export async function deleteSessions(deleted: Session[], message: string) {
-  atoms.set(sessionsAtom, (held) => held?.filter((session) => !deleted.includes(session)));
-  await store([], deleted);
+  const putBack = () => atoms.set(sessionsAtom, (held = []) => readSessions([...held, ...deleted]));
   const undo = () => {
-    atoms.set(sessionsAtom, (held = []) => readSessions([...held, ...deleted]));
-    void store(deleted, []);
+    putBack();
+    store(deleted, []).catch(reportUnsaved);
   };
-  showToast({ message, actions: [{ label: t`Undo`, onPress: undo }] });
+  atoms.set(sessionsAtom, (held) => held?.filter((session) => !deleted.includes(session)));
+  try {
+    await store([], deleted);
+    showToast({ message, actions: [{ label: t`Undo`, onPress: undo }] });
+  } catch {
+    putBack();
+    showToast({ tone: "error", message: t`This device couldn't delete that. Try again.` });
+  }
 }

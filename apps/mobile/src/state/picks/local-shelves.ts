@@ -3,6 +3,7 @@ import { isPrivateId } from "@tracker/library/title-facts";
 import { summaryOf } from "@tracker/recommend/candidates/to-candidate";
 import { personalShelves } from "@tracker/recommend/local/shelves";
 import { MAX_CARDS } from "@tracker/recommend/rank/recommend";
+import { likeWish } from "@tracker/recommend/understand/wish-logic";
 
 import { catalog, localEngine, refreshPool } from "./engine";
 import { localViewer } from "./viewer";
@@ -14,8 +15,8 @@ export async function computePersonalShelves(providers: string[]) {
 
 /** Online it is one look-up, so a page never waits for the pool to be fetched or indexed. */
 export async function computeMoreLikeThis(title: TitleDetail): Promise<TitleSummary[]> {
-  const { id, name, year } = title;
-  const wishes = [{ kind: "like" as const, id, name, year }];
+  const { id } = title;
+  const wishes = [likeWish(title)];
   const viewer = await localViewer();
   const { region, today, taste } = viewer;
 

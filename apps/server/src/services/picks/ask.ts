@@ -51,7 +51,7 @@ async function localAnswerer(context: Context) {
     const describe = async (id: string) =>
       taste.closed.has(id) ? findTitle(context.catalog, id) : undefined;
     const ports = engine.portsFor({ taste, region, today, describe });
-    return takeTurn(conversation, input, { ...ports, year: Number(today.slice(0, 4)) });
+    return takeTurn(conversation, input, ports);
   };
 }
 

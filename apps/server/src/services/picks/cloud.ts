@@ -17,7 +17,7 @@ export async function answerInCloud(context: Context, question: CloudQuestion) {
   const audience = currentAudience(context);
 
   return takeTurn(conversation, input, {
-    year: Number(today.slice(0, 4)),
+    today,
     model: operatorModel(context),
     findNames,
     recommend: (request) =>
