@@ -3,15 +3,30 @@ import type { Wish } from "@tracker/contract/assistant-request";
 import { isCue, isKind, isStrange, type Mark } from "./mark";
 import type { Meaning } from "./meaning";
 import { isAgainst } from "./wish-logic";
-import { startsClause, textOf } from "./words";
+import { startsClause, textOf, type Word } from "./words";
 
 const CORRECTS =
   /^(?:the|an?|something|like|from|with|i|we|just|only|make|wait|actually|sorry|no)$/;
 const VERB = /^(?:is|are|isnt|arent|was|were|makes?|gives?|puts?|bores?|sucks?)$/;
 const SCORN =
-  /\b(?:boring|dull|awful|terrible|overrated|annoying|gross|lame|trash|rubbish|the worst|for babies|to sleep|to die|cringe|a headache)\b/;
+  /\b(?:boring|dull|awful|terrible|overrated|annoying|gross|lame|trash|rubbish|the worst|for babies|to sleep|to die|cringe|a headache|the ick|nightmares?)\b/;
+
+const REMARK =
+  /\b(?:(?:those|these|they) (?:all )?(?:are|look|seem)|theyre)(?: \w+){0,2}$|^(?:hmm |still )?(?:a )?(?:bit|little|tad|kinda|so)$/;
 
 const firstWord = (mark: Mark | undefined) => mark?.words[0]!.spelt ?? "";
+
+/** An opening word that announces a title without saying so: "saw Heat", and "and Heat" after a seed. */
+export function withOpening([first, ...rest]: Word[], held: Wish[]): Word[] {
+  if (!first) return [];
+  const extendsSeed = /^(?:and|plus|also)$/.test(first.text) && held.at(-1)?.kind === "like";
+  const announces = rest.length > 0 && (extendsSeed || /^(?:saw|watched)$/.test(first.text));
+  return [announces ? { ...first, spelt: "liked" } : first, ...rest];
+}
+
+/** Whether the words before a mark make it a remark on the last cards: "those look...", "a bit...". */
+export const isRemark = (marks: Mark[], at: number): boolean =>
+  REMARK.test(textOf(marks.slice(0, at).flatMap(({ words }) => words)));
 
 /** What a word means beside its neighbours and the wishes `held`, where that differs from its entry. */
 function senseOf(mark: Mark, at: number, marks: Mark[], held: Wish[]): Meaning | undefined {
@@ -27,6 +42,19 @@ function senseOf(mark: Mark, at: number, marks: Mark[], held: Wish[]): Meaning |
   if (at === 0 && isCue(mark, "or") && held.length > 0 && isAgainst(held.at(-1)!))
     return { is: "cue", cue: "not" };
   if (/^(?:early|young)$/.test(text) && next?.is === "person") return { is: "vague", vague: "old" };
+  if (text === "another" && isCue(marks[at - 1], "not")) return { is: "filler" };
+  if (
+    text === "than" &&
+    marks.slice(0, at).some((other) => /^(?:rather|sooner)$/.test(firstWord(other)))
+  )
+    return { is: "cue", cue: "not" };
+  // "Crime's fine".
+  if (
+    /^(?:fine|ok|okay)$/.test(text) &&
+    marks[at - 1]?.is === "wishes" &&
+    !startsClause(mark.words[0]!)
+  )
+    return { is: "cue", cue: "allowed" };
   // "Longer is fine" lifts a limit.
   if (isCue(next, "allowed") && (mark.is === "step" || mark.is === "vague")) {
     const isLength = /short|long/.test(mark.is === "step" ? mark.step : mark.vague);
@@ -46,7 +74,9 @@ export function isTurnedDown(marks: Mark[], at: number): boolean {
   const rest = marks.slice(at + 1);
   const end = rest.findIndex(({ words }) => startsClause(words[0]!));
   const verdict = (end < 0 ? rest : rest.slice(0, end)).filter((mark) => !isKind(mark, "type"));
-  if (isCue(verdict[0], "unwanted")) return true;
+  const isBareNo =
+    verdict.length === 1 && /^(?:no|nope|nah|never)$/.test(textOf(verdict[0]!.words));
+  if (isBareNo || isCue(verdict[0], "unwanted")) return true;
   if (!VERB.test(firstWord(verdict[0])) || isCue(verdict[0], "allowed")) return false;
   const isScorned = SCORN.test(textOf(verdict.flatMap(({ words }) => words)));
   const isDenied = verdict.some((mark) => isCue(mark, "not", "disliked", "unwanted"));

@@ -1,7 +1,7 @@
 import type { Wish } from "@tracker/contract/assistant-request";
 import type { Conversation, Names } from "@tracker/contract/assistant-turn";
 
-import { inContext } from "./in-context";
+import { inContext, withOpening } from "./in-context";
 import { isCue, isKind, type Mark } from "./mark";
 import { takeUnknownNames } from "./read-strange-words";
 import { absorbHints, chooseAlternative, readTitle } from "./read-titles";
@@ -24,7 +24,8 @@ function readManner(reading: Reading, marks: Mark[]): void {
     reading.manner = "swap";
   else if (
     isComparative ||
-    isCue(opening, "and", "but", "with", "about", "starring", "by") ||
+    /^(?:and|plus|also)$/.test(textOf(opening?.words ?? [])) ||
+    isCue(opening, "but", "with", "about", "starring", "by") ||
     isCue(marks.at(-1), "too") ||
     marks.some(
       (mark, at) =>
@@ -111,7 +112,7 @@ export function readPrompt(
 ): Reading {
   const reading = emptyReading();
   const held = previous?.request.wishes ?? [];
-  const scanned = inContext(scan(words, names, year), held);
+  const scanned = inContext(scan(withOpening(words, held), names, year), held);
   const meant = previous && chooseAlternative(scanned, previous);
   if (meant) return { ...reading, wishes: [likeWish(meant)], seeds: [meant], manner: "swap" };
 

@@ -1,15 +1,13 @@
 import type { Wish } from "@tracker/contract/assistant-request";
 import type { Step } from "@tracker/contract/assistant-turn";
 
+import { isRemark } from "./in-context";
 import { isCue, isKind, type Mark } from "./mark";
 import type { Vague } from "./meaning";
 import type { Reading } from "./reading";
 import type { Said } from "./stance";
 import { startsClause, textOf } from "./words";
 
-/** "Those look long" asks for shorter ones. */
-const ABOUT_THE_CARDS =
-  /\b(?:(?:those|these|they) (?:all )?(?:are|look|seem)|theyre)(?: \w+){0,2}$/;
 const AWAY_FROM: Record<Vague, Step> = {
   long: "shorter",
   short: "longer",
@@ -37,8 +35,7 @@ export function addVague(
     marks[at + 1] !== undefined &&
     !isKind(marks[at + 1], "type") &&
     !startsClause(marks[at + 1]!.words[0]!);
-  const lead = textOf(marks.slice(0, at).flatMap(({ words }) => words));
-  const isComplaint = cue === "too" || cue === "less" || (!cue && ABOUT_THE_CARDS.test(lead));
+  const isComplaint = cue === "too" || cue === "less" || (!cue && isRemark(marks, at));
   if (frame === "about" && isAttributive) return;
   if (stance === "drop") reading.dropKinds.push(ANYTHING_BUT[vague].kind);
   else if (hasAnswer && isComplaint) reading.steps.push(AWAY_FROM[vague]);

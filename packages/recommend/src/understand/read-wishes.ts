@@ -1,7 +1,7 @@
 import type { Wish } from "@tracker/contract/assistant-request";
 import type { Names } from "@tracker/contract/assistant-turn";
 
-import { isTurnedDown } from "./in-context";
+import { isRemark, isTurnedDown } from "./in-context";
 import { isCue, isStrange, type Mark } from "./mark";
 import { subject } from "./meaning";
 import { subjectIn } from "./read-strange-words";
@@ -10,6 +10,9 @@ import { SIBLINGS } from "./spot-names";
 import type { Said } from "./stance";
 import { either, isAgainst, isContent, opposite, overlap } from "./wish-logic";
 import { rawOf, startsClause, textOf } from "./words";
+
+/** Nobody says that the last cards look like this in order to get more of it. */
+const GLOOMY = ["sad", "dark", "scary"];
 
 export function personWish(matches: Names["people"], how?: "starring" | "with" | "family"): Wish {
   const top = matches[0]!;
@@ -96,6 +99,10 @@ function addRequest(reading: Reading, said: Said, asked: Wish[]): void {
     return;
   }
 
+  // In "no horror, it gives me nightmares" the mood is the reason, and no change of mind.
+  if (first.kind === "mood" && wishes.some((wish) => isAgainst(wish) && overlap(wish, first)))
+    return;
+
   const isProvider = first.kind === "provider";
   const index = wishes.findLastIndex((wish) =>
     isProvider ? wish.kind === "provider" : isContent(wish),
@@ -121,7 +128,9 @@ export function addWishes(reading: Reading, said: Said, marks: Mark[], held: Wis
     if (isStrange(mark)) reading.unread.push(rawOf(mark.words));
     return;
   }
-  const isUnwanted = isContent(first) && isTurnedDown(marks, at);
+  const isComplaint = first.kind === "mood" && GLOOMY.includes(first.mood) && isRemark(marks, at);
+  const isUnwanted =
+    isContent(first) && (isTurnedDown(marks, at) || (isComplaint && held.length > 0));
   if (takesBack(said, first, marks, held)) reading.drops.push(first);
   else if (stance === "against" || stance === "drop" || isUnwanted)
     addRefusal(reading, mark, first, held);

@@ -17,7 +17,9 @@ function spell(word: Word, names: Names): Word {
       ({ said, fit }) =>
         fit !== "typo" && said.includes(" ") && said.split(" ").includes(word.text),
     );
-  return isKnown ? word : { ...word, spelt: respell(word.text) ?? word.text };
+  return isKnown || word.spelt !== word.text
+    ? word
+    : { ...word, spelt: respell(word.text) ?? word.text };
 }
 
 /** Splits a prompt into runs of words with one meaning each. The longest reading of a run wins. */

@@ -49,6 +49,7 @@ function isPerson(
   }
   const isFramed =
     isCued ||
+    /^(?:any|some|more)$/.test(last?.words[0]!.text ?? "") ||
     isKind(next, "type", "genre") ||
     isCue(next, "alike") ||
     SIBLINGS.test(after[0]?.text ?? "");

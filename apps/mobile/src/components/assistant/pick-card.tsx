@@ -48,7 +48,9 @@ function Action({ label, icon, onPress, name, done }: Command & { name: string; 
 export function PickCard({ title, reason, width }: Pick & { width: number }) {
   const tracked = useTrackedTitle(title.id);
   const { seen, more, dismiss } = pickActions(title);
-  const facts = [typeAndYear(title), title.runtimeMin && formatDuration(title.runtimeMin)];
+  const length = title.runtimeMin && formatDuration(title.runtimeMin);
+  // A movie's length says what it is, and large text leaves no room to say it twice.
+  const facts = [length && title.type === "movie" ? title.year : typeAndYear(title), length];
   return (
     <View testID="pick" className="grow" style={{ width }}>
       <TitleCard

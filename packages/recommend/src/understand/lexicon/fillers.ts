@@ -31,7 +31,7 @@ const WORDS = `a an the i im ive id ill me my mine myself we weve were wed us ou
   living falls fall against into across among behind turns happens wrong whole famous experience
   ugh lol lmao haha idk idc imo tbh ngl rn omg btw bro dude mate gf bf fam eps yall anyways anyway
   any1 some1 sum sumthin summat hell damn crap shit heck literally lowkey r y wat wut kthx ty cheers
-  times half tier thereabouts yikes month`;
+  times half tier thereabouts yikes month eh ew interest interested desire patience appetite`;
 
 const PHRASES = `dont know, do not know, dunno, no idea, not sure, cant decide, cant sleep, cant wait,
   why not, havent seen, have not seen, havent watched, never seen, not seen, if not, no matter,

@@ -63,9 +63,9 @@ const CUES: Record<Cue, string> = {
   allowed:
     "is fine, are fine, is ok, are ok, is okay, are okay, is allowed, are allowed, is no problem, are no problem, is not a problem, isnt a problem, isnt bad, arent bad",
   drop: "forget, forget about, drop, remove, lose, ditch, ignore, scrap, never mind the, nevermind the",
-  add: `also, only, just, make it, make them, make that, add, as well, ones, one, those, them, these,
+  add: `also, only, just, make it, make them, add, as well, ones, one, those, them, these,
     narrow, keep, same, still, filter, limit, restrict, stick to, must, should, has to`,
-  swap: `replace, trade, actually, instead, rather, i meant, i mean, i said, how about, what about, switch, switch to,
+  swap: `make that, replace, trade, actually, instead, rather, i meant, i mean, i said, how about, what about, switch, switch to,
     change, change to, swap, on second thought, second thoughts, sorry, oops, wait, try`,
   restart: `start over, starting over, start again, start fresh, start afresh, from scratch, restart,
     reset, clear, forget it, forget all, forget everything,
@@ -73,8 +73,8 @@ const CUES: Record<Cue, string> = {
     changed my mind, change of plan, completely different, totally different, entirely different,
     something else entirely, clean slate, begin again`,
   undo: `undo, undo that, go back, back to before, back to the previous, back to the last, revert,
-    take that back, previous results, previous ones, previous list, the ones before, what i had before,
-    what you had before, as it was, forget that, forget about that,
+    take that back, put it back, change it back, switch back, previous results, previous ones, previous list, the ones before, what i had before,
+    what you had before, as it was, how it was, forget that, forget about that,
     never mind, nevermind, nvm, scratch that, scrap that, cancel that, ignore that`,
   yes: "yes, yeah, yep, yup, sure, ok, okay, fine, go ahead, do it, drop it, drop that, alright",
 };
@@ -85,7 +85,7 @@ const STEPS: Record<Step, string> = {
   newer: "newer, later, fresher",
   older: "older, earlier, further back",
   different: `different, other, others, else, another, next, again, alternatives, more options,
-    more results, more suggestions, show more, show me more, any more, anymore, keep going, refresh,
+    more results, more suggestions, show more, show me more, any more, anymore, keep going, keep em coming, keep them coming, refresh,
     shuffle, new ones, fresh ones, new batch, new list, new suggestions, none of these, none of those,
     none of them, not these, not those, seen those, seen these, seen them, seen all, seen it, seen most,
     seen em, watched those, watched these, watched them, watched all, saw those, saw them, try again,
@@ -96,7 +96,7 @@ const VAGUE: Record<Vague, string> = {
   short: `short, shortish, quick, brief, bite sized, bite size, snappy, dont have much time, dont have that much time, dont have time, no time, pressed for time,
     dont have long, dont have a lot of time, havent got long, not much time, little time,
     short on time, in a hurry, lunch break`,
-  long: "long, lengthy, drag, drags, drag on, drags on, overlong, all afternoon, all evening",
+  long: "long, lengthy, drag, drags, drag on, drags on, overlong, whole evening, whole night, all afternoon, all evening",
   recent: `recent, recently, new, newest, latest, newish, brand new, up to date, new release, current, lately,
     just came out, last few years, past few years, recent years, last couple of years`,
   old: `old, oldie, classic, vintage, old school, oldschool, retro, golden age, old fashioned,
@@ -116,7 +116,10 @@ const ANY: [string, Wish["kind"][]][] = [
   ],
   ["any genre, the genre, genre doesnt matter", ["genre", "mood"]],
   ["any service, any platform, any provider, any streaming service, anywhere", ["provider"]],
-  ["any actor, any director, anyone, the actor, the director", ["person"]],
+  [
+    "he doesnt have to, she doesnt have to, any actor, any director, anyone, the actor, the director",
+    ["person"],
+  ],
 ];
 
 const ORDINALS = "first 1st, second 2nd, third 3rd, fourth 4th, fifth 5th".split(", ");
@@ -136,11 +139,11 @@ export const GRAMMAR: Entry[] = [
     return [[...phrases, `number ${index + 1}`].join(), { is: "ordinal", index }];
   }),
   [
-    "decade earlier, decade before, decade back, previous decade, decade before that, decade older",
+    "decade earlier, decade before, decade back, previous decade, decade before that, decade older, down a decade, back a decade",
     { is: "shift", years: -10 },
   ],
   [
-    "decade later, decade after, next decade, following decade, decade after that, decade newer",
+    "decade later, decade after, next decade, following decade, decade after that, decade newer, up a decade, forward a decade",
     { is: "shift", years: 10 },
   ],
   [
