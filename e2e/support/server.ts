@@ -30,6 +30,7 @@ export async function spawnServer({ catalog = "fixture", env }: ServerOptions = 
   async function control(name: string, body: string) {
     const response = await fetch(`${url}/test/${name}`, { method: "POST", body });
     if (!response.ok) throw new Error(`/test/${name}: ${await response.text()}`);
+    return response;
   }
 
   return {

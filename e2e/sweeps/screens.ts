@@ -113,4 +113,33 @@ export const SCREENS: Screen[] = [
   // Outside a sign-in, it passes the viewer on to Home.
   { route: "signed-in", path: "/signed-in", shows: "S2E1" },
   { route: "+not-found", path: "/no/such/page", shows: "There is nothing at this link" },
+  {
+    route: "settings",
+    path: "/settings",
+    signedIn: true,
+    shows: "Sign out",
+    sheets: ["Change name", "Change password", "Delete my account"],
+  },
+  {
+    route: "community/moderation",
+    path: "/community/moderation",
+    signedIn: true,
+    shows: "1 for abuse",
+    fromServer: true,
+  },
+  {
+    route: "community/blocked",
+    path: "/community/blocked",
+    signedIn: true,
+    shows: "Bartholomew",
+    fromServer: true,
+  },
+  {
+    route: "community/thread/[id]",
+    path: "/community/thread/breaking-bad-2008",
+    signedIn: true,
+    shows: "Worth the slow start.",
+    fromServer: true,
+    sheets: [/^More: comment/],
+  },
 ];

@@ -20,7 +20,15 @@ export const test = base.extend({
   },
   page: async ({ page, server }, provide) => {
     test.setTimeout(480_000);
-    await server.control("community", "");
+    const moderator = await (await server.control("community", "")).json();
+    // A window keeps its name from page to page, so `goTo` says with it who is looking.
+    await page.addInitScript(
+      (session) => {
+        if (window.name === "signed in") localStorage.setItem("secure.session-1", session);
+        else localStorage.removeItem("secure.session-1");
+      },
+      JSON.stringify({ server: server.url, ...moderator }),
+    );
     await putInBrowser(page, await storedLibrary(page, TRACKING, EDITS));
     await page.goto("/assistant");
     await say(page, "like Heat, but shorter");

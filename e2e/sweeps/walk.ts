@@ -4,9 +4,11 @@ import { button, shown } from "../support/steps";
 import { expect, test } from "../support/test";
 import { type Screen, SCREENS } from "./screens";
 
-export const nameOf = ({ path, through, route }: Screen) => (through ? route : path);
+export const nameOf = ({ path, through, route, signedIn }: Screen) =>
+  (through ? route : path) + (signedIn ? ", signed in" : "");
 
-export async function goTo(page: Page, { path, through }: Screen) {
+export async function goTo(page: Page, { path, through, signedIn }: Screen) {
+  await page.evaluate((name) => void (window.name = name), signedIn ? "signed in" : "");
   await page.goto(path);
   if (through) await button(page, through).click();
 }

@@ -76,10 +76,7 @@ export async function startStandIn({ catalog = "fixture", env }: Options = {}) {
       return c.body(null, 204);
     })
     .post("/test/member", async (c) => c.json(insertMember(context, await c.req.json())))
-    .post("/test/community", (c) => {
-      furnishCommunity(context);
-      return c.body(null, 204);
-    })
+    .post("/test/community", (c) => c.json(furnishCommunity(context)))
     .post("/test/catalog", async (c) => c.json(await loadText(await c.req.text())))
     .use(async (c, next) => {
       const fault = [...faults].find(([prefix]) => c.req.path.startsWith(prefix))?.[1];

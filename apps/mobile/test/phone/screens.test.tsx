@@ -11,6 +11,7 @@ import requireContext from "expo-router/build/testing-library/require-context-po
 import { getDefaultStore } from "jotai";
 import { Linking, Modal, Platform } from "react-native";
 
+import { setSession } from "@/state/account/session";
 import { api } from "@/state/api";
 import { serverAddressAtom } from "@/state/connection";
 import { library } from "@/state/library/library";
@@ -92,7 +93,7 @@ test.each([
 });
 
 test("every screen draws", async () => {
-  await fetch(`${address}/test/community`, { method: "POST" });
+  const moderator = await (await fetch(`${address}/test/community`, { method: "POST" })).json();
   await launch(appLink(""));
   await act(async () => {
     for (const [id, ...actions] of TRACKING) {
@@ -106,7 +107,9 @@ test("every screen draws", async () => {
   fireEvent.changeText(field, "like Heat, but shorter");
   await press("Send");
 
-  for (const { path, through, shows } of SCREENS) {
+  for (const { path, through, shows, signedIn } of SCREENS) {
+    await act(async () => setSession(signedIn ? { server: address, ...moderator } : null));
+    await act(() => router.dismissTo("/"));
     await open(path);
     if (through) await press(through);
     await sees(shows);

@@ -3,9 +3,10 @@ import { publicLists } from "@tracker/db/members/schema/community";
 import type { Context } from "../../src/context";
 import { postComment } from "../../src/services/community/discussions";
 import { submitScore } from "../../src/services/community/leaderboard";
+import { block, report } from "../../src/services/community/moderation";
 import { insertMember } from "../insert-member";
 
-/** Puts something on every public screen of Community. The list's link is `/community/list/heists`. */
+/** Puts something on every screen of Community, and gives a moderator. The list's id is `heists`. */
 export function furnishCommunity(context: Context) {
   const displayName = "Maximiliana Featherstonehaugh-Cholmondel";
   const member = insertMember(context, { displayName, leaderboardOptIn: true });
@@ -32,4 +33,10 @@ export function furnishCommunity(context: Context) {
       titleIds: ["heat-1995", "the-town-2010", "baby-driver-2017"],
     })
     .run();
+
+  const { token, ...profile } = insertMember(context, { displayName: "Mo", role: "moderator" });
+  const moderating = { ...context, member: profile };
+  report(moderating, { kind: "list", id: "heists" }, "abuse");
+  block(moderating, insertMember(context, { displayName: "Bartholomew Quixote-Llewellyn" }).id);
+  return { token, profile };
 }
