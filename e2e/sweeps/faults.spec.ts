@@ -54,7 +54,7 @@ test("every screen that was seen shows its content again, whatever is wrong with
   page,
   server,
 }) => {
-  const screens = chosenScreens().filter(({ fromServer }) => fromServer);
+  const screens = chosenScreens().filter((screen) => screen.fromServer && !screen.neverCached);
   for (const screen of screens) {
     await goTo(page, screen);
     await expect(shown(page, screen.shows)).toBeVisible();

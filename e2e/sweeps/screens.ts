@@ -12,6 +12,8 @@ export interface Screen {
   shows: Name;
   /** Its content is the server's, so without a cached copy it can only explain itself. */
   fromServer?: boolean;
+  /** Its content is kept off the device on purpose. */
+  neverCached?: boolean;
   /** Seen by a moderator. The other screens are seen signed out. */
   signedIn?: boolean;
   /** Buttons that open a sheet. */
@@ -125,6 +127,7 @@ export const SCREENS: Screen[] = [
     path: "/community/moderation",
     signedIn: true,
     shows: "1 for abuse",
+    neverCached: true,
     fromServer: true,
   },
   {

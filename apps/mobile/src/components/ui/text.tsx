@@ -39,7 +39,8 @@ export function Text({ variant = "body", tone = "ink", className, ...props }: Pr
   return (
     <NativeText
       maxFontSizeMultiplier={MOST_GROWTH[variant] ?? MAX_TEXT_SCALE}
-      className={clsx(VARIANTS[variant], TONES[tone], className)}
+      // Without `min-w-0`, a long word pushes its neighbours out of a row in a browser.
+      className={clsx("min-w-0", VARIANTS[variant], TONES[tone], className)}
       {...props}
     />
   );
