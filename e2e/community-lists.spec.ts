@@ -42,6 +42,14 @@ async function publish(page: Page) {
   await expect(button(page, "Public · 0 followers")).toBeVisible();
 }
 
+async function publishAsAda(page: Page, server: Server) {
+  const ada = await addMember(server, "Ada");
+  await seedLists(page);
+  await actAs(page, ada, LIST);
+  await publish(page);
+  return ada;
+}
+
 async function rename(page: Page, name: string) {
   await choose(page, "List options", "Edit list");
   await page.getByRole("textbox", { name: "Name", exact: true }).fill(name);
@@ -89,9 +97,7 @@ test("edits and unpublishing done offline follow later, as do a deletion and its
   page,
   server,
 }) => {
-  await seedLists(page);
-  await actAs(page, await addMember(server, "Ada"), LIST);
-  await publish(page);
+  await publishAsAda(page, server);
 
   await page.context().setOffline(true);
   await rename(page, "Capers");
@@ -115,9 +121,7 @@ test("another member who signs in on the device publishes nothing by doing so", 
   page,
   server,
 }) => {
-  await seedLists(page);
-  await actAs(page, await addMember(server, "Ada"), LIST);
-  await publish(page);
+  await publishAsAda(page, server);
 
   await actAs(page, await addMember(server, "Bob"), LIST);
   await expect(shown(page, "Published from another account")).toBeVisible();
@@ -132,10 +136,7 @@ test("a list is unpublished from a device that lacks it, and its own device lear
   server,
   newDevice,
 }) => {
-  const ada = await addMember(server, "Ada");
-  await seedLists(page);
-  await actAs(page, ada, LIST);
-  await publish(page);
+  const ada = await publishAsAda(page, server);
 
   const other = await newDevice();
   await actAs(other, ada, "/community");
@@ -153,10 +154,7 @@ test("an edit on a second device that syncs reaches the public copy", async ({
   server,
   newDevice,
 }) => {
-  const ada = await addMember(server, "Ada");
-  await seedLists(page);
-  await actAs(page, ada, LIST);
-  await publish(page);
+  const ada = await publishAsAda(page, server);
   await page.goto("/settings");
   await switchOn(page, "Cloud sync");
   await expect(shown(page, /^Synced/)).toBeVisible();

@@ -14,7 +14,6 @@ export const libraryTabSchema = z.enum([
   "lists",
   "dropped",
 ]);
-export type LibraryTab = z.infer<typeof libraryTabSchema>;
 
 export const libraryTabAtom = preferenceAtom("library-tab", libraryTabSchema, "planned");
 export const layoutAtom = preferenceAtom("library-layout", z.enum(["list", "grid"]), "list");

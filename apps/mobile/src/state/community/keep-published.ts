@@ -1,7 +1,12 @@
 import { getDefaultStore } from "jotai";
 
 import { exclusively } from "@/platform/exclusive";
-import { mayBePublic, setPublished, stepFor } from "@tracker/library/community/publication";
+import {
+  mayBePublic,
+  setPublished,
+  type Step,
+  stepFor,
+} from "@tracker/library/community/publication";
 
 import { memberAtom } from "../account/session";
 import { api } from "../api";
@@ -23,8 +28,15 @@ export const listRecord = (id: string) =>
 /** The record that each public copy was last sent from. A record is replaced when it changes. */
 const sent = new Map<string, unknown>();
 
+async function take(step: Step, listId: string) {
+  if (step.action === "update") await api.community.lists.publish(step.copy);
+  else if (step.action === "mark-private") await library.apply([setPublished(listId, false)]);
+  else await api.community.lists.unpublish({ listId, version: step.version });
+}
+
+/** Resolves to whether every step worked. One list's failure does not hold up another's. */
 async function bringIntoStep(memberId: string) {
-  let changed = false;
+  const outcomes: boolean[] = [];
   for (const publication of (await api.community.lists.own()).items) {
     const { listId } = publication;
     const record = listRecord(listId);
@@ -32,16 +44,17 @@ async function bringIntoStep(memberId: string) {
     const key = `${memberId}/${listId}`;
     if (!step || (step.action === "update" && sent.get(key) === record)) continue;
     // The API sends whichever token is current.
-    if (atoms.get(memberAtom)?.id !== memberId) return;
+    if (atoms.get(memberAtom)?.id !== memberId) break;
 
-    if (step.action === "update") await api.community.lists.publish(step.copy);
-    else if (step.action === "unpublish")
-      await api.community.lists.unpublish({ listId, version: step.version });
-    else await library.apply([setPublished(listId, false)]);
-    sent.set(key, record);
-    changed = true;
+    const worked = await take(step, listId).then(
+      () => true,
+      () => false,
+    );
+    if (worked) sent.set(key, record);
+    outcomes.push(worked);
   }
-  if (changed) void refreshCommunity();
+  if (outcomes.includes(true)) void refreshCommunity();
+  return !outcomes.includes(false);
 }
 
 /** Resolves to false if it should be tried again soon. */
@@ -49,10 +62,7 @@ async function attempt() {
   const member = atoms.get(memberAtom);
   const isReady = member && atoms.get(libraryReadAtom) && !atoms.get(isOfflineAtom);
   if (!isReady || !library.records("list").some(mayBePublic)) return true;
-  return exclusively(PUBLISHING, () => bringIntoStep(member.id)).then(
-    () => true,
-    () => false,
-  );
+  return exclusively(PUBLISHING, () => bringIntoStep(member.id)).catch(() => false);
 }
 
 /** Has the public copies of the member's lists follow edits and deletions, also those made offline. */

@@ -5,10 +5,9 @@ import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { View } from "react-native";
 
-import { Cover } from "@/components/art/cover";
 import { RowsSkeleton } from "@/components/search/rows-skeleton";
+import { CoverRow } from "@/components/title/cover-row";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { momentAtom } from "@/state/clock";
 import { openThread } from "@/state/community/links";
@@ -24,28 +23,22 @@ function ThreadRow({ thread: { title, latest, commentCount: count } }: { thread:
   const age = latest && formatAge(Date.parse(latest.createdAt), now);
   const activity = [commentCount(count), age].filter(Boolean);
   return (
-    <Tappable
+    <CoverRow
+      title={title}
       label={[title.name, ...activity].join(", ")}
       onPress={() => openThread(title.id)}
-      className="flex-row items-center gap-3 px-4 py-2"
     >
-      <Cover title={title} width={44} />
-      <View className="flex-1 gap-0.5">
-        <Text variant="row" numberOfLines={2}>
-          {title.name}
+      {latest && (
+        <Text tone="quiet" numberOfLines={1}>
+          {latest.spoiler
+            ? spoilerLabel(latest.spoiler)
+            : `${latest.author.displayName}: ${latest.body}`}
         </Text>
-        {latest && (
-          <Text tone="quiet" numberOfLines={1}>
-            {latest.spoiler
-              ? spoilerLabel(latest.spoiler)
-              : `${latest.author.displayName}: ${latest.body}`}
-          </Text>
-        )}
-        <Text variant="meta" tone="accent">
-          {activity.join(" · ")}
-        </Text>
-      </View>
-    </Tappable>
+      )}
+      <Text variant="meta" tone="accent">
+        {activity.join(" · ")}
+      </Text>
+    </CoverRow>
   );
 }
 
