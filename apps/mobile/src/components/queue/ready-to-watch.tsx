@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import IconFilterOff from "@tabler/icons-react-native/IconFilterOff";
 import { atom, useAtomValue, useSetAtom, useStore } from "jotai";
-import { useDeferredValue, useEffect, useRef } from "react";
+import { useDeferredValue, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { EmptyState } from "@/components/ui/empty-state";
@@ -24,6 +24,7 @@ const queueIsEmptyAtom = atom((get) => get(queueAtom).length === 0);
 const arrangementAtom = atom((get) => JSON.stringify([get(queueSortAtom), get(queueFiltersAtom)]));
 
 const ROW_HEIGHT = 126;
+const NO_IDS: string[] = [];
 
 function NoRows() {
   const { t } = useLingui();
@@ -64,8 +65,10 @@ export function ReadyToWatch() {
   const queueIsEmpty = useAtomValue(queueIsEmptyAtom);
   const { ids, hold } = useSteadyOrder(useAtomValue(filteredQueueAtom), arrangement);
   const list = useRef<LongListHandle>(null);
-  // The list is drawn just after the screen, so that opening it is not one long task.
-  const settled = useDeferredValue(true, false);
+  // The first rows are drawn in slices just after the screen, so that opening it is not one long task.
+  const drawsRows = useDeferredValue(ids.length > 0, false);
+  // The footer is far below a long queue, and would be worked out again at every mark.
+  const [reachedEnd, setReachedEnd] = useState(false);
   const atoms = useStore();
   useEffect(() => atoms.sub(arrangementAtom, () => list.current?.scrollToTop()), [atoms]);
   return (
@@ -76,17 +79,16 @@ export function ReadyToWatch() {
           <QueueSummary />
         </>
       )}
-      {settled && (
-        <LongList
-          ref={list}
-          data={ids}
-          rowHeight={ROW_HEIGHT}
-          keyExtractor={String}
-          renderItem={({ item }) => <QueueRow titleId={item} hold={hold} />}
-          ListEmptyComponent={<NoRows />}
-          ListFooterComponent={<Footer />}
-        />
-      )}
+      <LongList
+        ref={list}
+        data={drawsRows ? ids : NO_IDS}
+        rowHeight={ROW_HEIGHT}
+        keyExtractor={String}
+        renderItem={({ item }) => <QueueRow titleId={item} hold={hold} />}
+        onEndReached={() => setReachedEnd(true)}
+        ListEmptyComponent={ids.length === 0 ? <NoRows /> : null}
+        ListFooterComponent={reachedEnd || ids.length === 0 ? <Footer /> : null}
+      />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { ScreenScroll } from "@/components/shell/screen";
 import { ChartCard, ColumnChart } from "@/components/stats/charts";
 import { BalanceChart, GenreChart } from "@/components/stats/dna-charts";
 import { StatTiles } from "@/components/stats/stat-tiles";
+import { BelowFold } from "@/components/ui/below-fold";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Row, RowGroup } from "@/components/ui/row-group";
@@ -59,22 +60,24 @@ export function RecapReport({ year }: { year: number }) {
       <StatTiles totals={recap.totals} />
       <TopTitles heading={t`Top shows`} icon={IconDeviceTv} titles={recap.topShows} />
       <TopTitles heading={t`Top movies`} icon={IconMovie} titles={recap.topMovies} />
-      <View className="gap-3">
-        <MonthChart months={recap.months} />
-        <GenreChart dna={recap.dna} />
-        <BalanceChart dna={recap.dna} />
-        <RowGroup>
-          <Row label={t`Days with a watch`} value={formatNumber(recap.activeDays)} />
-          <Row
-            label={t`Longest streak`}
-            value={plural(recap.longestStreak, { one: "# day", other: "# days" })}
-          />
-          <Row
-            label={t`Biggest day`}
-            value={formatDay(recap.busiestDay, { month: "long", day: "numeric" })}
-          />
-        </RowGroup>
-      </View>
+      <BelowFold>
+        <View className="gap-3">
+          <MonthChart months={recap.months} />
+          <GenreChart dna={recap.dna} />
+          <BalanceChart dna={recap.dna} />
+          <RowGroup>
+            <Row label={t`Days with a watch`} value={formatNumber(recap.activeDays)} />
+            <Row
+              label={t`Longest streak`}
+              value={plural(recap.longestStreak, { one: "# day", other: "# days" })}
+            />
+            <Row
+              label={t`Biggest day`}
+              value={formatDay(recap.busiestDay, { month: "long", day: "numeric" })}
+            />
+          </RowGroup>
+        </View>
+      </BelowFold>
     </ScreenScroll>
   );
 }

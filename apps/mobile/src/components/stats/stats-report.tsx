@@ -4,10 +4,10 @@ import IconCalendarStats from "@tabler/icons-react-native/IconCalendarStats";
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import IconDna2 from "@tabler/icons-react-native/IconDna2";
 import { router } from "expo-router";
-import { useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { ScreenScroll } from "@/components/shell/screen";
+import { BelowFold } from "@/components/ui/below-fold";
 import { Chip, ChipStrip } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SectionHeader } from "@/components/ui/section-header";
@@ -90,8 +90,6 @@ function Dna({ dna }: Pick<Stats, "dna">) {
 
 export function StatsReport() {
   const stats = useFocusedAtom(statsAtom);
-  // The score and achievements lie below the first screenful, so they follow its paint.
-  const painted = useDeferredValue(true, false);
   return (
     <ScreenScroll tabIndex={0}>
       <View>
@@ -100,8 +98,10 @@ export function StatsReport() {
       </View>
       <RecapYears years={stats.years} />
       <Dna dna={stats.dna} />
-      {painted && <ScoreCard counts={stats.scoreCounts} />}
-      {painted && <AchievementGrid achievements={stats.achievements} />}
+      <BelowFold>
+        <ScoreCard counts={stats.scoreCounts} />
+        <AchievementGrid achievements={stats.achievements} />
+      </BelowFold>
     </ScreenScroll>
   );
 }

@@ -1,6 +1,7 @@
 import { TitleNews } from "@/components/buzz/title-news";
 import { DiscussionLink } from "@/components/community/discussion-link";
 import { OwnRecords } from "@/components/notes/own-records";
+import { BelowFold } from "@/components/ui/below-fold";
 import { Text } from "@/components/ui/text";
 import type { TitleDetail } from "@tracker/contract/titles";
 import { isPrivateId } from "@tracker/library/title-facts";
@@ -17,24 +18,24 @@ export function TitleSections({ detail, view }: { detail: TitleDetail; view: Tit
   return (
     <>
       {inCatalog && <Providers providers={detail.providers} />}
-
       {detail.type === "show" && <Seasons detail={detail} view={view} />}
+      <BelowFold>
+        <OwnRecords title={detail} watches={view.watches.length} />
 
-      <OwnRecords title={detail} watches={view.watches.length} />
+        {inCatalog && <DiscussionLink titleId={detail.id} />}
 
-      {inCatalog && <DiscussionLink titleId={detail.id} />}
+        <CastStrip credits={detail.credits} />
 
-      <CastStrip credits={detail.credits} />
+        <MoreLikeThis detail={detail} />
 
-      <MoreLikeThis detail={detail} />
+        {inCatalog && <TitleNews titleId={detail.id} />}
 
-      {inCatalog && <TitleNews titleId={detail.id} />}
-
-      {detail.attributions.map((credit) => (
-        <Text key={credit} variant="meta" tone="quiet" className="px-4">
-          {credit}
-        </Text>
-      ))}
+        {detail.attributions.map((credit) => (
+          <Text key={credit} variant="meta" tone="quiet" className="px-4">
+            {credit}
+          </Text>
+        ))}
+      </BelowFold>{" "}
     </>
   );
 }
