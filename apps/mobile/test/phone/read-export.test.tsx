@@ -3,7 +3,9 @@ import { readExport } from "@/platform/read-export";
 const bytes = (text, encoding) => new Uint8Array(Buffer.from(text, encoding));
 const table = (name) => `Title,Date\n${name},2020-06-25\n`;
 
-// Expo's own TextDecoder, which these presets install, knows only UTF-8.
+// As on Hermes: the presets install Expo's TextDecoder, which knows only UTF-8, and there is no Buffer.
+beforeAll(() => void delete globalThis.Buffer);
+
 test.each([
   ["UTF-8", "Amélie 🎬", bytes(table("Amélie 🎬"), "utf8")],
   ["UTF-16", "Amélie", bytes(`\ufeff${table("Amélie")}`, "utf16le")],

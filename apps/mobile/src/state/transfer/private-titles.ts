@@ -40,9 +40,9 @@ const lastMatchAtom = preferenceAtom(
 let running: Promise<string[]> | undefined;
 
 async function askCatalog() {
+  const [{ rematch }, context] = await Promise.all([loadEngine(), openContext()]);
   // A title merged before its lists have arrived would be left behind in them.
   if (atoms.get(isDownloadingAtom)) return [];
-  const [{ rematch }, context] = await Promise.all([loadEngine(), openContext()]);
   const server = atoms.get(serverAddressAtom);
   const last = atoms.get(lastMatchAtom);
   const { merged, offers, undo } = await rematch(context, {
