@@ -333,6 +333,15 @@ describe("recovery", () => {
       await syncAll(ada, wrong, a);
       expect([watched(a), watched(wrong)]).toEqual([[2], [2]]);
     });
+
+    test("brings back nothing old that was removed, when it resends to a restored server", async () => {
+      const restore = backUp(server);
+      await jump(-DAY);
+      restore();
+      await a.change(wire, removeTitle);
+      await syncAll(ada, a, wrong);
+      expect([watched(a), watched(wrong)]).toEqual([undefined, undefined]);
+    });
   });
 
   test("an answer that was held up for hours does not set the clock back", async () => {

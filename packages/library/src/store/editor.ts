@@ -76,7 +76,7 @@ export function createEditor({
     const stamp = nextStamp(record && latestStamp(record), clock(), device);
     draft.set(key, {
       record: mergeRecords(record, checked(edit, stamp)),
-      waiting: { since: waiting?.since ?? stamp, edit: stamp },
+      waiting: { since: stamp, ...waiting, edit: stamp },
     });
     return inverseEdit(record, edit);
   }

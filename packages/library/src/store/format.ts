@@ -27,13 +27,18 @@ export const titleIdOf = (key: string) =>
 /** A record and its place in the upload queue, under one key so that no crash can part them. */
 export interface Stored {
   record: LibraryRecord;
-  /** Cells stamped at or after `since` await upload. `edit` changes with every local edit. */
-  waiting?: { since: string; edit: string };
+  /**
+   * Cells stamped at or after `since` await upload. `edit` changes with every local edit. With
+   * `mixed`, some of those cells may have come from the server.
+   */
+  waiting?: { since: string; edit: string; mixed?: boolean };
 }
 
 const storedSchema = z.object({
   record: libraryRecordSchema,
-  waiting: z.object({ since: z.string(), edit: z.string() }).optional(),
+  waiting: z
+    .object({ since: z.string(), edit: z.string(), mixed: z.boolean().optional() })
+    .optional(),
 });
 
 export function parseJson(text: string | undefined): unknown {

@@ -64,10 +64,14 @@ export function createOutbox(vault: Vault, newId: () => string, pause: () => Pro
       return count;
     },
 
-    /** What waits to go up of this device's version of a record. */
+    /** What waits to go up of this device's version of a record, and whether it wrote all of that itself. */
     waitingPart(other: LibraryRecord) {
-      const stored = vault.records.get(recordKey(other));
-      return stored?.waiting && changesSince(stored.record, stored.waiting.since);
+      const { record, waiting } = vault.records.get(recordKey(other)) ?? {};
+      if (!record || !waiting) return undefined;
+      return {
+        mine: changesSince(record, waiting.since),
+        isOwn: !!waiting.since && !waiting.mixed,
+      };
     },
 
     /** The changes that the server has not confirmed, worked out as they are asked for. */
@@ -89,7 +93,7 @@ export function createOutbox(vault: Vault, newId: () => string, pause: () => Pro
         records.map((record) => ({ record })),
         (stored, { record }) => ({
           record: stored ? mergeRecords(stored.record, record) : record,
-          waiting: stored?.waiting,
+          waiting: stored?.waiting && { ...stored.waiting, mixed: true },
         }),
       ),
 

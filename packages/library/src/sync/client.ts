@@ -60,7 +60,7 @@ export function createSyncClient(options: SyncOptions) {
     const isAfterBreak = Math.abs(now() - syncedAt) > BREAK_MS && library.waitingCount() > 0;
     if (joining || wrongClock || isAfterBreak) {
       await pullAll(round);
-      await round.save({ joining: false, wrongClock: undefined });
+      await round.save({ joining: false });
       await pushAll(round);
     } else if (await pushAll(round)) await pullAll(round);
   }
@@ -107,7 +107,7 @@ export function createSyncClient(options: SyncOptions) {
           await save(FROM_THE_START);
           await exchange(round);
         }
-        await save({ syncedAt: now() });
+        await save({ syncedAt: now(), wrongClock: undefined });
       }),
 
     hasChangesToSend: () => !sendable({ library, refusals }).next().done,

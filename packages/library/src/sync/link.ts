@@ -18,7 +18,7 @@ const linkSchema = z.object({
   unreadable: z.int(),
   /** By this device's clock. */
   syncedAt: z.number().optional(),
-  /** Set from finding the clock wrong until the next full pull: how far ahead it was. */
+  /** Set from finding the clock wrong until an exchange is complete: how far ahead it was. */
   wrongClock: z.object({ aheadBy: z.number() }).optional(),
 });
 

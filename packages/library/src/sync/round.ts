@@ -15,7 +15,7 @@ import type { Upload } from "../store/outbox";
 import { sparing } from "./first-merge";
 import type { Link } from "./link";
 import { parcelsOf } from "./parcels";
-import { sparingLater } from "./wrong-clock";
+import { sparingDoubts } from "./wrong-clock";
 
 export interface SyncServer {
   pull(input: Cursor): Promise<unknown>;
@@ -112,6 +112,17 @@ export async function pushAll(round: Round): Promise<boolean> {
   return behind;
 }
 
+/** The server's record, with what either side's deletions should not take stamped anew. */
+function spared({ library, link, newId }: Round, theirs: LibraryRecord, now: number) {
+  const { joining, wrongClock } = link();
+  const waiting = (joining || wrongClock) && library.waitingPart(theirs);
+  if (!waiting) return theirs;
+  if (joining) return sparing(waiting.mine, theirs, now, newId());
+  return wrongClock && waiting.isOwn
+    ? sparingDoubts(waiting.mine, theirs, wrongClock.aheadBy, now, newId())
+    : theirs;
+}
+
 /** Merges in every change that the server has and this device lacks. */
 export async function pullAll(round: Round) {
   const { library, server } = round;
@@ -125,17 +136,9 @@ export async function pullAll(round: Round) {
       next.catch(() => {});
       round.onProgress({ direction: "down", done, total: done + items.length + remaining });
     }
-    const spared = (theirs: LibraryRecord) => {
-      const { joining, wrongClock } = round.link();
-      const mine = (joining || wrongClock) && library.waitingPart(theirs);
-      if (!mine) return theirs;
-      return joining || !wrongClock || wrongClock.aheadBy < 0
-        ? sparing(mine, theirs, serverTime, round.newId())
-        : sparingLater(mine, theirs, wrongClock.aheadBy, serverTime, round.newId());
-    };
     // In this order a crash repeats pages, and never skips one or holds records past its checkpoint.
     await round.save({ checkpoint });
-    await library.receive(items.map(spared));
+    await library.receive(items.map((theirs) => spared(round, theirs, serverTime)));
     if (remaining === 0 || page % PAGES_PER_SAVE === 0) await round.save({ since });
     done += items.length;
     if (remaining === 0) return;

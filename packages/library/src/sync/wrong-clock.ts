@@ -5,16 +5,17 @@ import { nextStamp, stampTime } from "../stamp";
 import { sparing } from "./first-merge";
 
 /**
- * The account's record, with its values stamped anew where this device's waiting changes would delete
- * them only because its clock ran ahead.
+ * The account's record, with values stamped anew where a deletion may outrank them only because this
+ * device's clock was wrong: its own if the clock was behind, and the account's later ones if ahead.
  */
-export function sparingLater(
+export function sparingDoubts(
   mine: LibraryRecord,
   theirs: LibraryRecord,
   aheadBy: number,
   now: number,
   device: string,
 ) {
+  if (aheadBy < 0) return sparing(mine, theirs, now, device);
   const stampedAt = stampTime(latestStamp(mine));
   if (stampedAt <= now) return theirs;
   const later: AnyRecord = changesSince(theirs, nextStamp(undefined, stampedAt - aheadBy, ""));
