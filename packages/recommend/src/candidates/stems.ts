@@ -54,6 +54,8 @@ export function stemsOf(text: string): string[] {
   return stems;
 }
 
+export const asName = (stem: string) => stem.charAt(0).toUpperCase() + stem.slice(1);
+
 /** A plot as stems, in which proper names keep a capital: sharing a "Jack" says little. */
 export function storyOf(plot: string): string {
   const story: string[] = [];
@@ -61,7 +63,7 @@ export function storyOf(plot: string): string {
   for (const word of fused(plot).split(WORD_BREAKS)) {
     const isName = !startsSentence && word.charAt(0) !== word.charAt(0).toLowerCase();
     for (const stem of stemsOf(word)) {
-      story.push(isName ? stem.charAt(0).toUpperCase() + stem.slice(1) : stem);
+      story.push(isName ? asName(stem) : stem);
     }
     startsSentence = SENTENCE_END.test(word);
   }

@@ -42,6 +42,15 @@ function senseOf(mark: Mark, at: number, marks: Mark[], held: Wish[]): Meaning |
   if (at === 0 && isCue(mark, "or") && held.length > 0 && isAgainst(held.at(-1)!))
     return { is: "cue", cue: "not" };
   if (/^(?:early|young)$/.test(text) && next?.is === "person") return { is: "vague", vague: "old" };
+  // "Take Brad Pitt out".
+  const object = marks.slice(at + 1, at + 4).findIndex(({ words }) => textOf(words) === "out");
+  if (/^(?:take|leave|cut)$/.test(text) && object > 0) return { is: "cue", cue: "drop" };
+  // "In his prime" is no service, and "god no" no subject.
+  const isPossessed = marks
+    .slice(Math.max(0, at - 2), at)
+    .some((other) => /^(?:his|her|their)$/.test(firstWord(other)));
+  if ((text === "prime" && isPossessed) || (text === "god" && firstWord(next) === "no"))
+    return { is: "filler" };
   if (text === "another" && isCue(marks[at - 1], "not")) return { is: "filler" };
   if (
     text === "than" &&

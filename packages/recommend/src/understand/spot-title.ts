@@ -15,7 +15,7 @@ const LEAD_IN =
   /^(?:the|that|this|in|is|was|are|were|watching|seeing|original|old|new|classic|first|both|movies?|films?|shows?|series|tv|of|all|time|to|maybe|say|really|\d{4}s?)$/;
 /** Words that may follow a title, and so show that it has ended. */
 const FOLLOWS =
-  /^(?:the|that|thats|which|for|from|in|on|to|i|im|ive|id|we|it|is|was|are|were|so|as|at|a|an|what|whats|any|anything|something|please|pls|plz|thanks|tonight|last|yesterday|now|maybe|if|when|very|lol|set|made|\d.*)$/;
+  /^(?:the|that|thats|which|for|from|in|on|to|i|im|ive|id|we|it|is|was|are|were|so|as|at|a|an|what|whats|any|anything|something|please|pls|plz|thanks|tonight|last|yesterday|now|maybe|if|when|very|lol|set|made|kind|sort|\d.*)$/;
 
 /** How firmly the words before announce a title. */
 export function titleCue(before: Mark[], word: Word): "firm" | "weak" | undefined {
@@ -72,6 +72,7 @@ function weigh(title: Names["titles"][number], span: Word[], before: Mark[], aft
     /** "Heat vibes", "Heat but funnier", "Heat-like". */
     isAnnounced:
       isCue(next, "alike", "but") ||
+      /^(?:kind|sort) of /.test(textOf(after)) ||
       (opensPrompt && isCue(next, "and", "or") && after[1]?.proper === true) ||
       (isCue(next, "like") && after[0]!.gap === "-"),
     /** The words are all ours, as those of "Scary Movie" are. */
@@ -158,7 +159,11 @@ export function spotTitle({ words, before, names }: Place): Found | undefined {
       !isKeyword &&
       (it.isWhole || it.isLong);
     const isUnwanted =
-      isRefused(before) && (it.isWhole || it.isLong) && it.isFamous && !it.isPlain && !isKeyword;
+      isRefused(before) &&
+      (it.isWhole || it.isLong || matches[0].isUnusual) &&
+      it.isFamous &&
+      !it.isPlain &&
+      !isKeyword;
     const isMeant = cue
       ? isTitleAfterCue(cue, it)
       : isUnwanted || (!isTopic(before) && (isUnmistakable || isTitleByItself(it)));

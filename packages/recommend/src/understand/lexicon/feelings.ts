@@ -67,7 +67,7 @@ export const FEELINGS: Entry[] = [
   ],
   [
     `scary, scarier, scariest, scare, scared, scare me, terrifying, terrify, terrified, frightening,
-     frighten, frightened, fright, creepy, creepier, creep me out, spooky, spookier, eerie, the creeps, make me jump, make us jump, chills, goosebumps, chilling,
+     frighten, frightened, fright, creepy, creepier, creep me out, creeped out, freaked out, spooked, spooky, spookier, eerie, the creeps, make me jump, make us jump, chills, goosebumps, chilling,
      horrifying, nightmare, nightmare fuel, halloween, spooky season, too scared to sleep, keep me up at night, freak me out, freaky,
      unsettling, spine chilling, hair raising`,
     wishes(mood("scary")),

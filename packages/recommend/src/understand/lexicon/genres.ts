@@ -37,7 +37,7 @@ export const GENRES: Entry[] = [
 
   // Catalogs record neither sound nor colour, so the years stand in for them.
   ["silent, silent era", wishes({ kind: "years", max: 1929 })],
-  ["black and white, b and w", wishes({ kind: "years", max: 1952 })],
+  ["black and white, black n white, b and w", wishes({ kind: "years", max: 1952 })],
   ["turn of the millennium, y2k", wishes({ kind: "years", min: 1998, max: 2002 })],
   ["pre war, prewar", wishes({ kind: "years", max: 1939 })],
   ["two thousands", wishes({ kind: "years", min: 2000, max: 2009 })],
