@@ -1,4 +1,5 @@
 import { atom, getDefaultStore } from "jotai";
+import { startTransition } from "react";
 import { AccessibilityInfo, Dimensions, type GestureResponderEvent } from "react-native";
 import Toast from "react-native-toast-message";
 
@@ -52,6 +53,7 @@ export function keepToastsOnTop() {
  * under the finger, where it would turn the next tap into Undo.
  */
 export function showToast(content: ToastContent) {
-  present(content);
+  // What the toast speaks of is drawn first.
+  startTransition(() => present(content));
   AccessibilityInfo.announceForAccessibility(content.message);
 }

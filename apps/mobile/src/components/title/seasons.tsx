@@ -4,6 +4,7 @@ import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { BelowFold } from "@/components/ui/below-fold";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { SectionHeader } from "@/components/ui/section-header";
@@ -35,21 +36,24 @@ export function Seasons({ detail, view }: { detail: TitleDetail; view: TitleView
             <Button variant="tinted" {...titleActions(detail).enterEpisodeCounts} />
           </>
         )}
-        {seasons.map((season) => (
-          <Card key={season.number}>
-            <SeasonHeader
-              title={detail}
-              number={season.number}
-              watched={season.watched}
-              total={season.episodes.length}
-              isOpen={season.number === open}
-              onOpen={setOpen}
-            />
-            {season.number === open && (
-              <SeasonEpisodes title={detail} season={season} specialsCount={view.specials} />
-            )}
-          </Card>
-        ))}
+        <BelowFold>
+          {" "}
+          {seasons.map((season) => (
+            <Card key={season.number}>
+              <SeasonHeader
+                title={detail}
+                number={season.number}
+                watched={season.watched}
+                total={season.episodes.length}
+                isOpen={season.number === open}
+                onOpen={setOpen}
+              />
+              {season.number === open && (
+                <SeasonEpisodes title={detail} season={season} specialsCount={view.specials} />
+              )}
+            </Card>
+          ))}
+        </BelowFold>
       </View>
     </View>
   );

@@ -1,11 +1,14 @@
 import { type PropsWithChildren, startTransition, useEffect, useState } from "react";
 
-/** Draws what starts out of sight after the frame that shows the rest, and in slices. */
-export function BelowFold({ children }: PropsWithChildren) {
-  const [drawn, setDrawn] = useState(false);
+/** Turns true after the caller's first frame, in a render that gives way to taps and frames. */
+export function useIsPainted() {
+  const [painted, setPainted] = useState(false);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setDrawn(true)));
+    const frame = requestAnimationFrame(() => startTransition(() => setPainted(true)));
     return () => cancelAnimationFrame(frame);
   }, []);
-  return drawn && children;
+  return painted;
 }
+
+/** Draws what starts out of sight after the rest. */
+export const BelowFold = ({ children }: PropsWithChildren) => useIsPainted() && children;

@@ -1,8 +1,10 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type Ref, useDeferredValue, useImperativeHandle, useRef } from "react";
+import { type ReactElement, type Ref, useImperativeHandle, useRef } from "react";
 import type { ScrollViewProps } from "react-native";
 
 import { DRAW_DISTANCE } from "@/theme/layout";
+
+import { useIsPainted } from "./below-fold";
 
 export interface LongListHandle {
   scrollToTop: () => void;
@@ -39,7 +41,7 @@ export function LongList<Item>({ ref, rowHeight: _webOnly, ...props }: LongListP
     scrollToTop: () => list.current?.scrollToOffset({ offset: 0, animated: false }),
   }));
   // Rows beyond the screen follow its first frame.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const drawDistance = useIsPainted() ? DRAW_DISTANCE : 0;
   return (
     <FlashList
       {...props}

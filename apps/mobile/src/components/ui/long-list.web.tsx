@@ -9,6 +9,7 @@ import {
   type ReactElement,
   useCallback,
   useEffect,
+  useLayoutEffect,
   useEffectEvent,
   useImperativeHandle,
   useRef,
@@ -18,6 +19,7 @@ import { ScrollView, View } from "react-native";
 
 import { DRAW_DISTANCE } from "@/theme/layout";
 
+import { useIsPainted } from "./below-fold";
 import type { LongListProps } from "./long-list";
 
 const USUAL_ROW_HEIGHT = 82;
@@ -52,8 +54,13 @@ export function LongList<Item>(props: LongListProps<Item>) {
   const { ref, data, keyExtractor, renderItem, numColumns = 1, onEndReached } = props;
   const { rowHeight = USUAL_ROW_HEIGHT } = props;
   const scroller = useRef<ScrollView>(null);
-  /** Where the rows begin. It is known just after the first frame, and rows beyond the screen wait for it. */
-  const [top, setTop] = useState<number>();
+  const body = useRef<HTMLDivElement>(null);
+  /** Where the rows begin, below the header. */
+  const [top, setTop] = useState(0);
+  const measureTop = () => body.current?.offsetParent && setTop(body.current.offsetTop);
+  useLayoutEffect(() => void measureTop(), []);
+  // Rows beyond the screen follow its first frame.
+  const beyond = useIsPainted() ? Math.ceil(DRAW_DISTANCE / rowHeight) : 0;
   const count = Math.ceil(data.length / numColumns);
   // oxlint-disable-next-line react/incompatible-library -- The compiler is switched off above.
   const list = useVirtualizer({
@@ -65,8 +72,8 @@ export function LongList<Item>(props: LongListProps<Item>) {
       [data, keyExtractor, numColumns],
     ),
     estimateSize: () => rowHeight,
-    scrollMargin: top ?? 0,
-    overscan: top === undefined ? 0 : Math.ceil(DRAW_DISTANCE / rowHeight),
+    scrollMargin: top,
+    overscan: beyond,
   });
   useImperativeHandle(ref, () => ({ scrollToTop: () => list.scrollToOffset(0) }));
 
@@ -86,16 +93,11 @@ export function LongList<Item>(props: LongListProps<Item>) {
       keyboardShouldPersistTaps="handled"
       refreshControl={props.refreshControl}
     >
-      <View
-        onLayout={({ nativeEvent: { layout } }) =>
-          layout.width > 0 && setTop(layout.y + layout.height)
-        }
-      >
-        {props.ListHeaderComponent}
-      </View>
+      <View onLayout={measureTop}> {props.ListHeaderComponent}</View>
       <div
+        ref={body}
         className="[overflow-anchor:none]"
-        style={{ height: list.getTotalSize(), paddingTop: rows[0] && rows[0].start - (top ?? 0) }}
+        style={{ height: list.getTotalSize(), paddingTop: rows[0] && rows[0].start - top }}
       >
         {rows.map(({ key, index: row }) => (
           <div

@@ -1,4 +1,5 @@
 import { atom, getDefaultStore } from "jotai";
+import { startTransition } from "react";
 import { z } from "zod";
 
 import { newId } from "@/platform/new-id";
@@ -45,7 +46,8 @@ function publishSoon() {
     resting = false;
     if (missed) publishSoon();
   }, PUBLISH_EVERY_MS);
-  publishLibrary();
+  // A title's own row hears the library directly. Totals and orders must not hold up its frame.
+  startTransition(publishLibrary);
 }
 
 library.subscribe(publishSoon);
