@@ -55,10 +55,10 @@ export function createSyncClient(options: SyncOptions) {
     // What was set aside as damaged can only come back from the start.
     const unreadable = (await library.unreadable()).length;
     if (unreadable !== round.link().unreadable) await round.save({ since: 0, unreadable });
-    const { joining, wrongClock, syncedAt = 0 } = round.link();
+    const { joining, wasSlow, syncedAt = 0 } = round.link();
     // An upload cannot be taken back, so after a break the clock is checked before it.
     const isAfterBreak = Math.abs(now() - syncedAt) > BREAK_MS && library.waitingCount() > 0;
-    if (joining || wrongClock || isAfterBreak) {
+    if (joining || wasSlow || isAfterBreak) {
       await pullAll(round);
       await round.save({ joining: false });
       await pushAll(round);
@@ -107,7 +107,7 @@ export function createSyncClient(options: SyncOptions) {
           await save(FROM_THE_START);
           await exchange(round);
         }
-        await save({ syncedAt: now(), wrongClock: undefined });
+        await save({ syncedAt: now(), wasSlow: undefined });
       }),
 
     hasChangesToSend: () => !sendable({ library, refusals }).next().done,

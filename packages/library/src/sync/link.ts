@@ -18,8 +18,8 @@ const linkSchema = z.object({
   unreadable: z.int(),
   /** By this device's clock. */
   syncedAt: z.number().optional(),
-  /** Set from finding the clock wrong until an exchange is complete: how far ahead it was. */
-  wrongClock: z.object({ aheadBy: z.number() }).optional(),
+  /** Set from finding the clock behind until an exchange is complete. */
+  wasSlow: z.boolean().optional(),
 });
 
 /** How a device's library stands with an account. */

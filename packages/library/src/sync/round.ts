@@ -15,7 +15,6 @@ import type { Upload } from "../store/outbox";
 import { sparing } from "./first-merge";
 import type { Link } from "./link";
 import { parcelsOf } from "./parcels";
-import { sparingDoubts } from "./wrong-clock";
 
 export interface SyncServer {
   pull(input: Cursor): Promise<unknown>;
@@ -49,7 +48,7 @@ export class AppTooOldError extends Error {}
 /** An answer that took longer was held up, as when the app is suspended, and its time is stale. */
 const FRESH_ANSWER_MS = 10_000;
 
-const WRONG_CLOCK_MS = 60_000;
+const SLOW_CLOCK_MS = 60_000;
 
 const PAGES_PER_SAVE = 8;
 
@@ -70,8 +69,7 @@ async function ask<Answer extends { serverTime: number }>(
     throw new AppTooOldError();
   const answer = schema.parse(received);
   if (Math.abs(now() - sentAt) > FRESH_ANSWER_MS) return answer;
-  const aheadBy = library.stampClock() - answer.serverTime;
-  if (Math.abs(aheadBy) > WRONG_CLOCK_MS) await save({ wrongClock: { aheadBy } });
+  if (answer.serverTime - library.stampClock() > SLOW_CLOCK_MS) await save({ wasSlow: true });
   await library.correctClock(answer.serverTime);
   return answer;
 }
@@ -112,14 +110,15 @@ export async function pushAll(round: Round): Promise<boolean> {
   return behind;
 }
 
-/** The server's record, with what either side's deletions should not take stamped anew. */
+/**
+ * The server's record, sparing this device's waiting values from deletions that were not meant for
+ * them: any from before it joined, and those that may outrank them only because its clock was slow.
+ */
 function spared({ library, link, newId }: Round, theirs: LibraryRecord, now: number) {
-  const { joining, wrongClock } = link();
-  const waiting = (joining || wrongClock) && library.waitingPart(theirs);
-  if (!waiting) return theirs;
-  if (joining) return sparing(waiting.mine, theirs, now, newId());
-  return wrongClock && waiting.isOwn
-    ? sparingDoubts(waiting.mine, theirs, wrongClock.aheadBy, now, newId())
+  const { joining, wasSlow } = link();
+  const waiting = (joining || wasSlow) && library.waitingPart(theirs);
+  return waiting && (joining || waiting.isOwn)
+    ? sparing(waiting.mine, theirs, now, newId())
     : theirs;
 }
 
