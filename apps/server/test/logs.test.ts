@@ -4,9 +4,9 @@ import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
 
 import { folderWith } from "./catalog/workbench";
+import { clientFor } from "./client";
 import { serveCli } from "./command-line";
 import { signInFlow } from "./sign-in-flow";
-import { clientFor } from "./stand-in";
 
 test("failures are logged without a token, password, key or prompt", async () => {
   // It quotes what it was sent, as many a failing service does.
