@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { atom, getDefaultStore } from "jotai";
+import { selectAtom } from "jotai/utils";
 
 import { deviceModel } from "@/platform/device-model";
 import type { DeviceModelStatus } from "@/platform/device-model-types";
@@ -18,7 +19,7 @@ export const deviceStatusAtom = atom<DeviceModelStatus>("unsupported");
 /** Set by a 403, until the member or their opt-in changes or they ask to try again. */
 export const cloudRefusedAtom = atom(false);
 
-const consentAtom = atom((get) => get(memberAtom)?.cloudAiOptIn && get(memberAtom)?.id);
+const consentAtom = selectAtom(memberAtom, (member) => member?.cloudAiOptIn && member.id);
 atoms.sub(consentAtom, () => atoms.set(cloudRefusedAtom, false));
 
 /** What keeps the cloud engine from being used, if anything does. */
