@@ -1,5 +1,5 @@
 import { useFocusEffect } from "expo-router";
-import { useCallback, useRef, useState } from "react";
+import { startTransition, useCallback, useRef, useState } from "react";
 
 import { library } from "@/state/library/library";
 import { heldOrder } from "@tracker/library/held-order";
@@ -26,7 +26,8 @@ export function useSteadyOrder(live: readonly TrackedTitle[], arrangement: strin
   useFocusEffect(useCallback(() => () => setHeld(undefined), []));
 
   function hold() {
-    if (held?.ids !== ids) setHeld({ ids, arrangement });
+    // A transition, like the change of order that it holds back, so the marked row is drawn first.
+    if (held?.ids !== ids) startTransition(() => setHeld({ ids, arrangement }));
     clearTimeout(timer.current);
     timer.current = setTimeout(() => setHeld(undefined), HOLD_MS);
   }
