@@ -6,7 +6,7 @@ import IconThumbDown from "@tabler/icons-react-native/IconThumbDown";
 import { clsx } from "clsx";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
-import { lazy, Suspense, useEffect, useState } from "react";
+import { type ComponentProps, type FC, lazy, Suspense, useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { Screen } from "@/components/shell/screen";
@@ -27,7 +27,7 @@ import { SpokenReply } from "./spoken-reply";
 import { Welcome } from "./welcome";
 
 const loadThread = () => import("./thread").then(({ Thread }) => ({ default: Thread }));
-const Thread = lazy(loadThread);
+const LazyThread = lazy(loadThread);
 
 export function Assistant() {
   const { t } = useLingui();
@@ -35,6 +35,8 @@ export function Assistant() {
   const exchanges = useAtomValue(openSessionAtom)?.exchanges ?? [];
   const question = useAtomValue(openQuestionAtom);
   const [showsHistory, setShowsHistory] = useState(false);
+  // Once loaded it is used directly, since React holds back whatever has suspended for 300 ms.
+  const [Thread, setThread] = useState<FC<ComponentProps<typeof LazyThread>>>(LazyThread);
   const hasBegun = exchanges.length > 0 || question !== undefined;
 
   useToastsOnTop();
@@ -42,7 +44,10 @@ export function Assistant() {
     void loadSessions();
     void checkDeviceModel();
     warmUp();
-    loadThread().catch(() => {});
+    loadThread().then(
+      ({ default: loaded }) => setThread(() => loaded),
+      () => {},
+    );
   }, []);
 
   const openMenu = () =>
