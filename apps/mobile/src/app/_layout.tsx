@@ -1,5 +1,7 @@
 import "@/theme/global.css";
 import "@tracker/i18n/i18n";
+// Other imports load on first use, which would be after the first call to the server.
+import "@/state/account/session";
 import { useFonts } from "expo-font";
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
