@@ -177,3 +177,22 @@ test("reporting is limited, with a clear message", async () => {
     message: "Too many reports. Try again in 1 minute.",
   });
 });
+
+test("a restored comment keeps its words, and a restored list's new words can be reported again", async () => {
+  const { server, ada, moderator } = world;
+  const reporters = addMembers(server, 4);
+  const [comment, list] = [await post(ada), await publish(ada)];
+  const targets = [
+    { kind: "comment", id: comment.id },
+    { kind: "list", id: list.id },
+  ];
+  for (const target of targets) {
+    await reportBy(reporters, target);
+    await moderation(moderator).decide({ ...target, decision: "restore" });
+  }
+  expect((await post(ada, { id: comment.id, body: "Rude words." })).body).toBe(comment.body);
+
+  await publish(ada, { version: versionAt(1), name: "Rude words" });
+  await reportBy(reporters, targets[1]);
+  expect(await queue()).toMatchObject([{ post: { id: list.id, visibility: "pending" } }]);
+});

@@ -12,7 +12,7 @@ import {
   saveComment,
   threadOn,
 } from "@tracker/db/members/community/comments";
-import { standingReports } from "@tracker/db/members/community/reports";
+import { wasEverReported } from "@tracker/db/members/community/reports";
 
 import { rateLimit } from "../rate-limit";
 import { forbidden, maySee, type MemberVisit, notFound, viewerOf, type Visit } from "./caller";
@@ -86,7 +86,7 @@ export function postComment(visit: MemberVisit, draft: NewComment) {
       throw forbidden("Another comment has that id.");
     const isSame = held.body === body && JSON.stringify(held.spoiler) === JSON.stringify(spoiler);
     const isEvidence =
-      held.visibility !== "shown" || standingReports(members, { kind: "comment", id }).length > 0;
+      held.visibility !== "shown" || wasEverReported(members, { kind: "comment", id });
     if (isSame || isEvidence) return held;
   }
   posting.spend(visit, member.id);

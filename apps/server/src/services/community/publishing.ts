@@ -13,6 +13,7 @@ import {
   listsOwnedBy,
   saveList,
 } from "@tracker/db/members/community/lists";
+import { forgetDismissedReports } from "@tracker/db/members/community/reports";
 
 import { rateLimit } from "../rate-limit";
 import { forbidden, type MemberVisit, notFound } from "./caller";
@@ -52,6 +53,9 @@ export function publishList(visit: MemberVisit, copy: ListCopy) {
     // Only what the catalog knows, which leaves out the member's private titles.
     titleIds: titleSummaries(visit.catalog, [...new Set(copy.titleIds)]).map(({ id }) => id),
   };
+  // A moderator's decision was about the old words.
+  if (held && (held.name !== content.name || held.description !== content.description))
+    forgetDismissedReports(members, { kind: "list", id: held.id });
   const isSame = held && isDeepStrictEqual({ ...held, ...content }, { ...held });
   const updatedAt = isSame ? Date.parse(held.updatedAt) : visit.clock();
   saveList(members, {

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, ne, or, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, ne, not, or, sql } from "drizzle-orm";
 
 import type { Visibility } from "@tracker/contract/community/common";
 import type { QueueView, ReportReason, Target } from "@tracker/contract/community/moderation";
@@ -28,6 +28,16 @@ export const standingReports = (db: Db, target: Target): ReportReason[] =>
     .where(and(about(target), stands))
     .all()
     .map(({ reason }) => reason);
+
+export const wasEverReported = (db: Db, target: Target) =>
+  db.select({ reason: reports.reason }).from(reports).where(about(target)).get() !== undefined;
+
+/** Lets those whose reports were dismissed report the item again. */
+export function forgetDismissedReports(db: Db, target: Target) {
+  db.delete(reports)
+    .where(and(about(target), not(stands)))
+    .run();
+}
 
 export function dismissReports(db: Db, target: Target) {
   db.update(reports).set({ dismissed: true }).where(about(target)).run();
