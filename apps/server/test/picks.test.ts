@@ -137,6 +137,7 @@ test("a catalog larger than the index gives its least known titles to whatever a
     name: `F${at}`,
     genres: ["Drama"],
     popularity: 1000 + at,
+    providers: { BR: ["Netflix"] },
   }));
   const by = (name) => ({ credits: [{ name, role: "creator" }] });
   const rare = [
@@ -146,6 +147,7 @@ test("a catalog larger than the index gives its least known titles to whatever a
     { id: "plotted", name: "Dry Land", plot: "Two rivals take up falconry." },
     { id: "labelled", name: "Thin Air", keywords: ["competitive falconry"] },
     { id: "filtered", name: "Old Dust", year: 1931, genres: ["Western"], runtimeMin: 12 },
+    { id: "streamed", name: "Far Shore", providers: { US: ["Netflix"] } },
   ];
   await server.load(
     [...crowd, ...rare].map((title) => ({ type: "show", year: 1990, popularity: 1, ...title })),
@@ -161,6 +163,7 @@ test("a catalog larger than the index gives its least known titles to whatever a
   expect(await answer("local", "by una known")).toEqual(["credited"]);
   expect(await answer("local", "shows about falconry")).toEqual(["labelled", "plotted"]);
   expect(await answer("cloud", "a 1930s western series under 20 minutes")).toEqual(["filtered"]);
+  expect(await answer("cloud", "shows on Netflix")).toContain("streamed");
 }, 60_000);
 
 describe("the operator's commands", () => {

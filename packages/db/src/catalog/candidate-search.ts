@@ -1,4 +1,4 @@
-import { and, between, desc, eq, max, or, type SQL, sql } from "drizzle-orm";
+import { and, between, eq, max, or, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import type { TitleType } from "@tracker/contract/titles";
@@ -19,7 +19,7 @@ export type Condition =
   | { runtime: Range }
   | { score: Range }
   | { genres: string[] }
-  | { providers: string[] }
+  | { providers: string[]; region: string }
   /** Each starts a word of the name, the genres, the keywords or the plot. */
   | { phrases: string[] };
 
@@ -28,7 +28,7 @@ const within = (column: SQLiteColumn, { min = 0, max: most = 10_000 }: Range) =>
   between(sql`+${column}`, min, most);
 
 /** LIKE's wildcards in a viewer's words would only find more, which the ranking then leaves out. */
-const likeAny = (columns: SQLiteColumn[], patterns: string[]) =>
+const likeAny = (columns: SQLWrapper[], patterns: string[]) =>
   or(...columns.flatMap((column) => patterns.map((pattern) => sql`${column} like ${pattern}`)));
 
 function toSql(condition: Condition): SQL | undefined {
@@ -45,7 +45,7 @@ function toSql(condition: Condition): SQL | undefined {
   }
   if ("providers" in condition) {
     return likeAny(
-      [titles.providers],
+      [sql`${titles.providers} -> ${`$."${condition.region}"`}`],
       condition.providers.map((name) => `%${name}%`),
     );
   }
@@ -57,8 +57,12 @@ function toSql(condition: Condition): SQL | undefined {
   );
 }
 
-/** The most popular titles that meet the conditions. It reads every title, and yields as it goes. */
-export function* keysMeeting(db: Db, conditions: Condition[], limit: number) {
+/** The most popular titles, `known` aside, that meet the conditions. It reads every title, and yields as it goes. */
+export function* keysMeeting(
+  db: Db,
+  conditions: Condition[],
+  { known, limit }: { known: ReadonlySet<number>; limit: number },
+) {
   const lastKey =
     db
       .select({ key: max(titles.key) })
@@ -74,15 +78,15 @@ export function* keysMeeting(db: Db, conditions: Condition[], limit: number) {
         ...conditions.map(toSql),
       ),
     )
-    .orderBy(desc(sql`+${titles.popularity}`))
-    .limit(limit)
     .prepare();
 
   let best: { key: number; popularity: number }[] = [];
   for (let from = 0; from <= lastKey; from += STRETCH) {
     const floor = best[limit - 1]?.popularity ?? -1;
     const found = stretch.all({ from, to: from + STRETCH - 1, floor });
-    best = [...best, ...found].sort((a, b) => b.popularity - a.popularity).slice(0, limit);
+    best = [...best, ...found.filter(({ key }) => !known.has(key))]
+      .sort((a, b) => b.popularity - a.popularity)
+      .slice(0, limit);
     yield;
   }
   return best.map(({ key }) => key);

@@ -22,7 +22,7 @@ export async function answerInCloud(context: Context, question: CloudQuestion) {
     findNames,
     recommend: (request) =>
       rank(
-        request.wishes,
+        { wishes: request.wishes, region },
         () => recommend({ request, taste, index, region, today, audience }),
         ({ cards }) => cards.length < MAX_CARDS,
       ),

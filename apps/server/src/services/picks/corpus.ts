@@ -65,17 +65,21 @@ async function openCorpus(db: Db) {
     },
 
     /** Ranks for the wishes and, if that `isThin`, again after searching the whole catalog. */
-    async rank<Result>(wishes: Wish[], rank: () => Result, isThin: (result: Result) => boolean) {
+    async rank<Result>(
+      { wishes, region }: { wishes: Wish[]; region: string },
+      rank: () => Result,
+      isThin: (result: Result) => boolean,
+    ) {
       await includeIds(seedIdsOf(wishes));
       const seeds = seedIdsOf(wishes).flatMap((id) => index.byId.get(id)?.title ?? []);
       await include(() => keysByPeople(db, wishes, seeds));
       const result = rank();
-      const conditions = hasTail && isThin(result) ? conditionsOf(wishes) : [];
+      const conditions = hasTail && isThin(result) ? conditionsOf(wishes, region) : [];
       if (conditions.length === 0) return result;
 
       const search = JSON.stringify(conditions);
       if (!searches.has(search)) {
-        const done = searchCatalog(db, conditions).then((keys) => include(() => keys));
+        const done = searchCatalog(db, conditions, held).then((keys) => include(() => keys));
         searches.set(search, done);
         done.catch(() => searches.delete(search));
       }

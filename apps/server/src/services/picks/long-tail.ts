@@ -54,7 +54,7 @@ export function keysByPeople(db: Db, wishes: Wish[], seeds: Candidate[]): number
   ];
 }
 
-function conditionOf(wish: Wish): Condition | undefined {
+function conditionOf(wish: Wish, region: string): Condition | undefined {
   switch (wish.kind) {
     case "type":
       return { type: wish.type };
@@ -69,7 +69,7 @@ function conditionOf(wish: Wish): Condition | undefined {
     case "genre":
       return { genres: wish.anyOf };
     case "provider":
-      return { providers: wish.anyOf };
+      return { providers: wish.anyOf, region };
     case "subject":
       return {
         phrases: wish.anyOf.slice(0, MOST.phrases).map((phrase) => phrase.replace(/s$/, "")),
@@ -80,11 +80,11 @@ function conditionOf(wish: Wish): Condition | undefined {
 }
 
 /** What to search the whole catalog for: none when a person is asked for, whose titles are all at hand. */
-export function conditionsOf(wishes: Wish[]): Condition[] {
+export function conditionsOf(wishes: Wish[], region: string): Condition[] {
   if (peopleIn(wishes).length > 0) return [];
   const asked = wishes.filter((wish) => !isAgainst(wish)).map(asGenre);
-  return asked.flatMap((wish) => conditionOf(wish) ?? []).slice(0, MOST.conditions);
+  return asked.flatMap((wish) => conditionOf(wish, region) ?? []).slice(0, MOST.conditions);
 }
 
-export const searchCatalog = (db: Db, conditions: Condition[]) =>
-  runInSlices(keysMeeting(db, conditions, MOST.meeting), pacerOf());
+export const searchCatalog = (db: Db, conditions: Condition[], known: ReadonlySet<number>) =>
+  runInSlices(keysMeeting(db, conditions, { known, limit: MOST.meeting }), pacerOf());

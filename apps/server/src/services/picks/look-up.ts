@@ -18,7 +18,7 @@ export const lookUps = (context: Context): Catalog => ({
     const request = { wishes, excludeIds: [] };
     const audience = currentAudience(context);
     const best = await rank(
-      wishes,
+      { wishes, region },
       () => shortlist({ request, taste: NO_TASTE, index, region, today, audience }, LOOKED_UP),
       ({ length }) => length < MAX_CARDS,
     );
