@@ -121,6 +121,14 @@ describe("text", () => {
     for (const addBOM of [true, false])
       expect(decodeText(encode(text, encoding, { addBOM }))).toBe(text);
   });
+
+  it.each(["utf-16le", "utf-16be"])(
+    "reads marked %s in which an emoji was cut in half",
+    (encoding) => {
+      const text = lines("Title,Date", "Amélie \ud83c,2020-01-01");
+      expect(decodeText(encode(text, encoding, { addBOM: true }))).toContain("Amélie \ufffd,2020");
+    },
+  );
 });
 
 describe("dates", () => {

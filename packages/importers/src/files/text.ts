@@ -6,6 +6,7 @@ type Encodings = Record<string, string>;
 /** What trackers write, and what spreadsheets save as. Fewer candidates make fewer wrong guesses. */
 const OF_FILES: Encodings = {
   "utf-8": "utf-8",
+  "utf-16": "utf-16le",
   "utf-16-le": "utf-16le",
   "utf-16-be": "utf-16be",
   cp1252: "windows-1252",
@@ -37,5 +38,8 @@ export function decodeText(bytes: Uint8Array, encodings = OF_FILES): string | un
     // A long history's only accent may be in its last row.
     maxBytes: bytes.length + 1,
   });
-  return encoding ? new TextDecoder(encodings[encoding] as "utf-8").decode(bytes) : undefined;
+  if (!encoding) return undefined;
+  // The detector's "utf-16" stands for either byte order mark.
+  const label = encoding === "utf-16" && bytes[0] === 0xfe ? "utf-16be" : encodings[encoding];
+  return new TextDecoder(label as "utf-8").decode(bytes);
 }
