@@ -31,6 +31,13 @@ const registration = jest.spyOn(AppRegistry, "registerHeadlessTask");
 require("@/platform/widget-task");
 const backgroundTask = registration.mock.lastCall[1]();
 
+test("the background task sets the language itself, since it runs without the app", () => {
+  jest.isolateModules(() => {
+    require("@/platform/widget-task");
+    expect(require("@lingui/core").i18n.locale).toBe("en");
+  });
+});
+
 function widget(name, id) {
   const [{ light }] = drawWidgetById.mock.calls.findLast(
     (call) => call[1] === name && call[2] === id,
