@@ -132,12 +132,8 @@ test("a comment begun from an episode is tagged with it, also where the episodes
   await expect(button(page, "Spoilers for S2E1")).toBeVisible();
 });
 
-test("a draft survives a post whose answer is lost, and a restart, and is posted once", async ({
-  page,
-  server,
-}) => {
-  await actAs(page, await addMember(server, "Ada"), HEAT);
-  await page.route(
+const loseAnswersToPosts = (page) =>
+  page.route(
     (url) => url.pathname.endsWith("/comments"),
     async (route) => {
       if (route.request().method() !== "POST") return route.fallback();
@@ -145,6 +141,13 @@ test("a draft survives a post whose answer is lost, and a restart, and is posted
       await route.abort();
     },
   );
+
+test("a draft survives a post whose answer is lost, and a restart, and is posted once", async ({
+  page,
+  server,
+}) => {
+  await actAs(page, await addMember(server, "Ada"), HEAT);
+  await loseAnswersToPosts(page);
   await commentBox(page).fill("That diner scene.");
   await button(page, "Post").click();
   await expect(shown(page, /can't be reached.* Your comment is kept\./)).toBeVisible();
@@ -158,6 +161,30 @@ test("a draft survives a post whose answer is lost, and a restart, and is posted
   await button(page, "Post").click();
   await expect(comments(page)).toContainText(["And the street.", "That diner scene."]);
   await expect(comments(page)).toHaveCount(2);
+});
+
+test("new words over a lost answer's draft are a new comment, and no other member sees a draft", async ({
+  page,
+  server,
+}) => {
+  const ada = await addMember(server, "Ada");
+  await actAs(page, ada, HEAT);
+  await loseAnswersToPosts(page);
+  await commentBox(page).fill("That diner scene.");
+  await button(page, "Post").click();
+  await expect(shown(page, /Your comment is kept\./)).toBeVisible();
+  await page.unrouteAll();
+
+  await actAs(page, await addMember(server, "Bob"), HEAT);
+  await expect(comments(page)).toHaveCount(1);
+  await expect(commentBox(page)).toHaveValue("");
+
+  await actAs(page, ada, HEAT);
+  await expect(comments(page)).toHaveCount(1);
+  await expect(commentBox(page)).toHaveValue("That diner scene.");
+  await commentBox(page).fill("And the street.");
+  await button(page, "Post").click();
+  await expect(comments(page)).toContainText(["And the street.", "That diner scene."]);
 });
 
 test("a comment that is too long, or one too many, is refused with a reason and kept", async ({

@@ -4,6 +4,7 @@ import { z } from "zod";
 import { newId } from "@/platform/new-id";
 import { spoilerSchema } from "@tracker/contract/community/discussions";
 
+import { memberAtom } from "../account/session";
 import { api } from "../api";
 import { preferenceAtom } from "../preferences";
 import { queryClient } from "../query-client";
@@ -16,11 +17,11 @@ export type Words = z.infer<typeof wordsSchema>;
 
 const draftSchema = z.object({
   words: wordsSchema,
-  /** Of a post that may have arrived although no answer did. A retry has the same id. */
-  attempt: z.object({ id: z.string(), memberId: z.string() }).optional(),
+  /** The id of a post that may have arrived although no answer did. A retry has the same. */
+  attempt: z.string().optional(),
 });
 
-/** Unposted comments, by title. */
+/** Unposted comments, by writer and title. */
 const draftsAtom = preferenceAtom(
   "comment-drafts",
   z.record(z.string(), draftSchema),
@@ -28,13 +29,21 @@ const draftsAtom = preferenceAtom(
   { inAllWindows: true },
 );
 
+/** The member's key, then the one for what was written signed out, which passes to whoever signs in. */
+const keysFor = (titleId: string) =>
+  [`${atoms.get(memberAtom)?.id ?? ""}/${titleId}`, `/${titleId}`] as const;
+
 function storeDraft(titleId: string, draft: z.infer<typeof draftSchema> | undefined) {
-  atoms.set(draftsAtom, ({ [titleId]: _earlier, ...others }) =>
-    draft ? { ...others, [titleId]: draft } : others,
+  const [own, signedOut] = keysFor(titleId);
+  atoms.set(draftsAtom, ({ [own]: _own, [signedOut]: _signedOut, ...others }) =>
+    draft ? { ...others, [own]: draft } : others,
   );
 }
 
-const draftOn = (titleId: string) => atoms.get(draftsAtom)[titleId];
+function draftOn(titleId: string) {
+  const [drafts, [own, signedOut]] = [atoms.get(draftsAtom), keysFor(titleId)];
+  return drafts[own] ?? drafts[signedOut];
+}
 
 export const draftedWords = (titleId: string) => draftOn(titleId)?.words;
 
@@ -42,17 +51,30 @@ export const draftedWords = (titleId: string) => draftOn(titleId)?.words;
 export const keepWords = (titleId: string, words: Words) =>
   storeDraft(titleId, words.body ? { ...draftOn(titleId), words } : undefined);
 
+/** Once the writer can see their first try in the thread, other words are another comment. */
+function retryId(titleId: string, body: string) {
+  const id = draftOn(titleId)?.attempt;
+  const thread = queryClient.getQueryData(commentPages(titleId).queryKey);
+  const arrived = thread?.pages.flatMap(({ items }) => items).find((each) => each.id === id);
+  return arrived && arrived.body !== body ? undefined : id;
+}
+
 /** The draft stays until the server has said that the comment is posted. */
-export async function postComment(titleId: string, words: Words, memberId: string) {
-  const earlier = draftOn(titleId)?.attempt;
-  const attempt = earlier?.memberId === memberId ? earlier : { id: newId(), memberId };
-  storeDraft(titleId, { words, attempt });
-  const comment = await api.community.discussions.post({
-    id: attempt.id,
-    titleId,
-    body: words.body,
-    spoiler: words.spoiler ?? undefined,
-  });
+export async function postComment(titleId: string, words: Words) {
+  const body = words.body.trim();
+  function send(id: string) {
+    storeDraft(titleId, { words, attempt: id });
+    return api.community.discussions.post({
+      id,
+      titleId,
+      body,
+      spoiler: words.spoiler ?? undefined,
+    });
+  }
+  const retry = retryId(titleId, body);
+  const answer = await send(retry ?? newId());
+  // The server keeps the words of a first try that was reported.
+  const comment = retry && answer.body !== body ? await send(newId()) : answer;
   storeDraft(titleId, undefined);
   queryClient.setQueryData(commentPages(titleId).queryKey, (thread) => {
     const [first, ...later] = thread?.pages ?? [];

@@ -1,17 +1,19 @@
 import { getDefaultStore } from "jotai";
 
 import { exclusively } from "@/platform/exclusive";
+import type { RecordOf } from "@tracker/contract/records";
 import {
   mayBePublic,
   setPublished,
   type Step,
   stepFor,
 } from "@tracker/library/community/publication";
+import { listOf } from "@tracker/library/lists";
 
 import { memberAtom } from "../account/session";
 import { api } from "../api";
 import { isOfflineAtom } from "../connection";
-import { libraryReadAtom, recordsAtom } from "../library/atoms";
+import { libraryReadAtom, listRecordsAtom } from "../library/atoms";
 import { library } from "../library/library";
 import { createSchedule } from "../sync/schedule";
 import { refreshCommunity } from "./queries";
@@ -20,10 +22,9 @@ import { refreshCommunity } from "./queries";
 export const PUBLISHING = "publishing";
 
 const atoms = getDefaultStore();
-const listRecordsAtom = recordsAtom("list");
 
 export const listRecord = (id: string) =>
-  library.records("list").find((record) => record.id === id);
+  library.record({ kind: "list", id }) as RecordOf<"list"> | undefined;
 
 /** The record that each public copy was last sent from. A record is replaced when it changes. */
 const sent = new Map<string, unknown>();
@@ -44,7 +45,7 @@ async function bringIntoStep(memberId: string) {
     const key = `${memberId}/${listId}`;
     if (!step || (step.action === "update" && sent.get(key) === record)) continue;
     // The API sends whichever token is current.
-    if (atoms.get(memberAtom)?.id !== memberId) break;
+    if (atoms.get(memberAtom)?.id !== memberId) return false;
 
     const worked = await take(step, listId).then(
       () => true,
@@ -57,12 +58,20 @@ async function bringIntoStep(memberId: string) {
   return !outcomes.includes(false);
 }
 
+/** What the last pass worked from, if it left nothing public for another device to change. */
+let settled: { memberId: string; records: unknown } | undefined;
+
 /** Resolves to false if it should be tried again soon. */
 async function attempt() {
   const member = atoms.get(memberAtom);
   const isReady = member && atoms.get(libraryReadAtom) && !atoms.get(isOfflineAtom);
-  if (!isReady || !library.records("list").some(mayBePublic)) return true;
-  return exclusively(PUBLISHING, () => bringIntoStep(member.id)).catch(() => false);
+  const records = library.records("list");
+  if (!isReady || !records.some(mayBePublic)) return true;
+  if (settled?.memberId === member.id && settled.records === records) return true;
+  const worked = await exclusively(PUBLISHING, () => bringIntoStep(member.id)).catch(() => false);
+  if (worked && !records.some((record) => listOf(record)?.published))
+    settled = { memberId: member.id, records };
+  return worked;
 }
 
 /** Has the public copies of the member's lists follow edits and deletions, also those made offline. */

@@ -26,7 +26,7 @@ const enter = () =>
 export const askToScoreHere = () =>
   showMenu({
     title: t`Is this library yours?`,
-    message: t`Your score would be worked out from the library on this device, in place of any other.`,
+    message: t`Your score would be worked out from the library on this device. If other devices send one too, the latest counts.`,
     items: [
       command(t`Use it for my score`, IconTrophy, enter),
       command(t`Not now`, IconX, () => {}),

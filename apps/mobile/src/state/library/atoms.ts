@@ -28,7 +28,7 @@ export const queueAtom = libraryAtom(library.queue);
 export const recordsAtom = <Kind extends RecordKind>(kind: Kind) =>
   libraryAtom(() => library.records(kind));
 
-const listRecordsAtom = recordsAtom("list");
+export const listRecordsAtom = recordsAtom("list");
 const followRecordsAtom = recordsAtom("follow");
 const dismissalRecordsAtom = recordsAtom("dismissal");
 

@@ -66,10 +66,9 @@ export function CommentBox({ title, presetTag, onPosted }: Props) {
     },
     async onSubmit({ value, formApi }) {
       setFailure(undefined);
-      const member = await signIn();
-      if (!member) return;
+      if (!(await signIn())) return;
       try {
-        await postComment(title.id, value, member.id);
+        await postComment(title.id, value);
         formApi.reset(blank, { keepDefaultValues: true });
         Keyboard.dismiss();
         onPosted();
