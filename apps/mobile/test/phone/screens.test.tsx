@@ -35,7 +35,10 @@ afterAll(() => server.kill());
 async function launch(link) {
   ExpoLinking.getLinkingURL.mockReturnValue(link);
   Linking.getInitialURL.mockResolvedValue(link);
-  render(<ExpoRoot context={requireContext(join(__dirname, "../../src/app"))} />);
+  render(<ExpoRoot context={requireContext(join(__dirname, "../../src/app"))} />, {
+    // A browser draws text anywhere; a phone only inside a `Text`.
+    unstable_validateStringsRenderedWithinText: true,
+  });
   await act(async () => {});
 }
 const open = (link) => act(() => router.navigate(link));

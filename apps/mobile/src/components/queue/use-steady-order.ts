@@ -1,5 +1,5 @@
 import { useFocusEffect } from "expo-router";
-import { startTransition, useCallback, useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 
 import { library } from "@/state/library/library";
 import { heldOrder } from "@tracker/library/held-order";
@@ -10,7 +10,14 @@ const HOLD_MS = 7500;
 
 interface Hold {
   ids: readonly string[];
+  /** The queue that `ids` were made from. Until it changes they need no checking. */
+  live: readonly TrackedTitle[];
   arrangement: string;
+}
+
+function orderOf(live: readonly TrackedTitle[], held: Hold | undefined) {
+  if (!held) return live.map(({ id }) => id);
+  return held.live === live ? held.ids : heldOrder(held.ids, live, library.title);
 }
 
 /**
@@ -21,13 +28,12 @@ export function useSteadyOrder(live: readonly TrackedTitle[], arrangement: strin
   const [held, setHeld] = useState<Hold>();
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   if (held && held.arrangement !== arrangement) setHeld(undefined);
-  const ids = held ? heldOrder(held.ids, live, library.title) : live.map(({ id }) => id);
+  const ids = orderOf(live, held);
 
   useFocusEffect(useCallback(() => () => setHeld(undefined), []));
 
   function hold() {
-    // A transition, like the change of order that it holds back, so the marked row is drawn first.
-    if (held?.ids !== ids) startTransition(() => setHeld({ ids, arrangement }));
+    if (held?.ids !== ids) setHeld({ ids, live, arrangement });
     clearTimeout(timer.current);
     timer.current = setTimeout(() => setHeld(undefined), HOLD_MS);
   }

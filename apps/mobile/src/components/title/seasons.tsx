@@ -37,7 +37,6 @@ export function Seasons({ detail, view }: { detail: TitleDetail; view: TitleView
           </>
         )}
         <BelowFold>
-          {" "}
           {seasons.map((season) => (
             <Card key={season.number}>
               <SeasonHeader

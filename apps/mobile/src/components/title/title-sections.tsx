@@ -35,7 +35,7 @@ export function TitleSections({ detail, view }: { detail: TitleDetail; view: Tit
             {credit}
           </Text>
         ))}
-      </BelowFold>{" "}
+      </BelowFold>
     </>
   );
 }

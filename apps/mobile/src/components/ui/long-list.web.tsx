@@ -93,7 +93,7 @@ export function LongList<Item>(props: LongListProps<Item>) {
       keyboardShouldPersistTaps="handled"
       refreshControl={props.refreshControl}
     >
-      <View onLayout={measureTop}> {props.ListHeaderComponent}</View>
+      <View onLayout={measureTop}>{props.ListHeaderComponent}</View>
       <div
         ref={body}
         className="[overflow-anchor:none]"

@@ -35,6 +35,9 @@ export const libraryVersionAtom = atom(0);
 
 export const publishLibrary = () => atoms.set(libraryVersionAtom, (version) => version + 1);
 
+/** A title's own row hears the library directly. Totals and orders must not hold up its frame. */
+export const publishAfterRows = () => startTransition(publishLibrary);
+
 let resting = false;
 let missed = false;
 
@@ -46,8 +49,7 @@ function publishSoon() {
     resting = false;
     if (missed) publishSoon();
   }, PUBLISH_EVERY_MS);
-  // A title's own row hears the library directly. Totals and orders must not hold up its frame.
-  startTransition(publishLibrary);
+  publishAfterRows();
 }
 
 library.subscribe(publishSoon);

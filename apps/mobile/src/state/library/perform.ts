@@ -8,7 +8,7 @@ import type { TitleOutcome } from "@tracker/library/store/library";
 import { LibraryError } from "@tracker/library/store/library-error";
 
 import { showToast, type ToastContent } from "../toast";
-import { library, publishLibrary } from "./library";
+import { library, publishAfterRows } from "./library";
 
 /** Why a change to the library failed, and what to do about it. */
 export function saveFailureMessage(error: unknown): string {
@@ -34,7 +34,7 @@ async function reportingFailure<Result>(write: Promise<Result>): Promise<Result 
     showToast({ tone: "error", message: saveFailureMessage(error) });
     return undefined;
   } finally {
-    publishLibrary();
+    publishAfterRows();
   }
 }
 

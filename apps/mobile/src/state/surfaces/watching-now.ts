@@ -5,6 +5,7 @@ import IconPlayerStop from "@tabler/icons-react-native/IconPlayerStop";
 import { atom, getDefaultStore } from "jotai";
 
 import { haptics } from "@/platform/haptics";
+import { inTurn } from "@/platform/in-turn";
 import { statusArea } from "@/platform/status-area";
 import { entryName } from "@/widgets/entry-words";
 import type { KnownTitle } from "@tracker/library/store/editor";
@@ -35,11 +36,9 @@ export const minutesLeftAtom = atom((get) => {
   return watching ? rules.minutesLeft(watching, get(checkedAtAtom)) : 0;
 });
 
-let lastCall: Promise<unknown> = Promise.resolve();
-
 /** In order, so that an end never overtakes its start. If the system refuses, the app's own bar remains. */
 function tellSystem(call: () => Promise<void> | undefined) {
-  lastCall = lastCall.then(call).catch(() => {});
+  inTurn("status-area", async () => call()).catch(() => {});
 }
 
 async function start(title: KnownTitle) {
