@@ -16,7 +16,7 @@ const screensQuery = {
   meta: { persist: false },
 };
 
-/** Call it as a finger comes down on a way into Community, so that the code is there when it lifts. */
+/** Fetches the code ahead of the first way into Community. */
 export const preloadScreens = () => void queryClient.prefetchQuery(screensQuery);
 
 /** One of Community's screens, whose code stays out of the launch. */

@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { atom, getDefaultStore } from "jotai";
 
+import { afterFrame } from "@/platform/after-frame";
 import { newId } from "@/platform/new-id";
 import type { Wish } from "@tracker/contract/assistant-request";
 import type { TitleRef, TurnInput } from "@tracker/contract/assistant-turn";
@@ -40,7 +41,7 @@ export async function ask(said: string, input: TurnInput = { kind: "prompt", tex
   if (atoms.get(isThinkingAtom)) return;
   const question = { id: newId(), said, input };
   atoms.set(openQuestionAtom, question);
-  await loadSessions();
+  await Promise.all([loadSessions(), afterFrame()]);
   const session = atoms.get(openSessionAtom);
   const answered = await loadEngines()
     .then(({ answer }) => answer(session?.exchanges.at(-1)?.conversation, input))

@@ -2,6 +2,7 @@ import { atom, getDefaultStore } from "jotai";
 import { startTransition } from "react";
 import { z } from "zod";
 
+import { afterFrame } from "@/platform/after-frame";
 import { newId } from "@/platform/new-id";
 import { pause } from "@/platform/pause";
 import { openStorage } from "@/platform/storage";
@@ -36,7 +37,7 @@ export const libraryVersionAtom = atom(0);
 export const publishLibrary = () => atoms.set(libraryVersionAtom, (version) => version + 1);
 
 /** A title's own row hears the library directly. Totals and orders must not hold up its frame. */
-export const publishAfterRows = () => startTransition(publishLibrary);
+export const publishAfterRows = () => afterFrame().then(() => startTransition(publishLibrary));
 
 let resting = false;
 let missed = false;
@@ -49,7 +50,7 @@ function publishSoon() {
     resting = false;
     if (missed) publishSoon();
   }, PUBLISH_EVERY_MS);
-  publishAfterRows();
+  void publishAfterRows();
 }
 
 library.subscribe(publishSoon);

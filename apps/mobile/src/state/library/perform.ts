@@ -8,7 +8,7 @@ import type { TitleOutcome } from "@tracker/library/store/library";
 import { LibraryError } from "@tracker/library/store/library-error";
 
 import { showToast, type ToastContent } from "../toast";
-import { library, publishAfterRows } from "./library";
+import { library, publishAfterRows, publishLibrary } from "./library";
 
 /** Why a change to the library failed, and what to do about it. */
 export function saveFailureMessage(error: unknown): string {
@@ -33,8 +33,6 @@ async function reportingFailure<Result>(write: Promise<Result>): Promise<Result 
     haptics.warning();
     showToast({ tone: "error", message: saveFailureMessage(error) });
     return undefined;
-  } finally {
-    publishAfterRows();
   }
 }
 
@@ -48,6 +46,7 @@ function offerUndo({ actions = [], ...content }: ToastContent, undo: readonly Ed
 /** Stores edits of any kind, and tells the viewer if that fails. With a `message`, it offers Undo. */
 export async function editLibrary(edits: readonly Edit[], message?: string): Promise<boolean> {
   const undo = await reportingFailure(library.apply(edits));
+  publishLibrary();
   if (undo && message) offerUndo({ message }, undo);
   return !!undo;
 }
@@ -57,9 +56,10 @@ export type Announce = (outcome: TitleOutcome) => string | ToastContent;
 /** Runs an action on a title, and tells the viewer if that fails. With `announce`, it offers Undo. */
 export async function perform(title: KnownTitle, action: TitleAction, announce?: Announce) {
   const outcome = await reportingFailure(library.change(title, action));
+  if (outcome && announce) haptics.medium();
+  await publishAfterRows();
   if (outcome && announce) {
     const content = announce(outcome);
-    haptics.medium();
     offerUndo(typeof content === "string" ? { message: content } : content, outcome.undo);
   }
   return outcome;
