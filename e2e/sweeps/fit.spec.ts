@@ -59,7 +59,9 @@ for (const { textSize, ...size } of WINDOWS) {
     }, textSize);
     await onEveryScreen(page, async (name) => {
       await page.evaluate(() => document.fonts.ready);
-      expect.soft(await page.evaluate(misfits), name).toEqual([]);
+      // Some parts take their size from a measurement, a frame after they are first drawn.
+      const settling = { message: name, timeout: 2000 };
+      await expect.soft.poll(() => page.evaluate(misfits), settling).toEqual([]);
     });
   });
 }
