@@ -42,10 +42,11 @@ function tellSystem(call: () => Promise<void> | undefined) {
 }
 
 async function start(title: KnownTitle) {
+  const tappedAt = Date.now();
   await perform(title, rules.putInQueue);
   const view = library.view(title);
   if (!view.status || !rules.canWatchNow(view)) return;
-  const watching = rules.watchingOf(view, Date.now());
+  const watching = rules.watchingOf(view, tappedAt);
   haptics.light();
   atoms.set(watchingAtom, watching);
   tellSystem(() => statusArea.start?.(watching));
