@@ -2,7 +2,16 @@ import { describe, expect, test } from "vitest";
 
 import { deleteMember } from "@tracker/db/members/accounts";
 
-import { addMembers, MOVIE, post, publish, statusOf, freshCommunity, versionAt } from "./support";
+import {
+  addMembers,
+  MOVIE,
+  post,
+  publish,
+  SHOW,
+  statusOf,
+  freshCommunity,
+  versionAt,
+} from "./support";
 
 const world = freshCommunity();
 const moderation = ({ client }) => client.community.moderation;
@@ -120,6 +129,7 @@ test("hidden comments and blocked members are in no preview or count", async () 
   const [troll] = addMembers(server, 1);
   await post(ada, { body: "Fine." });
   await post(troll, { body: "Blocked." });
+  await post(troll, { titleId: SHOW, body: "Blocked, and alone in its thread." });
   const { id } = await post(ada, { body: "Hidden." });
   await moderation(moderator).decide({ kind: "comment", id, decision: "hide" });
   await moderation(bob).block(troll);

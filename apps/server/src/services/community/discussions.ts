@@ -33,7 +33,8 @@ function requireTitle(visit: Visit, anyId: string) {
   return title;
 }
 
-function toThread(visit: Visit, title: TitleSummary, tally: ReturnType<typeof threadOn>): Thread {
+function toThread(visit: Visit, title: TitleSummary): Thread {
+  const tally = threadOn(visit.members, title.id, viewerOf(visit));
   const newest = tally && commentAt(visit.members, tally.latest);
   return {
     title,
@@ -47,16 +48,15 @@ export function browseThreads(visit: Visit, before = FROM_NEWEST) {
     (most) => activeThreads(visit.members, { viewer: viewerOf(visit), before, most }),
     ({ latest }) => latest,
   );
-  const threads = items.flatMap((tally) => {
-    const title = catalogTitle(visit, tally.titleId);
-    return title ? toThread(visit, title, tally) : [];
+  const threads = items.flatMap(({ titleId }) => {
+    const title = catalogTitle(visit, titleId);
+    return title ? toThread(visit, title) : [];
   });
   return { items: threads, nextCursor };
 }
 
 export function readThread(visit: Visit, titleId: string) {
-  const title = requireTitle(visit, titleId);
-  return toThread(visit, title, threadOn(visit.members, title.id, viewerOf(visit)));
+  return toThread(visit, requireTitle(visit, titleId));
 }
 
 export function readComments(visit: Visit, titleId: string, before = FROM_NEWEST) {

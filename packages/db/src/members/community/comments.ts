@@ -12,6 +12,20 @@ const { placeholder } = sql;
 const ofTitle = eq(comments.titleId, placeholder("titleId"));
 const latest = max(comments.sequence).mapWith(Number);
 
+/** Steps through the index from one title to the next, where a `group by` would read every comment. */
+const latestByTitle = sql`(
+  with recursive discussed(id) as (
+    select ''
+    union all
+    select (select min(${comments.titleId}) from ${comments} where ${comments.titleId} > discussed.id)
+    from discussed where id is not null
+  )
+  select id, (
+    select ${latest} from ${comments} where ${comments.titleId} = discussed.id and ${isShown(comments)}
+  ) as latest
+  from discussed
+)`;
+
 const statements = perDatabase((db) => {
   const { sequence, titleId, body, spoiler } = comments;
   const full = () =>
@@ -19,7 +33,6 @@ const statements = perDatabase((db) => {
       .select({ ...postColumns("comment"), sequence, titleId, body, spoiler })
       .from(comments)
       .innerJoin(members, eq(members.id, comments.memberId));
-  const threads = () => db.select({ titleId, commentCount: count(), latest }).from(comments);
   return {
     byId: full()
       .where(eq(comments.id, placeholder("id")))
@@ -32,15 +45,17 @@ const statements = perDatabase((db) => {
       .orderBy(desc(sequence))
       .limit(placeholder("most"))
       .prepare(),
-    thread: threads()
+    thread: db
+      .select({ commentCount: count(), latest })
+      .from(comments)
       .where(and(ofTitle, isShown(comments)))
       .groupBy(titleId)
       .prepare(),
-    threads: threads()
-      .where(isShown(comments))
-      .groupBy(titleId)
-      .having(lt(latest, placeholder("before")))
-      .orderBy(desc(latest))
+    threads: db
+      .select({ titleId: sql<string>`id`, latest: sql<number>`latest` })
+      .from(latestByTitle)
+      .where(sql`latest < ${placeholder("before")}`)
+      .orderBy(sql`latest desc`)
       .limit(placeholder("most"))
       .prepare(),
   };
@@ -74,7 +89,7 @@ export const commentsOn = (db: Db, titleId: string, range: Range) =>
 export const threadOn = (db: Db, titleId: string, viewer: Viewer) =>
   statements(db).thread.get({ titleId, viewer });
 
-/** As `threadOn`, for every title, latest first. */
+/** The titles on which the viewer is shown a comment, latest first. */
 export const activeThreads = (db: Db, range: Range) => statements(db).threads.all({ ...range });
 
 /** Adds a comment, or rewords the one with its id. */
