@@ -11,7 +11,7 @@ export function NameFilter({ text, onChange }: { text: string; onChange: (text: 
     <TextField
       hideLabel
       label={t`Filter by name`}
-      placeholder={t`Filter by name`}
+      placeholder={t`Filter`}
       icon={IconSearch}
       autoCorrect={false}
       autoCapitalize="none"
