@@ -97,9 +97,10 @@ test("searches what is cached while the server fails, and the catalog once it is
   await button(page, "Solaris, Movie, 1972").click();
   await expect(shown(page, "Natalya Bondarchuk")).toBeVisible();
   await button(page, "Back").click();
-  await server.load([{ id: "b", type: "movie", name: "Solaris", year: 2002 }]);
 
+  // In this order, since "More like this" may still be fetching titles for the device to keep.
   await server.setFault("/api", 500);
+  await server.load([{ id: "b", type: "movie", name: "Solaris", year: 2002 }]);
   await field(page).fill("bondarchuk");
   await expect(button(page, "Natalya Bondarchuk")).toBeVisible();
   await field(page).fill("solarsi");
