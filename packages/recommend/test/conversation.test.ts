@@ -10,6 +10,11 @@ describe("a follow-up", () => {
     Object.entries({
       "thrillers > only movies > no horror": "Thriller, movie, !Horror",
       "crime films > make it funny": "Crime, movie, ~funny",
+      "crime films > make it a drama": "movie, Drama",
+      "Tom Hanks > nah make it Al Pacino": "Al Pacino",
+      "scary > something lighter": "~light",
+      "horror > lighter": "Horror, ~funny",
+      "crime movies > saw all these, show others please": "Crime, movie",
       "90s crime > actually the 70s": "Crime, 1970..1979",
       "90s crime > what about comedies?": "1990..1999, Comedy",
       "crime after 1990 > before 2000": "Crime, 1991..1999",
@@ -54,7 +59,10 @@ describe("a follow-up", () => {
     expect(Math.max(...(await lengths("like Big but shorter")))).toBeLessThan(104);
     expect(await lengths("with Tom Hanks > too long")).toEqual([81]);
     expect(await lengths("with Tom Hanks > those look a bit long")).toEqual([81]);
-    expect(namesIn(await talk("with Tom Hanks > newer"))).toEqual(["Cast Away"]);
+    for (const said of ["newer", "these are all a bit old for me"])
+      expect(namesIn(await talk(`with Tom Hanks > ${said}`))).toEqual(["Cast Away"]);
+    for (const said of ["oldr", "too modern"])
+      expect(namesIn(await talk(`with Tom Hanks > ${said}`))).toEqual(["Big"]);
   });
 
   test("for different ones repeats nothing, and says when nothing is left", async () => {

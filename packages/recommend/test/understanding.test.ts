@@ -22,6 +22,9 @@ describe("genres, moods and subjects", () =>
     "a film about a family": "movie, #families",
     "had an awful day, cheer me up": "~uplifting, Comedy",
     "a horror film that is fun": "Horror, movie",
+    "something scary for a sleepover": "~scary",
+    "zombei movies": "#zombies, movie",
+    "a web series": "show",
     "bank job movies": "#heists, movie",
     "sharks!": "#sharks",
     "a comedy to watch with my ogre": "Comedy",
@@ -38,6 +41,7 @@ describe("years and lengths", () =>
     "the eighties or nineties": "1980..1999",
     "late 80s early 90s": "1985..1994",
     "mid to late 90s": "1993..1999",
+    "of the years 90": "1990..1999",
     "from '99": "1999..1999",
     "2005ish": "2003..2007",
     "1990-95": "1990..1995",
@@ -55,6 +59,7 @@ describe("people", () =>
   reads({
     "a kubrick film": "Stanley Kubrick, movie",
     "stan kubrick": "Stanley Kubrick",
+    "kubrik in the 80s": "Stanley Kubrick, 1980..1989",
     "with tom hnaks": "Tom Hanks",
     "Pacino and de niro": "Al Pacino, Robert De Niro",
     "Pacino without De Niro": "Al Pacino, !Robert De Niro",
@@ -82,6 +87,9 @@ describe("negation", () =>
     "I'd rather sleep than watch a western": "!Western",
     "no horror, it gives me nightmares": "!Horror",
     "not a show": "movie",
+    "we cancelled everything except Netflix": "Netflix",
+    "I don't want anything but westerns": "Western",
+    "no, anything but westerns": "!Western",
     "horror isn't my thing": "!Horror",
     "I don't know, maybe a western": "Western",
     "not too long or scary": "..100, !Horror",
@@ -89,6 +97,7 @@ describe("negation", () =>
 
 describe("titles", () =>
   reads({
+    "I'm all caught up on Heat": "like Heat 1995",
     "more like scary movie": "like Scary Movie 2000",
     "I'd like a scary movie": "~scary, movie",
     "like 2001": "like 2001: A Space Odyssey 1968",

@@ -2,8 +2,8 @@ import type { Wish } from "@tracker/contract/assistant-request";
 import type { TitleType } from "@tracker/contract/titles";
 
 import type { Reading } from "../understand/reading";
-import { isAgainst, isContent, isTopic, overlap } from "../understand/wish-logic";
-import { isRange, rulesOut } from "./with-wish";
+import { isAgainst, isContent, isTopic, overlap, rulesOut } from "../understand/wish-logic";
+import { isRange } from "./with-wish";
 
 /** Minutes that few episodes exceed and few films stay under. */
 const EPISODE_OR_FILM = 65;
@@ -57,7 +57,9 @@ function suits(wish: Wish, type: TitleType): boolean {
 function survives(wish: Wish, reading: Reading, held: Wish[]): boolean {
   const { wishes, manner, drops, dropKinds } = reading;
   if (dropKinds.includes(wish.kind) || drops.some((drop) => overlap(drop, wish))) return false;
-  if (manner === "add") return true;
+  // "Lighter" after "scary" is a change of mood, even though it only compares.
+  if (manner === "add")
+    return wish.kind !== "mood" || !wishes.some((other) => rulesOut(other, wish));
   if (isRange(wish)) {
     // An open range can be closed by another ("before 2000"); a closed or corrected one gives way.
     const givesWay = manner === "swap" || (wish.min !== undefined && wish.max !== undefined);

@@ -1,7 +1,6 @@
 import { MAX_WISHES, type Wish, type WishOf } from "@tracker/contract/assistant-request";
 
-import { MOODS } from "../understand/moods";
-import { asGenre, isAgainst, overlap } from "../understand/wish-logic";
+import { isAgainst, overlap, rulesOut } from "../understand/wish-logic";
 
 type Range = WishOf<"years" | "runtime">;
 
@@ -12,16 +11,6 @@ export const isRange = (wish: Wish): wish is Range =>
 function narrow(held: Range, wish: Range): Range {
   const joined = { ...wish, min: wish.min ?? held.min, max: wish.max ?? held.max };
   return (joined.min ?? 0) <= (joined.max ?? Infinity) ? joined : wish;
-}
-
-/** Whether a mood cannot be had together with a wish for, or against, a genre. */
-export function rulesOut(wish: Wish, other: Wish): boolean {
-  const genre = asGenre(other);
-  if (wish.kind !== "mood" || wish.not || genre.kind !== "genre") return false;
-  const { needs, never } = MOODS[wish.mood];
-  return genre.not
-    ? needs?.every((name) => genre.anyOf.includes(name)) === true
-    : genre.anyOf.every((name) => never?.includes(name));
 }
 
 /** What remains of an earlier wish beside a new one. */
@@ -41,10 +30,8 @@ function besides(wish: Wish, held: Wish): Wish | undefined {
 
 /** Adds a wish, in place of any that it repeats or contradicts. */
 export function withWish(wishes: Wish[], wish: Wish): Wish[] {
-  // A genre outranks a mood that would rule it out: "a horror film that is fun".
-  const isOutranked = wishes.some(
-    (held) => held.kind === "genre" && !held.not && rulesOut(wish, held),
-  );
+  // A genre outranks a mood that would rule it out: "fun horror", "scary, for a sleepover".
+  const isOutranked = wishes.some((held) => !isAgainst(held) && rulesOut(wish, held));
   if (isOutranked) return wishes;
   const range = wishes.filter(isRange).find(({ kind }) => kind === wish.kind);
   const added = range && isRange(wish) ? narrow(range, wish) : wish;

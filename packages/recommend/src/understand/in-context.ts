@@ -1,8 +1,8 @@
 import type { Wish } from "@tracker/contract/assistant-request";
 
 import { isCue, isKind, isStrange, type Mark } from "./mark";
-import type { Meaning } from "./meaning";
-import { isAgainst } from "./wish-logic";
+import { type Meaning, mood } from "./meaning";
+import { isAgainst, rulesOut } from "./wish-logic";
 import { startsClause, textOf, type Word } from "./words";
 
 const CORRECTS =
@@ -12,7 +12,9 @@ const SCORN =
   /\b(?:boring|dull|awful|terrible|overrated|annoying|gross|lame|trash|rubbish|the worst|for babies|to sleep|to die|cringe|a headache|the ick|nightmares?)\b/;
 
 const REMARK =
-  /\b(?:(?:those|these|they) (?:all )?(?:are|look|seem)|theyre)(?: \w+){0,2}$|^(?:hmm |still )?(?:a )?(?:bit|little|tad|kinda|so)$/;
+  /\b(?:(?:those|these|they) (?:all )?(?:are|look|seem)|theyre)(?: all)?(?: \w+){0,2}$|^(?:hmm |still )?(?:a )?(?:bit|little|tad|kinda|so)$/;
+
+const LIGHT = mood("light");
 
 const firstWord = (mark: Mark | undefined) => mark?.words[0]!.spelt ?? "";
 
@@ -28,16 +30,30 @@ export function withOpening([first, ...rest]: Word[], held: Wish[]): Word[] {
 export const isRemark = (marks: Mark[], at: number): boolean =>
   REMARK.test(textOf(marks.slice(0, at).flatMap(({ words }) => words)));
 
+function namesRival([first, second]: Mark[], held: Wish[]): boolean {
+  const isGenre = /^an?$/.test(firstWord(first)) && isKind(second, "genre");
+  const kind = first?.is === "person" ? "person" : isGenre && "genre";
+  return held.some((wish) => wish.kind === kind && !isAgainst(wish));
+}
+
 /** What a word means beside its neighbours and the wishes `held`, where that differs from its entry. */
 function senseOf(mark: Mark, at: number, marks: Mark[], held: Wish[]): Meaning | undefined {
   const [text, next] = [textOf(mark.words), marks[at + 1]];
   // "No the 70s" corrects, where "no 70s" rules out.
   if (
-    text === "no" &&
+    /^(?:no|nah|nope)$/.test(text) &&
     next &&
     (startsClause(next.words[0]!) ? at === 0 : CORRECTS.test(firstWord(next)))
   )
     return { is: "cue", cue: "swap" };
+  // "Make it funny" adds, but "make it a drama" and "make it Pacino" exchange one for another.
+  if (text === "make it" && namesRival(marks.slice(at + 1), held))
+    return { is: "cue", cue: "swap" };
+  // Horror cannot be light, but a horror comedy is lighter.
+  if (text === "lighter" && held.some((wish) => wish.kind === "genre" && rulesOut(LIGHT, wish)))
+    return { is: "wishes", wishes: [mood("funny")] };
+  if (text === "modern" && isCue(marks[at - 1], "too", "less"))
+    return { is: "vague", vague: "recent" };
   // "Or war" goes on with the "no horror" before it.
   if (at === 0 && isCue(mark, "or") && held.length > 0 && isAgainst(held.at(-1)!))
     return { is: "cue", cue: "not" };

@@ -51,8 +51,11 @@ function wishesIn(said: Said, marks: Mark[]): Wish[] {
     text === "show" &&
     next !== undefined &&
     !startsClause(next.words[0]!) &&
-    (at === 0 || marks[at - 1]!.is === "cue" || textOf(marks[at - 1]!.words) === "you") &&
-    (next.is === "wishes" || /^(?:some|something|only|the)$/.test(textOf(next.words)));
+    (at === 0 ||
+      startsClause(mark.words[0]!) ||
+      marks[at - 1]!.is === "cue" ||
+      /^(?:you|please|pls)$/.test(textOf(marks[at - 1]!.words))) &&
+    (/wishes|step/.test(next.is) || /^(?:some|something|only|the)$/.test(textOf(next.words)));
   if (isVerb) return [];
   // In "about a family" and "about movies" these name the story, not the audience or the format.
   const isStory =

@@ -55,7 +55,7 @@ function isPerson(
     SIBLINGS.test(after[0]?.text ?? "");
   if (person.fit === "typo") {
     return (
-      (isFramed || before.length + after.length === 0) &&
+      (isFramed || (before.length === 0 && (after.length === 0 || next !== undefined))) &&
       span[0]!.spelt === span[0]!.text &&
       person.said.length >= SHORTEST_MISSPELT
     );

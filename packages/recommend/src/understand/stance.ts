@@ -25,6 +25,7 @@ const STANCES: Partial<Record<Cue, Said["stance"]>> = {
   drop: "drop",
   seen: "seen",
 };
+const EXCEPTION = /^(?:except|other than|apart from|aside from|besides|(?:any|every)thing but)$/;
 const FRAMES: Cue[] = ["about", "with", "starring", "by", "like", "liked", "madeBy", "castOf"];
 
 /** What is in force at a point of the prompt. */
@@ -62,6 +63,9 @@ function afterCue(scope: Scope, cue: Cue, marks: Mark[], at: number): Scope {
   // "I don't hate romance" is no wish against it.
   if (cue === "disliked" && opener?.cue === "not" && reached === undefined)
     return { opener: { ...opener, cue: "whatever" } };
+  // In "I cancelled everything except Netflix" the two negations leave a wish.
+  const isRefusing = opener !== undefined && STANCES[opener.cue] === "against";
+  if (isRefusing && reached === undefined && EXCEPTION.test(words.join(" "))) return {};
   if (STANCES[cue] && !(cue === "too" && endsClause)) {
     // "Not too long" keeps its "not", so that it is no complaint about the last answer.
     const keepsOpener = opener && reached === undefined && cue === "too";

@@ -2,6 +2,7 @@ import type { Mood, Wish } from "@tracker/contract/assistant-request";
 import type { TitleRef } from "@tracker/contract/assistant-turn";
 
 import { genre } from "./meaning";
+import { MOODS } from "./moods";
 
 /** Moods that are a genre by another name. */
 const GENRE_OF: Partial<Record<Mood, string>> = {
@@ -30,6 +31,16 @@ export const likeWish = ({ id, name, year }: Pick<TitleRef, "id" | "name" | "yea
 export function asGenre(wish: Wish): Wish {
   const name = wish.kind === "mood" && !wish.not && GENRE_OF[wish.mood];
   return name ? genre(name) : wish;
+}
+
+/** Whether a mood cannot be had together with a wish for, or against, a genre. */
+export function rulesOut(wish: Wish, other: Wish): boolean {
+  const rival = asGenre(other);
+  if (wish.kind !== "mood" || wish.not || rival.kind !== "genre") return false;
+  const { needs, never } = MOODS[wish.mood];
+  return rival.not
+    ? needs?.every((name) => rival.anyOf.includes(name)) === true
+    : rival.anyOf.every((name) => never?.includes(name));
 }
 
 /** What "not" makes of a wish. */

@@ -15,7 +15,7 @@ export const GENRES: Entry[] = [
     wishes(MOVIE),
   ],
   [
-    `show, series, tv, television, telly, tv show, tv series, television show, television series,
+    `show, series, tv, television, telly, tv show, tv series, web series, television show, television series,
      serial, program, programme, box set, boxset, binge, bingeable, binge watch, binge worthy,
      bingeworthy, episode, season`,
     wishes(SHOW),

@@ -38,7 +38,7 @@ const CUES: Record<Cue, string> = {
     really like, also like, likes, fan of, obsessed with, hooked on, addicted to, into, dug,
     favorite, favourite, fave, fav, finished, just watched, just saw, just seen, rewatched, binged,
     after, miss, blown away by, cant get enough of, cant stop thinking about, more of, think,
-    based on, i watched, we watched, i saw`,
+    based on, i watched, we watched, i saw, caught up on, caught up with, been watching, got through`,
   seen: "seen, already seen, already saw, already watched, ive watched, have watched",
   alike: `kinda thing, kind of thing, sort of thing, sorta thing, energy, style, esque, ish, vibe, vibes, fans, type, meets, crossed with, mixed with, fan, was great, was amazing,
     was awesome, was brilliant, was so good, was fantastic, was perfect, is great, is amazing,

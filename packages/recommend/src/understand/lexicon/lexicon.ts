@@ -37,7 +37,9 @@ function build() {
   ]) {
     for (const phrase of phrasesIn(list)) {
       meanings.set(phrase, meaning);
-      if (meaning.is === "wishes") singulars.set(singular(phrase), meaning);
+      // One of "comedies" is a comedy, but one of "zombies" a zombie.
+      if (meaning.is === "wishes")
+        singulars.set(singular(phrase), meaning).set(phrase.replace(/ies$/, "ie"), meaning);
       for (const word of phrase.split(" ")) vocabulary.add(word);
     }
   }
@@ -96,7 +98,7 @@ export function respell(typed: string): string | undefined {
     word.length === 5 &&
     word[0] === typed[0] &&
     distance(typed, word) === 1 &&
-    isKind(meaningOf(word), "genre", "type");
+    (isKind(meaningOf(word), "genre", "type") || meaningOf(word)?.is === "step");
   return (
     SHORT_TYPOS[typed] ?? [...vocabulary].find((word) => isSwap(typed, word) || lacksLetter(word))
   );
