@@ -30,17 +30,19 @@ export type ImportStep =
 
 export const importStepAtom = atom<ImportStep>({ step: "start" });
 
+/** Drawing every step of the bar would slow the import that it shows. */
+const PROGRESS_EVERY_MS = 150;
 const atoms = getDefaultStore();
 let running = new AbortController();
 
 function begin(stage: Stage) {
   running.abort();
   const { signal } = (running = new AbortController());
-  let shown = -1;
+  let shownAt = -Infinity;
   const show = (step: ImportStep) => void (signal.aborted || atoms.set(importStepAtom, step));
   function progress(share: number) {
-    if (share - shown < 0.02) return;
-    shown = share;
+    if (performance.now() - shownAt < PROGRESS_EVERY_MS) return;
+    shownAt = performance.now();
     show({ step: "working", stage, share });
   }
   progress(0);
