@@ -1,5 +1,7 @@
 import { expect, test } from "vitest";
 
+import { saveComment } from "@tracker/db/members/community/comments";
+
 import { addMembers, MOVIE, newComment, post, SHOW, statusOf, freshCommunity } from "./support";
 
 const world = freshCommunity();
@@ -91,6 +93,16 @@ test("threads are listed by latest comment, and a preview holds no tagged text",
   ]);
   expect(await discussions(server).thread({ titleId: SHOW })).toEqual(items[0]);
   expect(JSON.stringify(items)).not.toContain("The bear!");
+});
+
+test("a long thread is counted up to 1,000, and previews its newest comment", async () => {
+  const { server, ada } = world;
+  for (let index = 1; index <= 1001; index++)
+    saveComment(server.context.members, newComment({ body: `No. ${index}` }), ada.id, index);
+  expect(await discussions(server).thread({ titleId: MOVIE })).toMatchObject({
+    commentCount: 1000,
+    latest: { body: "No. 1001" },
+  });
 });
 
 test("threads are paged", async () => {

@@ -5,6 +5,8 @@ import { titleSummarySchema } from "../titles";
 import { byId, cursorSchema, idSchema, pageOf, postSchema } from "./common";
 
 export const MAX_COMMENT_LENGTH = 1000;
+/** Every title page asks for its thread's count, so counting stops here. */
+export const MAX_COMMENT_COUNT = 1000;
 
 export const commentBodySchema = z
   .string()
@@ -32,7 +34,7 @@ export type Comment = z.infer<typeof commentSchema>;
 
 const threadSchema = z.object({
   title: titleSummarySchema,
-  commentCount: z.int(),
+  commentCount: z.int().max(MAX_COMMENT_COUNT),
   /** The newest comment. It comes without its `body` if it is tagged as a spoiler. */
   latest: commentSchema
     .pick({ author: true, createdAt: true, spoiler: true })

@@ -1,13 +1,15 @@
 import { plural, t } from "@lingui/core/macro";
 
-import type { Spoiler } from "@tracker/contract/community/discussions";
+import { MAX_COMMENT_COUNT, type Spoiler } from "@tracker/contract/community/discussions";
 import { formatEpisodeCode } from "@tracker/i18n/format";
 
 export const followerCount = (count: number) =>
   plural(count, { one: "# follower", other: "# followers" });
 
 export const commentCount = (count: number) =>
-  plural(count, { one: "# comment", other: "# comments" });
+  count < MAX_COMMENT_COUNT
+    ? plural(count, { one: "# comment", other: "# comments" })
+    : plural(count, { other: "#+ comments" });
 
 export function spoilerLabel(spoiler: Spoiler) {
   if (spoiler === "movie") return t`Spoilers for the movie`;

@@ -34,11 +34,11 @@ function requireTitle(visit: Visit, anyId: string) {
 }
 
 function toThread(visit: Visit, title: TitleSummary): Thread {
-  const tally = threadOn(visit.members, title.id, viewerOf(visit));
-  const newest = tally && commentAt(visit.members, tally.latest);
+  const { commentCount, latest } = threadOn(visit.members, title.id, viewerOf(visit));
+  const newest = latest === null ? undefined : commentAt(visit.members, latest);
   return {
     title,
-    commentCount: tally?.commentCount ?? 0,
+    commentCount,
     latest: newest && { ...newest, body: newest.spoiler ? undefined : newest.body },
   };
 }

@@ -1,6 +1,10 @@
 import { and, count, desc, eq, lt, max, sql } from "drizzle-orm";
 
-import type { Comment, NewComment } from "@tracker/contract/community/discussions";
+import {
+  type Comment,
+  MAX_COMMENT_COUNT,
+  type NewComment,
+} from "@tracker/contract/community/discussions";
 
 import type { Db } from "../../open";
 import { perDatabase, withoutNulls } from "../../prepared";
@@ -10,7 +14,6 @@ import { isShown, isShownOrOwn, postColumns, type Viewer } from "./posts";
 
 const { placeholder } = sql;
 const ofTitle = eq(comments.titleId, placeholder("titleId"));
-const latest = max(comments.sequence).mapWith(Number);
 
 /** Steps through the index from one title to the next, where a `group by` would read every comment. */
 const latestByTitle = sql`(
@@ -21,7 +24,7 @@ const latestByTitle = sql`(
     from discussed where id is not null
   )
   select id, (
-    select ${latest} from ${comments} where ${comments.titleId} = discussed.id and ${isShown(comments)}
+    select ${max(comments.sequence)} from ${comments} where ${comments.titleId} = discussed.id and ${isShown(comments)}
   ) as latest
   from discussed
 )`;
@@ -33,6 +36,13 @@ const statements = perDatabase((db) => {
       .select({ ...postColumns("comment"), sequence, titleId, body, spoiler })
       .from(comments)
       .innerJoin(members, eq(members.id, comments.memberId));
+  const newest = db
+    .select({ sequence })
+    .from(comments)
+    .where(and(ofTitle, isShown(comments)))
+    .orderBy(desc(sequence))
+    .limit(MAX_COMMENT_COUNT)
+    .as("newest");
   return {
     byId: full()
       .where(eq(comments.id, placeholder("id")))
@@ -46,10 +56,8 @@ const statements = perDatabase((db) => {
       .limit(placeholder("most"))
       .prepare(),
     thread: db
-      .select({ commentCount: count(), latest })
-      .from(comments)
-      .where(and(ofTitle, isShown(comments)))
-      .groupBy(titleId)
+      .select({ commentCount: count(), latest: max(newest.sequence) })
+      .from(newest)
       .prepare(),
     threads: db
       .select({ titleId: sql<string>`id`, latest: sql<number>`latest` })
@@ -87,7 +95,7 @@ export const commentsOn = (db: Db, titleId: string, range: Range) =>
 
 /** How many comments the viewer is shown on a title, and the `sequence` of the latest. */
 export const threadOn = (db: Db, titleId: string, viewer: Viewer) =>
-  statements(db).thread.get({ titleId, viewer });
+  statements(db).thread.get({ titleId, viewer })!;
 
 /** The titles on which the viewer is shown a comment, latest first. */
 export const activeThreads = (db: Db, range: Range) => statements(db).threads.all({ ...range });
