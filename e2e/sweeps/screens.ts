@@ -60,7 +60,7 @@ export const SCREENS: Screen[] = [
   { route: "person/[id]", path: "/person/nm0000199", shows: "Filmography", fromServer: true },
   { route: "buzz", path: "/buzz", shows: "From the catalog", fromServer: true },
   { route: "discover/[shelf]", path: "/discover/popular", shows: "Inception", fromServer: true },
-  { route: "picks/[id]", path: "/assistant", through: /^See all/, shows: "Collateral" },
+  { route: "picks/[id]", path: "/assistant", through: /^See all/, shows: "“like Heat" },
   { route: "coming-up", path: "/coming-up", shows: "The Long Thaw" },
   { route: "customize-home", path: "/customize-home", shows: "Trending" },
   { route: "not-interested", path: "/not-interested", shows: "Alien" },

@@ -28,7 +28,9 @@ function wordsFor(reason: Reason, isAbout: (title: string) => boolean): string {
       const { of } = reason;
       const subjects = allOf(reason.subjects);
       if (!of) return t`features ${subjects}`;
-      return isAbout(of) ? t`shared themes: ${subjects}` : t`${subjects}, as in ${of}`;
+      // A theme may have an "and" of its own, as "cat and mouse" does.
+      const themes = reason.subjects.join(", ");
+      return isAbout(of) ? t`shared themes: ${themes}` : t`${subjects}, as in ${of}`;
     }
     case "genres": {
       const { of } = reason;

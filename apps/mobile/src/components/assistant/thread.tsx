@@ -68,8 +68,9 @@ function Cell({ item, style, onLayout, children }: CellProps) {
   );
 }
 
-const renderText = ({ text }: MessageType.Text) => (
-  <Text variant="row" className="px-4 py-2.5">
+/** The chat's first frame gives a bubble no width, where wrapping would push the reply down. */
+const renderText = ({ text }: MessageType.Text, width: number) => (
+  <Text variant="row" numberOfLines={width > 0 ? undefined : 1} className="px-4 py-2.5">
     {text}
   </Text>
 );
