@@ -18,6 +18,21 @@ test("case 22: an unwatched episode's synopsis is nowhere in the page until it i
   await expect(shown(page, fifth)).toBeVisible();
 });
 
+test("the mark button stays under the finger from one episode to the next", async ({
+  page,
+  server,
+}) => {
+  const episodes = [1, 2, 1000].map((number) => ({ id: `e${number}`, season: 1, number }));
+  await server.load([
+    { id: "soap", type: "show", name: "Soap", year: 1990, ended: true, episodes },
+  ]);
+  await page.goto("/title/soap");
+  await button(page, "Mark S1E1 watched").click();
+  const { x, y } = await button(page, "Mark S1E2 watched").boundingBox();
+  await button(page, "Mark S1E2 watched").click();
+  expect(await button(page, "Mark S1E1000 watched").boundingBox()).toMatchObject({ x, y });
+});
+
 test("an episode counts its rewatches", async ({ page }) => {
   await page.goto("/title/chernobyl-2019/episode/1/1");
   await page.getByRole("switch", { name: "Watched" }).click();

@@ -29,7 +29,7 @@ interface Props {
 function StatusButton({ title, view }: Props) {
   const { t } = useLingui();
   if (!isTracked(view))
-    return <Button {...titleActions(title).add} label={t`Add`} className="grow" />;
+    return <Button {...titleActions(title).add} label={t`Add`} snug className="min-w-30 grow" />;
   return (
     <Button
       variant="tinted"
@@ -38,7 +38,8 @@ function StatusButton({ title, view }: Props) {
       label={statusLabel(view)}
       icon={STATUS_ICONS[view.status]}
       onPress={() => showTitleMenu(title)}
-      className="grow"
+      snug
+      className="min-w-30 grow"
     />
   );
 }
@@ -47,7 +48,12 @@ function StatusButton({ title, view }: Props) {
 function MainButton({ title, view }: Props) {
   const { t } = useLingui();
   const can = titleActions(title);
-  const look = { variant: view.status ? "solid" : "plain", className: "grow" } as const;
+  // With a basis, a longer episode code cannot move the button to another row between two marks.
+  const look = {
+    variant: view.status ? "solid" : "plain",
+    snug: true,
+    className: "grow-9 basis-44",
+  } as const;
   if (view.status === "dropped") return <Button {...can.resume} {...look} />;
   if (title.type === "movie") {
     if (view.watches.length === 0) return <Button {...can.markWatched} {...look} />;

@@ -22,10 +22,12 @@ interface Props extends Omit<PressableProps, "children" | "style"> {
   /** The colour of a tinted button. */
   tone?: Tone;
   small?: boolean;
+  /** Less padding, for buttons that stretch to share a row. */
+  snug?: boolean;
   busy?: boolean;
 }
 
-export function Button({ label, icon, variant = "solid", small, busy, ...props }: Props) {
+export function Button({ label, icon, variant = "solid", small, snug, busy, ...props }: Props) {
   const { box, tone: usualTone } = VARIANTS[variant];
   const tone = props.tone ?? usualTone;
   const tint = { borderColor: `${colors[tone]}40`, backgroundColor: `${colors[tone]}1a` };
@@ -38,7 +40,7 @@ export function Button({ label, icon, variant = "solid", small, busy, ...props }
       style={(variant === "tinted" || variant === "danger") && tint}
       className={clsx(
         "flex-row items-center justify-center gap-2 rounded-xl py-2 active:opacity-70",
-        small ? "min-h-11 px-3" : "min-h-12 px-5",
+        small ? "min-h-11 px-3" : ["min-h-12", snug ? "px-2.5" : "px-5"],
         props.disabled && "opacity-40",
         box,
         props.className,
