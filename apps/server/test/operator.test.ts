@@ -1,4 +1,12 @@
-import { existsSync, mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
+import {
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
@@ -71,6 +79,8 @@ test("a backup of a running server restores elsewhere, and a device sends what i
   await kill();
   env.DATA_DIR = join(folder, "new machine");
   expect(await cli("restore", file)).toMatchObject({ status: 0 });
+  // A journal would mean that the databases were moved while open.
+  expect(readdirSync(env.DATA_DIR).sort()).toEqual(["catalog.db", "members.db", "secret"]);
   await serve();
   expect(await storedIds()).toEqual(["before"]);
   await phone.sync(ada);

@@ -94,7 +94,8 @@ export function openDatabases(dataDir: string, migrationsRoot: string): Database
   return { members: open("members"), catalog: open("catalog") };
 }
 
+/** Without `true`, prepared statements keep the files open until they are garbage collected. */
 export function closeDatabases({ catalog, members }: Databases) {
-  catalog.$client.close();
-  members.$client.close();
+  catalog.$client.close(true);
+  members.$client.close(true);
 }

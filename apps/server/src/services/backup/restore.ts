@@ -35,7 +35,10 @@ async function moveAll(from: string, to: string) {
 export async function restore(dataDir: string, file: string) {
   if (!statSync(file, { throwIfNoEntry: false })?.isFile())
     throw new Error(`There is no file ${file}.`);
-  if (!(await isArchive(file))) throw new Error(`${file} is not a file that "backup" wrote.`);
+  if (!(await isArchive(file)))
+    throw new Error(
+      `${file} is not a file that "backup" wrote. If it was compressed since, unpack it.`,
+    );
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   await using work = await workFolder(dataDir);
   const { createdAt } = await prepare(file, work.path);
