@@ -88,3 +88,9 @@ test("answers carry security headers and allow no other origin", async () => {
   expect(headers.get("content-security-policy")).toContain("default-src 'self'");
   expect(headers.get("x-content-type-options")).toBe("nosniff");
 });
+
+test("HEAD is answered as GET is, without the body", async () => {
+  server = await startStandIn();
+  const response = await fetch(`${server.url}/api/health`, { method: "HEAD" });
+  expect([response.status, await response.text()]).toEqual([200, ""]);
+});

@@ -55,7 +55,9 @@ export function apiRoutes(context: Context) {
   return new Hono<HttpEnv>()
     .get("/api/openapi.json", async (c) => c.json<object>(await (document ??= openApiDocument())))
     .all("/api/*", async (c) => {
-      const request = c.req.raw;
+      // Uptime monitors ask with HEAD, which oRPC does not know. Hono drops the body.
+      const { raw } = c.req;
+      const request = raw.method === "HEAD" ? new Request(raw, { method: "GET" }) : raw;
       const { response } = await handler.handle(request, {
         prefix: "/api",
         context: { ...context, request, clientAddress: c.env.clientAddress },
