@@ -61,6 +61,11 @@ const settingsSchema = z
   .refine((settings) => !settings.MODEL_URL || settings.MODEL_NAME, {
     path: ["MODEL_NAME"],
     error: "must be set along with MODEL_URL",
+  })
+  // They are read by another process, which cannot reach this one's memory.
+  .refine(({ DATA_DIR, CATALOG_SOURCES }) => DATA_DIR !== IN_MEMORY || !CATALOG_SOURCES.length, {
+    path: ["CATALOG_SOURCES"],
+    error: `need a folder as DATA_DIR, not ${IN_MEMORY}`,
   });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -9,6 +9,7 @@ export const backupCommand = new Command("backup")
   .description("Copy all data to one file; safe while the server runs")
   .argument("<file>")
   .action(async (file) => {
+    if (/[/\\]$/.test(file)) throw new Error(`Name a file, such as ${file}backup.tar.`);
     const { backUp } = await import("../services/backup/back-up");
     await backUp(readSettings(process.env).DATA_DIR, fromCaller(file), Date.now());
     console.log(`Backed up to ${fromCaller(file)}.`);

@@ -69,14 +69,19 @@ test("CATALOG_SOURCES are read by the server, and one that fails does not stop t
   await expect.poll(() => server.search("zorblat"), { timeout: 30_000 }).toEqual(["z"]);
 });
 
-test("a missing file fails the load by name", async () => {
-  const { status, stderr } = await runCli(["catalog", "load", "nowhere.jsonl"], {
-    DATA_DIR: folderWith(),
-  });
-  expect([status, stderr]).toEqual([
-    1,
-    expect.stringContaining("nowhere.jsonl: there is no such file"),
-  ]);
+test("a mistake fails its command, with the cause", async () => {
+  const env = { DATA_DIR: folderWith() };
+  const inMemory = { DATA_DIR: ":memory:", CATALOG_SOURCES: "all.jsonl" };
+  for (const [args, cause, settings = env] of [
+    [["catalog", "load", "nowhere.jsonl"], "nowhere.jsonl: there is no such file"],
+    [["catalog", "load", folderWith()], "the folder holds no files"],
+    [["ask", "--region", "USA"], "two-letter region code"],
+    [["backup", `${folderWith()}/new/`], "Name a file"],
+    [["serve"], "CATALOG_SOURCES: need a folder", inMemory],
+  ]) {
+    const { status, stderr } = await runCli(args, settings);
+    expect([status, stderr]).toEqual([1, expect.stringContaining(cause)]);
+  }
 });
 
 test.for([

@@ -96,6 +96,33 @@ test("an external id merges across names, within a type, unless another id disag
   expect(await bench.title("same")).toMatchObject({ id: "a", altNames: ["Emma"] });
 });
 
+test.for([0, -1, "N/A", "tt0000000"])("the placeholder id %s joins no titles", async (none) => {
+  const bench = await workbench();
+  const externalIds = { imdb: none, tmdb: none };
+  const report = await bench.load({
+    "a.jsonl": jsonLines(emma("a", { externalIds })),
+    "b.jsonl": jsonLines(emma("b", { name: "Persuasion", externalIds })),
+  });
+  expect(report).toMatchObject({ added: 2, updated: 0 });
+});
+
+test("another file's id joins a title only if the record bears it out", async () => {
+  const bench = await workbench();
+  await bench.load({ "a.jsonl": jsonLines(...["1", "2", "c", "d"].map((id) => emma(id))) });
+  const report = await bench.load({
+    "b.jsonl": jsonLines(
+      emma("1", { name: "Robot Party" }),
+      emma("2", { year: 2020 }),
+      emma("c", { name: "Jane Austen's Emma" }),
+      emma("d", { name: "Robot Party", year: 2024 }),
+    ),
+  });
+  expect(report.messages).toEqual(
+    [1, 4].map((line) => `b.jsonl, line ${line}: its id belongs to a different title`),
+  );
+  expect([report.updated, (await bench.title("1")).name]).toEqual([2, "Emma"]);
+});
+
 test("a precise fact is never replaced by a vaguer one", async () => {
   const bench = await workbench();
   const first = {

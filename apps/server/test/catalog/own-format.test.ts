@@ -107,7 +107,7 @@ test("a person's line joins their credits, and a file's credit line reaches its 
     "a.jsonl": jsonLines(
       movie("old", { credits, attribution: "Plots: Example Wiki" }),
       movie("new", { year: 2020, credits: [{ name: "ANN LÉE", role: "writer" }] }),
-      { type: "person", id: "p1", name: "Ann Lee", bio: "Born at sea." },
+      { type: "Person", id: "p1", name: "Ann Lee", bio: "Born at sea." },
     ),
   });
   const person = await bench.client.catalog.person({ id: "p1" });
@@ -117,6 +117,34 @@ test("a person's line joins their credits, and a file's credit line reaches its 
     ["old", ["cast", "director"]],
   ]);
   expect((await bench.title("old")).attributions).toEqual(["Plots: Example Wiki"]);
+});
+
+test("an overlay's rows add up by title, whichever id and letter case they have", async () => {
+  const bench = await workbench();
+  const first = { externalIds: { imdb: "tt0000001" }, providers: { GB: ["Netflix"] } };
+  await bench.load({ "titles.jsonl": jsonLines(movie("m", first)) });
+  const rows = jsonLines(
+    { id: "m", providers: { US: ["NETFLIX"] } },
+    { imdb: "TT0000001", providers: { US: ["Hulu", "netflix"] } },
+  );
+  expect(await bench.load({ rows })).toMatchObject({ updated: 1, messages: [] });
+  expect((await bench.title("m")).providers).toEqual({ GB: ["Netflix"], US: ["Netflix", "Hulu"] });
+  expect(await bench.load({ rows })).toMatchObject({ updated: 0, unchanged: 1 });
+});
+
+test.for([
+  [
+    'id,region,providers\nm,US,"Max\nn,US,Max',
+    "data: a quote on line 2 does not end with its cell",
+  ],
+  [
+    Buffer.from(JSON.stringify([movie("é")]), "latin1"),
+    "data: the JSON is not UTF-8 text at record 1",
+  ],
+])("a file that would be misread is refused with the cause (%#)", async ([data, message]) => {
+  const bench = await workbench();
+  await bench.load({ "titles.jsonl": jsonLines(movie("m")) });
+  expect(await bench.load({ data })).toMatchObject({ updated: 0, failed: 1, messages: [message] });
 });
 
 test("an overlay sets providers and trailers by any id, and outlasts a reload", async () => {

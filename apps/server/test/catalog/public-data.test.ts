@@ -160,6 +160,19 @@ test("a download that was cut short is named, and changes nothing", async () => 
   });
 });
 
+test("no title is added while title.ratings cannot be read, though it may be left out", async () => {
+  const bench = await workbench();
+  const cut = gzipSync(IMDB.ratings).subarray(0, 20);
+  expect(await bench.load({ basics: IMDB.basics, "title.ratings.tsv.gz": cut })).toMatchObject({
+    added: 0,
+    skipped: { "votes unknown, since title.ratings could not be read": 4 },
+  });
+  expect(await bench.load({ basics: IMDB.basics, crew: IMDB.crew })).toMatchObject({
+    added: 4,
+    skipped: { "credit without name.basics in the same load": 1 },
+  });
+});
+
 test("TVmaze's shows keep their times, specials and cast", async () => {
   const bench = await workbench();
   const list = [PIER, { id: 8, name: "In Development", premiered: null }];

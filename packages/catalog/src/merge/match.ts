@@ -1,10 +1,30 @@
 import { foldName, foldText } from "@tracker/contract/fold";
 import type { CreditRole, ExternalIds } from "@tracker/contract/titles";
 
+import type { TitleFacts } from "../records";
+
 export const EXTERNAL_SITES = ["imdb", "tmdb", "tvdb", "tvmaze"] as const;
 
 export const idsDisagree = (a: ExternalIds, b: ExternalIds) =>
   EXTERNAL_SITES.some((site) => a[site] && b[site] && a[site] !== b[site]);
+
+type Identity = Pick<TitleFacts, "name" | "altNames" | "year" | "externalIds">;
+
+/**
+ * Whether a record is the title that another source gave the same id. Two files may both number
+ * their rows from 1, so a bare number needs a name or an external id in common.
+ */
+export function bearsOutId(id: string, a: Identity, b: Identity): boolean {
+  const names = new Set([a.name, ...a.altNames].map(foldName));
+  return (
+    [b.name, ...b.altNames].some((name) => names.has(foldName(name))) ||
+    EXTERNAL_SITES.some(
+      (site) => a.externalIds[site] && a.externalIds[site] === b.externalIds[site],
+    ) ||
+    /^tt\d+$/.test(id) ||
+    (/\D/.test(id) && Math.abs(a.year - b.year) <= 1)
+  );
+}
 
 interface Namesake {
   name: string;

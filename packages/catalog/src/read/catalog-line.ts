@@ -114,7 +114,7 @@ export function overlayEntry(line: object, place: string): Entry {
 
 /** One parsed line of our own format: a title, a person, or an overlay, which has no name. */
 export function catalogEntry(line: object, place: string): Entry {
-  if ("type" in line && line.type === "person") {
+  if ("type" in line && /^\s*person\s*$/i.test(String(line.type))) {
     const { data, error } = personLine.safeParse(line);
     if (error) return { kind: "fault", place, reason: field.reasonOf(error) };
     return { kind: "person", place, person: data };

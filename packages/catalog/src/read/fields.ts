@@ -61,8 +61,13 @@ export const providers = z.record(region, z.array(providerName).max(200), {
   error: 'must list providers by two-letter region, as in {"US": ["Netflix"]}',
 });
 
+/** Exports write 0, -1 or "N/A" for an id that they lack, which would make all such titles one. */
+const externalId = optional(id).transform((given) =>
+  given && /^[^-]*[1-9]/.test(given) ? given.toLowerCase() : undefined,
+);
+
 export const externalIds = optional(
-  z.object({ imdb: optional(id), tmdb: optional(id), tvdb: optional(id), tvmaze: optional(id) }),
+  z.object({ imdb: externalId, tmdb: externalId, tvdb: externalId, tvmaze: externalId }),
 ).transform((ids) => ids ?? {});
 
 /** The first thing wrong with a record, in words for the operator. */

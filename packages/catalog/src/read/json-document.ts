@@ -2,6 +2,7 @@ import { JSONParser } from "@streamparser/json";
 
 import type { Entry } from "../records";
 import { entryOf, type ReadEntry } from "./json-lines";
+import { NOT_UTF8 } from "./lines";
 
 /** A JSON array of records, or records laid out over many lines. Those before any damage are kept. */
 export async function* readJsonDocument(
@@ -16,15 +17,18 @@ export async function* readJsonDocument(
   });
   const entries: Entry[] = [];
   let count = 0;
-  let isDamaged = false;
+  let damage: Error | undefined;
   parser.onValue = ({ value }) => entries.push(entryOf(value, `record ${++count}`, read));
-  parser.onError = () => (isDamaged = true);
+  parser.onError = (error) => (damage ??= error);
 
   for await (const chunk of chunks) {
     parser.write(chunk);
     yield entries.splice(0);
-    if (isDamaged) break;
+    if (damage) break;
   }
-  if (!isDamaged) parser.end();
-  if (isDamaged) throw new Error(`the JSON is cut short or damaged at record ${count + 1}`);
+  if (!damage) parser.end();
+  if (!damage) return;
+  // The parser's decoder throws a TypeError, as the Encoding Standard says.
+  const cause = damage instanceof TypeError ? NOT_UTF8 : "cut short or damaged";
+  throw new Error(`the JSON is ${cause} at record ${count + 1}`);
 }

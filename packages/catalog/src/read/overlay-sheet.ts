@@ -1,4 +1,4 @@
-import type { Entry, OverlayRecord } from "../records";
+import type { Entry } from "../records";
 import { overlayEntry } from "./catalog-line";
 import type { InputFile, OnRead } from "./input-file";
 import { readSheet, type TableLayout } from "./table";
@@ -43,44 +43,20 @@ function rowEntry(row: string[], columns: string[], place: string): Entry {
   // A region with no provider says that the title has left them all there.
   const listsProviders = region && FACT_COLUMNS.providers.some((name) => columns.includes(name));
   return overlayEntry(
-    {
-      ...line,
-
-      providers: listsProviders ? { [region]: names } : undefined,
-    },
+    { ...line, providers: listsProviders ? { [region]: names } : undefined },
     place,
   );
 }
 
-function addUp(sum: OverlayRecord, { providers = {}, trailerUrl }: OverlayRecord) {
-  sum.trailerUrl = trailerUrl ?? sum.trailerUrl;
-  for (const [region, names] of Object.entries(providers)) {
-    sum.providers = { ...sum.providers, [region]: [...(sum.providers?.[region] ?? []), ...names] };
-  }
-}
-
-/** Rows about one title add up, so that a sheet may give one provider a row. */
 export async function* readOverlaySheet(
   file: InputFile,
   layout: TableLayout,
   onRead?: OnRead,
 ): AsyncGenerator<Entry[]> {
-  const entries: Entry[] = [];
-  const byTitle = new Map<string, OverlayRecord>();
-  for (const [at, row] of (await readSheet(file, layout, onRead)).entries()) {
-    if (at < layout.headerLine || row.every((cell) => !cell.trim())) continue;
-    const entry = rowEntry(row, layout.columns, `line ${at + 1}`);
-    if (entry.kind === "overlay") {
-      const { id, type, externalIds } = entry.overlay;
-      const title = JSON.stringify([id, type, externalIds]);
-      const earlier = byTitle.get(title);
-      if (earlier) {
-        addUp(earlier, entry.overlay);
-        continue;
-      }
-      byTitle.set(title, entry.overlay);
-    }
-    entries.push(entry);
-  }
+  const entries = (await readSheet(file, layout, onRead)).flatMap((row, at) =>
+    at < layout.headerLine || row.every((cell) => !cell.trim())
+      ? []
+      : rowEntry(row, layout.columns, `line ${at + 1}`),
+  );
   while (entries.length) yield entries.splice(0, BATCH);
 }

@@ -25,7 +25,7 @@ export interface TableLayout {
 export const columnName = (name: string) => foldText(name).replaceAll(" ", "");
 
 const parseRows = (text: string, delimiter: string) =>
-  Papa.parse<string[]>(text.replace(/\r\n?/g, "\n"), { delimiter, newline: "\n" }).data;
+  Papa.parse<string[]>(text.replace(/\r\n?/g, "\n"), { delimiter, newline: "\n" });
 
 /** Enough of a file's top to tell its format. That takes only ASCII, which UTF-16 spaces out with zeros. */
 export async function peek(file: InputFile) {
@@ -44,7 +44,7 @@ export function findHeader(
 ): TableLayout | undefined {
   for (const [at, line] of text.split(/\r\n?|\n/, MAX_ROWS_ABOVE_HEADER).entries()) {
     for (const delimiter of DELIMITERS) {
-      const columns = parseRows(line, delimiter)[0]?.map(columnName) ?? [];
+      const columns = parseRows(line, delimiter).data[0]?.map(columnName) ?? [];
       if (isHeader(columns))
         return { delimiter, columns, headerLine: at + 1, isQuoted: line.includes('"') };
     }
@@ -59,7 +59,11 @@ export async function readSheet(file: InputFile, { delimiter }: TableLayout, onR
   onRead?.(file.size);
   const text = decodeText(bytes);
   if (text === undefined) throw new Error("it is not text");
-  return parseRows(text, delimiter);
+  const { data, errors } = parseRows(text, delimiter);
+  // The rows after an open quote would be read as part of its cell.
+  const row = errors.find(({ type }) => type === "Quotes")?.row;
+  if (row !== undefined) throw new Error(`a quote on line ${row + 1} does not end with its cell`);
+  return data;
 }
 
 /** Tab-separated UTF-8 of any size, in which a quote is an ordinary character. */

@@ -113,6 +113,14 @@ export const titleStore = perDatabase((db: Db) => {
         .map(({ imdb }) => imdb)
         .filter((id) => IMDB_ID.test(id)),
 
+    providerNames: () =>
+      sqlite
+        .query(
+          "select distinct name.value from titles, json_tree(providers) name where providers is not null and name.type = 'text'",
+        )
+        .values()
+        .map(String),
+
     namesOutside: (source: string) =>
       sqlite
         .query(

@@ -28,10 +28,15 @@ function collectingGarbage(
   };
 }
 
-function imdbOptions({ catalog, clock }: Context, minVotes: number): ImdbOptions {
+function imdbOptions(
+  { catalog, clock }: Context,
+  minVotes: number,
+  failures: string[],
+): ImdbOptions {
   return {
     minVotes,
     thisYear: new Date(clock()).getUTCFullYear(),
+    hasLostRatings: () => failures.some((failure) => /title\W?ratings/i.test(failure)),
     heldIds: titleStore(catalog).imdbIds,
     heldTitle(id) {
       const title = summaryByKey(catalog, findTitleKey(catalog, id) ?? 0);
@@ -53,27 +58,29 @@ export async function loadFiles(
   let downloads: string | undefined;
   try {
     const files: InputFile[] = [];
-    const missing: string[] = [];
+    const failures: string[] = [];
     for (const location of locations) {
       const label = locationLabel(location);
       try {
         const path = isAddress(location)
           ? await download(location, (downloads ??= downloadFolder(context.settings.DATA_DIR)))
           : fromCaller(location);
-        files.push(...filesAt(path, label));
+        const found = filesAt(path, label);
+        if (found.length === 0) throw new Error("the folder holds no files");
+        files.push(...found);
       } catch (error) {
-        missing.push(`${label}: ${messageOf(error).replaceAll(location, label)}`);
+        failures.push(`${label}: ${messageOf(error).replaceAll(location, label)}`);
       }
     }
 
     const total = files.reduce((sum, { size }) => sum + size, 0);
     const onProgress = collectingGarbage(listener.onProgress);
     let read = 0;
-    const { feeds, unreadable } = await feedsOf(files, imdbOptions(context, minVotes), {
+    const { feeds, unreadable } = await feedsOf(files, imdbOptions(context, minVotes, failures), {
       onRead: (bytes) => onProgress("Reading", (read += bytes), total),
       onAssembled: (done, titles) => onProgress("Storing", done, titles),
     });
-    const failures = [...missing, ...unreadable];
+    failures.push(...unreadable);
     for (const message of failures) listener.onFault?.(message);
 
     const report = await loadFeeds(context, feeds, { ...listener, onProgress });

@@ -6,8 +6,10 @@ import { rawPopularities, savePopularities } from "@tracker/db/catalog/publish";
 
 import type { Context } from "../../context";
 import { messageOf } from "../../errors";
+import { gatherOverlay, type OverlayFacts } from "./gather-overlays";
 import { type Outcome, type Refusal, type Step, stepsOf } from "./load-step";
 import { placeDoubtful, placeTitle } from "./place-title";
+import { providerSpeller } from "./provider-spelling";
 import { publish } from "./publish";
 import { storePerson } from "./store-people";
 import { applyOverlay } from "./store-title";
@@ -16,6 +18,7 @@ import { applyOverlay } from "./store-title";
 const MAX_DOUBTFUL = 20_000;
 /** After adding this many titles in one transaction, building indexes afresh is the cheaper way. */
 const BULK_FROM = 20_000;
+const OVERLAYS_A_STEP = 2000;
 
 export interface LoadReport extends Record<Outcome, number> {
   /** How many records were skipped, by reason. */
@@ -46,14 +49,17 @@ async function storeFeed(
     report.skipped.set(reason, (report.skipped.get(reason) ?? 0) + count);
   const seen = new Set<string>();
   const doubtful: TitleRecord[] = [];
+  const overlays = new Map<number, OverlayFacts>();
+  const spellProviders = providerSpeller(db);
 
   function store(
     step: Step,
     entry: Exclude<Entry, { kind: "left-out" }>,
   ): Outcome | Refusal | undefined {
     if (entry.kind === "fault") return { refused: entry.reason };
-    if (entry.kind === "overlay") return applyOverlay(step, entry.overlay);
     if (entry.kind === "person") return storePerson(step, entry.person).outcome;
+    spellProviders(entry.kind === "overlay" ? entry.overlay : entry.title);
+    if (entry.kind === "overlay") return gatherOverlay(db, overlays, entry.overlay);
     if (seen.has(entry.title.id)) return { refused: "its id was already given in this file" };
     // IMDb's reader gives each title once, and so many ids would fill the memory.
     if (source !== "imdb") seen.add(entry.title.id);
@@ -94,6 +100,13 @@ async function storeFeed(
   } catch (error) {
     report.failed += 1;
     onFault?.(`${label}: ${messageOf(error)}`);
+  }
+
+  for (const waiting = [...overlays]; waiting.length > 0;) {
+    inStep((step) => {
+      for (const [titleKey, facts] of waiting.splice(0, OVERLAYS_A_STEP))
+        report[applyOverlay(step, titleKey, facts)] += 1;
+    });
   }
 
   inStep((step) => {

@@ -1,4 +1,10 @@
-import { CERTAIN, idsDisagree, likeness, unambiguousPairs } from "@tracker/catalog/merge/match";
+import {
+  bearsOutId,
+  CERTAIN,
+  idsDisagree,
+  likeness,
+  unambiguousPairs,
+} from "@tracker/catalog/merge/match";
 import type { TitleRecord } from "@tracker/catalog/records";
 import { titleStore } from "@tracker/db/catalog/title-store";
 import { findTitleKey } from "@tracker/db/catalog/titles";
@@ -7,12 +13,14 @@ import type { Outcome, Refusal, Step } from "./load-step";
 import { addTitle, updateTitle } from "./store-title";
 
 /** Titles whose ids from one source differ are never the same title. */
-function mayBe({ db, source }: Step, titleKey: number, given: TitleRecord): boolean {
+function mayBe({ db, source }: Step, titleKey: number, given: TitleRecord, byId = false): boolean {
   const store = titleStore(db);
   const { title } = store.get(titleKey);
   if (title.type !== given.type) return false;
   const noted = store.sources(titleKey).find((each) => each.source === source);
-  return noted ? noted.id === given.id : !idsDisagree(title.externalIds, given.externalIds);
+  if (noted) return noted.id === given.id;
+  if (byId && !bearsOutId(given.id, title, given)) return false;
+  return !idsDisagree(title.externalIds, given.externalIds);
 }
 
 function namesakePairs(step: Step, given: TitleRecord) {
@@ -34,7 +42,7 @@ function namesakePairs(step: Step, given: TitleRecord) {
 export function placeTitle(step: Step, given: TitleRecord): Outcome | Refusal | "doubtful" {
   const byId = findTitleKey(step.db, given.id);
   if (byId !== undefined) {
-    if (mayBe(step, byId, given)) return updateTitle(step, byId, given);
+    if (mayBe(step, byId, given, true)) return updateTitle(step, byId, given);
     return { refused: "its id belongs to a different title" };
   }
 

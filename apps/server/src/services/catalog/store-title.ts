@@ -2,12 +2,12 @@ import { poolCredits } from "@tracker/catalog/merge/credits";
 import { mergeEpisodes } from "@tracker/catalog/merge/episodes";
 import { claim, firstStored, mergeTitle } from "@tracker/catalog/merge/title";
 import { scalePopularity } from "@tracker/catalog/popularity";
-import type { CreditRecord, OverlayRecord, TitleRecord } from "@tracker/catalog/records";
+import type { CreditRecord, TitleRecord } from "@tracker/catalog/records";
 import { attributionsOf, givesWholeLists } from "@tracker/catalog/sources";
 import { titleStore } from "@tracker/db/catalog/title-store";
-import { findTitleKey } from "@tracker/db/catalog/titles";
 
-import type { Outcome, Refusal, Step } from "./load-step";
+import type { OverlayFacts } from "./gather-overlays";
+import type { Outcome, Step } from "./load-step";
 import { storePerson } from "./store-people";
 
 const NOBODY = new Set<number>();
@@ -102,21 +102,14 @@ export function updateTitle(step: Step, titleKey: number, given: TitleRecord): O
   return "updated";
 }
 
-export function applyOverlay({ db, revision }: Step, overlay: OverlayRecord): Outcome | Refusal {
-  const { id, type, externalIds, providers, trailerUrl } = overlay;
+export function applyOverlay(
+  { db, revision }: Step,
+  titleKey: number,
+  facts: OverlayFacts,
+): Outcome {
   const store = titleStore(db);
-  const byId = id === undefined ? undefined : findTitleKey(db, id);
-  const [titleKey, other] = byId === undefined ? store.keysByExternalId(externalIds, type) : [byId];
-  if (titleKey === undefined) return { refused: "no loaded title has this id" };
-  if (other !== undefined)
-    return { refused: "more than one title has this id; give the type, or our id" };
-
   const held = store.get(titleKey);
-  const title = mergeTitle(
-    held.title,
-    { providers, trailerUrl },
-    { source: "overlay", isOnlySource: false },
-  );
+  const title = mergeTitle(held.title, facts, { source: "overlay", isOnlySource: false });
   if (Bun.deepEquals(title, held.title)) return "unchanged";
   store.save(title, revision, held);
   return "updated";

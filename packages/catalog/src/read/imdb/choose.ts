@@ -20,6 +20,8 @@ const MOST_VOTES = 2 ** 24 - 1;
 export interface ImdbOptions {
   minVotes: number;
   thisYear: number;
+  /** Whether title.ratings was to be loaded, and could not be. */
+  hasLostRatings: () => boolean;
   /** The IMDb ids that the catalog has. They are kept up to date whatever their votes or files. */
   heldIds: () => Iterable<string>;
   heldTitle: (id: string) => { type: TitleType; name: string; year: number } | undefined;
@@ -53,6 +55,8 @@ export async function chooseTitles(tables: ImdbTables, ratingOf: Ratings, option
   const choose = (id: string) => chosen.set(id, allVotes.push(votesOf(id)) - 1);
   for (const id of options.heldIds()) choose(id);
   const minVotes = tables.has("ratings") ? options.minVotes : 0;
+  // Titles are never removed, so one failed download must not let in all that are below the threshold.
+  const isBlind = !tables.has("ratings") && options.minVotes > 0 && options.hasLostRatings();
 
   await tables.scan("basics", ([id, kind, name, , isAdult, year, , , genres]) => {
     if (/^tvepisode$/i.test(kind)) return undefined;
@@ -67,6 +71,7 @@ export async function chooseTitles(tables: ImdbTables, ratingOf: Ratings, option
       tables.leaveOut("adult");
     else if (!TYPES.has(kind.toLowerCase())) tables.leaveOut("neither a movie nor a show");
     else if (!year) tables.leaveOut("no year");
+    else if (isBlind) tables.leaveOut("votes unknown, since title.ratings could not be read");
     else if (votesOf(id) < minVotes && !isAwaited) tables.leaveOut(`fewer than ${minVotes} votes`);
     else choose(id);
     return undefined;

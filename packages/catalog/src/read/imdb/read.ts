@@ -74,7 +74,9 @@ async function fileBasics(
 async function fileCredits(tables: ImdbTables, file: FilePiece) {
   const names = new PersonNames();
   function credit(id: string, person: string, role: CreditRole, billing: number, character = "") {
-    if (file(["credit", id, person, role, billing, character]) !== undefined) names.want(person);
+    if (!tables.has("names")) tables.leaveOut("credit without name.basics in the same load");
+    else if (file(["credit", id, person, role, billing, character]) !== undefined)
+      names.want(person);
   }
 
   await tables.scan("principals", ([id, person, ordering, category, job, characters]) => {
