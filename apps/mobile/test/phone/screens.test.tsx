@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { join } from "node:path";
 import { createInterface } from "node:readline";
 
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import * as ExpoLinking from "expo-linking";
 import { ExpoRoot, router } from "expo-router";
 import { store as routerStore } from "expo-router/build/global-state/router-store";
@@ -44,8 +44,15 @@ async function launch(link) {
 const open = (link) => act(() => router.navigate(link));
 const sees = async (text) =>
   expect((await screen.findAllByText(text, { exact: false }, PATIENCE))[0]).toBeOnTheScreen();
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole("button", { name }, PATIENCE));
+async function press(name) {
+  const target = await screen.findByRole("button", { name }, PATIENCE);
+  // A sheet takes no taps while it arrives.
+  await waitFor(
+    () => expect(screen.UNSAFE_queryAllByProps({ pointerEvents: "box-only" })).toEqual([]),
+    PATIENCE,
+  );
+  fireEvent.press(target);
+}
 
 test("a show is tracked from its page to the queue, and dropped from its menu", async () => {
   await launch(appLink(""));

@@ -18,6 +18,7 @@ export function FollowButton({ person, inRow }: { person: PersonSummary; inRow?:
     <Button
       small={inRow}
       label={label}
+      meaning={isFollowed}
       aria-label={inRow ? `${label} ${person.name}` : undefined}
       icon={inRow ? undefined : icon}
       variant={isFollowed ? "tinted" : unfollowedLook}

@@ -7,6 +7,7 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
+import { useJustChanged } from "@/hooks/use-just-changed";
 import { episodeActions } from "@/state/library/episode-actions";
 import { showEpisodeMenu } from "@/state/library/title-menu";
 import { openEpisode } from "@/state/open-title";
@@ -24,6 +25,7 @@ export const EpisodeRow = memo(function Row({
 }: SeasonEpisode & { title: TitleDetail }) {
   const { t } = useLingui();
   const watched = watchCount > 0;
+  const hasJustTurned = useJustChanged(watched);
   const [code, name] = [formatEpisodeCode(episode), episodeName(episode)];
   const facts = [
     airLabel(episode, aired),
@@ -35,6 +37,7 @@ export const EpisodeRow = memo(function Row({
       <Pressable
         role="checkbox"
         aria-checked={watched}
+        pointerEvents={hasJustTurned ? "none" : undefined}
         aria-label={t`${code} watched`}
         onPress={() =>
           episodeActions(title, episode)[watched ? "markUnwatched" : "markWatched"].onPress()

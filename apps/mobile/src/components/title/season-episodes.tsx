@@ -45,6 +45,7 @@ export function SeasonEpisodes({ title, season, specialsCount }: Props) {
             small
             variant={markable > 0 ? "tinted" : "plain"}
             className="flex-1"
+            meaning={markable > 0}
             {...(markable > 0 ? can.markWatched : can.markUnwatched)}
           />
           <IconButton

@@ -48,10 +48,11 @@ function StatusButton({ title, view }: Props) {
 function MainButton({ title, view }: Props) {
   const { t } = useLingui();
   const can = titleActions(title);
-  // With a basis, a longer episode code cannot move the button to another row between two marks.
   const look = {
+    meaning: view.status === "completed" || view.status === "dropped",
     variant: view.status ? "solid" : "plain",
     snug: true,
+    // With a basis, a longer episode code cannot move the button to another row between two marks.
     className: "grow-9 basis-44",
   } as const;
   if (view.status === "dropped") return <Button {...can.resume} {...look} />;

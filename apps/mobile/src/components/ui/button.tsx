@@ -2,6 +2,7 @@ import type { Icon as Glyph } from "@tabler/icons-react-native";
 import { clsx } from "clsx";
 import { ActivityIndicator, Pressable, type PressableProps } from "react-native";
 
+import { useJustChanged } from "@/hooks/use-just-changed";
 import { colors, type Tone } from "@/theme/colors";
 
 import { Icon } from "./icon";
@@ -25,9 +26,21 @@ interface Props extends Omit<PressableProps, "children" | "style"> {
   /** Less padding, for buttons that stretch to share a row. */
   snug?: boolean;
   busy?: boolean;
+  /** For a button that turns into another, such as its opposite: which one it is now. */
+  meaning?: unknown;
 }
 
-export function Button({ label, icon, variant = "solid", small, snug, busy, ...props }: Props) {
+export function Button({
+  label,
+  icon,
+  variant = "solid",
+  small,
+  snug,
+  busy,
+  meaning,
+  ...props
+}: Props) {
+  const hasJustTurned = useJustChanged(meaning);
   const { box, tone: usualTone } = VARIANTS[variant];
   const tone = props.tone ?? usualTone;
   const tint = { borderColor: `${colors[tone]}40`, backgroundColor: `${colors[tone]}1a` };
@@ -35,6 +48,7 @@ export function Button({ label, icon, variant = "solid", small, snug, busy, ...p
     <Pressable
       role="button"
       aria-busy={busy}
+      pointerEvents={hasJustTurned ? "none" : undefined}
       {...props}
       disabled={props.disabled || busy}
       style={(variant === "tinted" || variant === "danger") && tint}

@@ -4,6 +4,7 @@ import { createContext, type PropsWithChildren, type ReactNode, use } from "reac
 import { Modal, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useJustChanged } from "@/hooks/use-just-changed";
 import { AboveKeyboard } from "@/platform/keyboard";
 
 import { IconButton } from "./icon-button";
@@ -28,6 +29,7 @@ export function Sheet({ title, onClose, onGone, footer, children }: Props) {
   const { t } = useLingui();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isArriving = useJustChanged(title, null);
   return (
     <Modal
       transparent
@@ -44,6 +46,7 @@ export function Sheet({ title, onClose, onGone, footer, children }: Props) {
           <Reveal className="w-full max-w-130 shrink self-center">
             <View
               onAccessibilityEscape={onClose}
+              pointerEvents={isArriving ? "box-only" : "auto"}
               className="shrink rounded-t-2xl border border-b-0 border-divider bg-card"
               style={{ maxHeight: height * 0.85, paddingBottom: insets.bottom + 12 }}
             >

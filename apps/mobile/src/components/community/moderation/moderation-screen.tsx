@@ -5,10 +5,12 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useState } from "react";
+import { View } from "react-native";
 
 import { Screen } from "@/components/shell/screen";
 import { EmptyState } from "@/components/ui/empty-state";
 import { TabStrip } from "@/components/ui/tab-strip";
+import { useJustChanged } from "@/hooks/use-just-changed";
 import { memberAtom } from "@/state/account/session";
 import { casePages } from "@/state/community/queries";
 import type { QueueView } from "@tracker/contract/community/moderation";
@@ -21,8 +23,10 @@ function Queue() {
   const { t } = useLingui();
   const [view, setView] = useState<QueueView>("open");
   const cases = useInfiniteQuery(casePages(view));
+  // A decision moves the next case's buttons under the finger.
+  const hasJustMoved = useJustChanged(cases.data);
   return (
-    <>
+    <View className="flex-1" pointerEvents={hasJustMoved ? "box-only" : "auto"}>
       <TabStrip
         tabs={[
           { tab: "open", label: t`To review` },
@@ -49,7 +53,7 @@ function Queue() {
           />
         }
       />
-    </>
+    </View>
   );
 }
 
