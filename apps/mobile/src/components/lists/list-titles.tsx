@@ -7,6 +7,7 @@ import { PublicStatus } from "@/components/community/lists/public-status";
 import { TitleBrowser } from "@/components/library/title-browser";
 import { titleCount } from "@/components/library/title-count";
 import { EmptyState } from "@/components/ui/empty-state";
+import { FoldedText } from "@/components/ui/folded-text";
 import { Text } from "@/components/ui/text";
 import { useFocusedAtom } from "@/hooks/use-focused-atom";
 import { removeFromListAction } from "@/state/collection/list-actions";
@@ -29,7 +30,7 @@ export function ListTitles({ list }: { list: CustomList }) {
           <Text role="heading" aria-level={2} variant="display">
             {list.name}
           </Text>
-          {list.description && <Text selectable>{list.description}</Text>}
+          {list.description && <FoldedText text={list.description} />}
           <Text variant="meta" tone="quiet">
             {titleCount(items.length)}
           </Text>

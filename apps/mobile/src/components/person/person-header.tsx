@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
-import { Plot } from "@/components/title/plot";
 import { roleLabel } from "@/components/title/wording";
 import { Avatar } from "@/components/ui/avatar";
+import { FoldedText } from "@/components/ui/folded-text";
 import { Text } from "@/components/ui/text";
 import type { PersonDetail } from "@tracker/contract/people";
 
@@ -22,7 +22,7 @@ export function PersonHeader({ person }: { person: PersonDetail }) {
         </Text>
         <FollowButton person={person} />
       </View>
-      {person.bio && <Plot text={person.bio} />}
+      {person.bio && <FoldedText text={person.bio} className="-mt-2 px-4" />}
     </View>
   );
 }

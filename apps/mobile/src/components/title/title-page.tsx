@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MatchOffer } from "@/components/private-titles/match-offer";
 import { OfflineBanner } from "@/components/shell/offline-banner";
 import { goBack, ScreenScroll } from "@/components/shell/screen";
+import { FoldedText } from "@/components/ui/folded-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useTitleView } from "@/state/library/hooks";
@@ -16,7 +17,6 @@ import { showTitleMenu } from "@/state/library/title-menu";
 import type { TitleDetail, TitleSummary } from "@tracker/contract/titles";
 import { isPrivateId } from "@tracker/library/title-facts";
 
-import { Plot } from "./plot";
 import { TitleHero } from "./title-hero";
 import { TitleSections } from "./title-sections";
 import { TrackingControls } from "./tracking-controls";
@@ -71,7 +71,7 @@ export function TitlePage({ title, detail, placeholder }: Props) {
         <TitleHero title={title} detail={detail} />
         <TrackingControls title={title} view={view} />
         {isPrivateId(title.id) && <MatchOffer id={title.id} />}
-        {detail?.plot && <Plot text={detail.plot} />}
+        {detail?.plot && <FoldedText text={detail.plot} className="-mt-2 px-4" />}
         {detail ? settled && <TitleSections detail={detail} view={view} /> : placeholder}
       </ScreenScroll>
     </View>

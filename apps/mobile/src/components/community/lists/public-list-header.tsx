@@ -8,6 +8,7 @@ import { View } from "react-native";
 import { titleCount } from "@/components/library/title-count";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
+import { FoldedText } from "@/components/ui/folded-text";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { memberAtom } from "@/state/account/session";
@@ -29,6 +30,7 @@ function FollowButton({ list }: { list: PublicList }) {
       variant={following ? "tinted" : "solid"}
       icon={following ? IconCheck : IconPlus}
       label={following ? t`Following` : t`Follow`}
+      meaning={following}
       onPress={() => change.isPending || change.mutate(!following)}
     />
   );
@@ -52,7 +54,7 @@ export function PublicListHeader({ list, titleIds }: { list: PublicList; titleId
           </Text>
         </View>
       </View>
-      {list.description && <Text selectable>{list.description}</Text>}
+      {list.description && <FoldedText text={list.description} />}
       {!isOwn && <FollowButton list={list} />}
       {list.titleCount > 0 && (
         <View className="flex-row items-center gap-3">
