@@ -163,6 +163,36 @@ test("a draft survives a post whose answer is lost, and a restart, and is posted
   await expect(comments(page)).toHaveCount(2);
 });
 
+test("a post that lands after the thread was left and opened again empties the box", async ({
+  page,
+  server,
+}) => {
+  await actAs(page, await addMember(server, "Ada"), "/title/heat-1995");
+  let arrive;
+  const arrival = new Promise((resolve) => (arrive = resolve));
+  await page.route("**/comments", async (route) => {
+    if (route.request().method() === "POST") await arrival;
+    await route.continue();
+  });
+  await button(page, /^Discussion/).click();
+  await commentBox(page).fill("Once.");
+  await button(page, "Post").click();
+  await button(page, "Back").click();
+  await button(page, /^Discussion/).click();
+  await expect(commentBox(page)).toHaveValue("Once.");
+  arrive();
+  await expect(commentBox(page)).toHaveValue("");
+  await expect(comments(page)).toHaveCount(1);
+});
+
+test("an untagged draft takes the tag of the episode that leads to it", async ({ page }) => {
+  await page.goto(THREAD);
+  await commentBox(page).fill("That ending");
+  await page.goto(`${THREAD}?season=2&number=3`);
+  await expect(commentBox(page)).toHaveValue("That ending");
+  await expect(button(page, /Spoilers for S2E3/)).toBeVisible();
+});
+
 test("new words over a lost answer's draft are a new comment, and no other member sees a draft", async ({
   page,
   server,

@@ -65,6 +65,23 @@ test("a rating in one tab and a note in another both last, and so do their draft
   }
 });
 
+test("a note saved in one tab outlasts an untouched editor in another", async ({
+  page,
+  context,
+}) => {
+  const other = await context.newPage();
+  for (const tab of [page, other]) {
+    await tab.goto("/title/heat-1995");
+    await button(tab, "Add a note").click();
+  }
+  await noteField(page).fill("The diner scene.");
+  await button(page, "Save note").click();
+  await expect(shown(other, "saved elsewhere: “The diner scene.”")).toBeVisible();
+  await button(other, "Save note").click();
+  await expect(other.getByRole("dialog")).toHaveCount(0);
+  await expect(button(other, "Your note The diner scene.")).toBeVisible();
+});
+
 test("each tab undoes the last import, whichever made it", async ({ page, context }) => {
   const other = await context.newPage();
   for (const tab of [page, other]) await tab.goto("/import");

@@ -1,4 +1,3 @@
-import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { useForm } from "@tanstack/react-form";
 import { useAtom } from "jotai";
@@ -9,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
+import { characterCount, tooLong } from "@/components/ui/text-limit";
 import { draftsAtom } from "@/state/collection/drafts";
 import { formatNumber } from "@tracker/i18n/format";
 
@@ -35,14 +35,11 @@ interface Props<Name extends string> {
   onClose: () => void;
 }
 
-function problemWith(text: string, { limit, missing }: Field<string>) {
-  const over = text.length - limit;
-  if (over <= 0) return text.trim() ? undefined : missing;
-  return plural(over, {
-    one: `# character too long. The limit is ${formatNumber(limit)}.`,
-    other: `# characters too long. The limit is ${formatNumber(limit)}.`,
-  });
-}
+const problemWith = (text: string, { limit, missing }: Field<string>) =>
+  tooLong(text, limit) ?? (text.trim() ? undefined : missing);
+
+const savedTexts = (fields: Field<string>[]): Texts =>
+  Object.fromEntries(fields.map(({ name, saved }) => [name, saved]));
 
 /** A form of text fields in a sheet. What is typed is kept until it is saved or discarded. */
 export function DraftSheet<Name extends string>(props: Props<Name>) {
@@ -50,10 +47,10 @@ export function DraftSheet<Name extends string>(props: Props<Name>) {
   const { t } = useLingui();
   const [drafts, setDrafts] = useAtom(draftsAtom);
   const [failed, setFailed] = useState(false);
-  const [defaultValues] = useState<Texts>(() => ({
-    ...Object.fromEntries(fields.map(({ name, saved }) => [name, saved])),
-    ...drafts[draftKey],
-  }));
+  // Another tab or device may save while the form is open.
+  const [opened] = useState(() => savedTexts(fields));
+  const overtaken = fields.filter(({ name, saved }) => saved !== opened[name]);
+  const [defaultValues] = useState<Texts>(() => ({ ...opened, ...drafts[draftKey] }));
 
   const keep = (draft?: Texts) =>
     setDrafts(({ [draftKey]: _earlier, ...others }) =>
@@ -69,12 +66,13 @@ export function DraftSheet<Name extends string>(props: Props<Name>) {
     defaultValues,
     listeners: {
       onChange({ formApi: { state } }) {
-        const changed = fields.some(({ name, saved }) => state.values[name] !== saved);
+        const changed = fields.some(({ name }) => state.values[name] !== opened[name]);
         keep(changed ? state.values : undefined);
       },
     },
     async onSubmit({ value }) {
-      if (await onSave(value as Record<Name, string>)) finish();
+      const untouched = overtaken.filter(({ name }) => value[name] === opened[name]);
+      if (await onSave({ ...value, ...savedTexts(untouched) } as Record<Name, string>)) finish();
       else setFailed(true);
     },
   });
@@ -107,12 +105,22 @@ export function DraftSheet<Name extends string>(props: Props<Name>) {
                 value={state.value}
                 onChangeText={handleChange}
                 onSubmitEditing={field.multiline ? undefined : submit}
-                hint={`${formatNumber(state.value.length)} / ${formatNumber(field.limit)}`}
+                hint={`${formatNumber(characterCount(state.value))} / ${formatNumber(field.limit)}`}
                 error={state.meta.errors[0]}
               />
             )}
           </form.Field>
         ))}
+        <form.Subscribe selector={(state) => state.isSubmitting}>
+          {(isSaving) =>
+            !isSaving &&
+            overtaken.map(({ name, saved }) => (
+              <Text key={name} role="alert" selectable variant="meta" tone="accent">
+                {t`Meanwhile, this was saved elsewhere: “${saved}”`}
+              </Text>
+            ))
+          }
+        </form.Subscribe>
         {failed && (
           <Text role="alert" variant="meta" tone="danger">
             {t`That wasn't saved. Your text is kept, so you can try again.`}

@@ -47,6 +47,9 @@ function draftOn(titleId: string) {
 
 export const draftedWords = (titleId: string) => draftOn(titleId)?.words;
 
+export const onDraftGone = (titleId: string, listener: () => void) =>
+  atoms.sub(draftsAtom, () => draftOn(titleId) || listener());
+
 /** Emptying the box ends the draft, so that what is written next is a new comment. */
 export const keepWords = (titleId: string, words: Words) =>
   storeDraft(titleId, words.body ? { ...draftOn(titleId), words } : undefined);
@@ -75,10 +78,13 @@ export async function postComment(titleId: string, words: Words) {
   const answer = await send(retry ?? newId());
   // The server keeps the words of a first try that was reported.
   const comment = retry && answer.body !== body ? await send(newId()) : answer;
-  storeDraft(titleId, undefined);
+  // The writer may have left, come back and written on.
+  const latest = draftedWords(titleId);
+  storeDraft(titleId, latest && latest.body.trim() !== body ? { words: latest } : undefined);
   queryClient.setQueryData(commentPages(titleId).queryKey, (thread) => {
     const [first, ...later] = thread?.pages ?? [];
-    const pages = first && [{ ...first, items: [comment, ...first.items] }, ...later];
+    const others = first?.items.filter(({ id }) => id !== comment.id) ?? [];
+    const pages = first && [{ ...first, items: [comment, ...others] }, ...later];
     return thread && pages && { ...thread, pages };
   });
   void refreshCommunity();

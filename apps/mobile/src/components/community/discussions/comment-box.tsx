@@ -1,22 +1,28 @@
-import { plural, t } from "@lingui/core/macro";
+import { t } from "@lingui/core/macro";
 import IconArrowUp from "@tabler/icons-react-native/IconArrowUp";
 import { useForm, useStore } from "@tanstack/react-form";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { ActivityIndicator, Keyboard, Platform, type TextStyle, View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
+import { characterCount, tooLong } from "@/components/ui/text-limit";
 import { signIn } from "@/state/account/sign-in";
 import { explain } from "@/state/community/act";
-import { draftedWords, keepWords, postComment, type Words } from "@/state/community/comments";
+import {
+  draftedWords,
+  keepWords,
+  onDraftGone,
+  postComment,
+  type Words,
+} from "@/state/community/comments";
 import { colors } from "@/theme/colors";
 import {
   commentBodySchema,
   MAX_COMMENT_LENGTH,
   type Spoiler,
 } from "@tracker/contract/community/discussions";
-import { formatNumber } from "@tracker/i18n/format";
 import type { KnownTitle } from "@tracker/library/store/editor";
 
 import { SpoilerSelector } from "./spoiler-selector";
@@ -32,14 +38,6 @@ const GROWING: TextStyle = {
   ...Platform.select({ web: { fieldSizing: "content", resize: "none" } }),
 };
 
-function tooLong(excess: number) {
-  const limit = formatNumber(MAX_COMMENT_LENGTH);
-  return plural(excess, {
-    one: `# character too long. The limit is ${limit}.`,
-    other: `# characters too long. The limit is ${limit}.`,
-  });
-}
-
 function notPosted(error: unknown) {
   const why = explain(error, { 429: t`You're commenting quickly. Wait a minute and try again.` });
   return t`${why} Your comment is kept.`;
@@ -53,8 +51,10 @@ interface Props {
 }
 
 export function CommentBox({ title, presetTag, onPosted }: Props) {
-  const blank: Words = { body: "", spoiler: presetTag };
-  const [defaultValues] = useState(() => draftedWords(title.id) ?? blank);
+  const [defaultValues] = useState((): Words => {
+    const draft = draftedWords(title.id);
+    return { body: draft?.body ?? "", spoiler: draft?.spoiler ?? presetTag };
+  });
   const [failure, setFailure] = useState<string>();
   const form = useForm({
     defaultValues,
@@ -64,12 +64,11 @@ export function CommentBox({ title, presetTag, onPosted }: Props) {
         keepWords(title.id, formApi.state.values);
       },
     },
-    async onSubmit({ value, formApi }) {
+    async onSubmit({ value }) {
       setFailure(undefined);
       if (!(await signIn())) return;
       try {
         await postComment(title.id, value);
-        formApi.reset(blank, { keepDefaultValues: true });
         Keyboard.dismiss();
         onPosted();
       } catch (error) {
@@ -77,10 +76,18 @@ export function CommentBox({ title, presetTag, onPosted }: Props) {
       }
     },
   });
+  // The post may be an earlier visit's to this thread, or another tab's.
+  useEffect(
+    () =>
+      onDraftGone(title.id, () => {
+        if (form.state.values.body)
+          form.reset({ body: "", spoiler: presetTag }, { keepDefaultValues: true });
+      }),
+    [form, presetTag, title.id],
+  );
   const body = useStore(form.store, ({ values }) => values.body);
   const isPosting = useStore(form.store, ({ isSubmitting }) => isSubmitting);
-  // As the server counts: an emoji is one character, not two.
-  const room = MAX_COMMENT_LENGTH - Array.from(body.trim()).length;
+  const room = MAX_COMMENT_LENGTH - characterCount(body.trim());
 
   return (
     <View className="border-t border-divider bg-page px-4 pb-2">
@@ -104,7 +111,7 @@ export function CommentBox({ title, presetTag, onPosted }: Props) {
             value={state.value}
             onChangeText={handleChange}
             readOnly={isPosting}
-            error={room < 0 ? tooLong(-room) : failure}
+            error={tooLong(body.trim(), MAX_COMMENT_LENGTH) ?? failure}
             style={GROWING}
           >
             <View className="m-0.5 size-11 justify-center self-end">
