@@ -75,6 +75,20 @@ test("a reminder comes at air time, names no episode and opens its title", async
   await expect(page).toHaveURL(/title\/harbor-lights-2026/);
 });
 
+test("reminders that are switched off in one tab are off in the other", async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(["notifications"]);
+  await page.goto("/settings");
+  await toggle(page).click();
+  await expect(button(page, "Scheduled 2")).toBeVisible();
+  const other = await context.newPage();
+  await other.goto("/settings");
+  await toggle(other).click();
+  await expect(toggle(page)).not.toBeChecked();
+});
+
 test("reminders follow the choice of whole seasons, and a removal", async ({ page, context }) => {
   await context.grantPermissions(["notifications"]);
   await page.goto("/settings");

@@ -19,14 +19,16 @@ const SETTLE_MS = 500;
 const atoms = getDefaultStore();
 
 /** Stays true through a refusal, so that reminders start once the system's settings allow them. */
-const wantedAtom = preferenceAtom("reminders-wanted", z.boolean(), false);
+const wantedAtom = preferenceAtom("reminders-wanted", z.boolean(), false, { inAllWindows: true });
 const allowedAtom = atom(true);
 
 export const cadenceAtom = preferenceAtom(
   "reminders-when",
   z.enum(["episode", "season"]),
   "episode",
+  { inAllWindows: true },
 );
+/** Each window keeps its own copy, by which it cancels its own timers. */
 export const reminderRowsAtom = preferenceAtom("reminders", z.array(reminderSchema), []);
 
 export const remindersStateAtom = atom((get) =>
@@ -80,6 +82,7 @@ export function keepRemindersCurrent() {
   const stops = [
     library.subscribe(updateSoon),
     atoms.sub(todayAtom, updateSoon),
+    atoms.sub(wantedAtom, updateSoon),
     atoms.sub(cadenceAtom, update),
   ];
   return () => {
