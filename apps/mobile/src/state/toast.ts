@@ -12,6 +12,7 @@ export interface ToastContent {
 /** How far up the screen a toast at the foot can reach. */
 const TOAST_REACH = 220;
 const RECENT_TOUCH_MS = 1500;
+const atoms = getDefaultStore();
 let lastTouch = { y: 0, at: -Infinity };
 
 /** Watches touches go by, without claiming them. */
@@ -20,13 +21,15 @@ export function noteTouch({ nativeEvent }: GestureResponderEvent) {
   return false;
 }
 
+/** The height of a bar that stands on the tabs, and that toasts must clear. */
+export const toastLiftAtom = atom(0);
+
 const fingerIsLow = () =>
   performance.now() - lastTouch.at < RECENT_TOUCH_MS &&
-  lastTouch.y > Dimensions.get("window").height - TOAST_REACH;
+  lastTouch.y > Dimensions.get("window").height - TOAST_REACH - atoms.get(toastLiftAtom);
 
 let screensWithField = 0;
 export const showingToastAtom = atom<ToastContent>();
-const atoms = getDefaultStore();
 
 function present(content: ToastContent) {
   const lingers = content.tone === "error" || content.actions !== undefined;

@@ -1,11 +1,12 @@
 import { clsx } from "clsx";
+import { useAtomValue } from "jotai";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import type { ToastContent } from "@/state/toast";
+import { type ToastContent, toastLiftAtom } from "@/state/toast";
 
 const ABOVE_TABS = 68;
 /** Actions that are longer than this together go under the message, but for the last. */
@@ -61,7 +62,13 @@ const config: ToastConfig = {
 
 export function ToastHost() {
   const { top, bottom } = useSafeAreaInsets();
+  const lift = useAtomValue(toastLiftAtom);
   return (
-    <Toast type="app" config={config} topOffset={top + 4} bottomOffset={bottom + ABOVE_TABS} />
+    <Toast
+      type="app"
+      config={config}
+      topOffset={top + 4}
+      bottomOffset={bottom + ABOVE_TABS + lift}
+    />
   );
 }

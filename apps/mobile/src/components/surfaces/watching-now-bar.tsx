@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import IconX from "@tabler/icons-react-native/IconX";
 import { useIsFocused } from "expo-router";
-import { useAtomValue } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import { useEffect, useEffectEvent } from "react";
 import { AccessibilityInfo, View } from "react-native";
 
@@ -11,7 +11,6 @@ import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
-import { useToastsOnTop } from "@/hooks/use-toasts-on-top";
 import { useTrackedTitle } from "@/state/library/hooks";
 import { openTitle } from "@/state/open-title";
 import {
@@ -20,7 +19,7 @@ import {
   stopWatchingNow,
   watchingAtom,
 } from "@/state/surfaces/watching-now";
-import { showToast } from "@/state/toast";
+import { showToast, toastLiftAtom } from "@/state/toast";
 import { entryKind, entryName, timeLeftWords } from "@/widgets/entry-words";
 import { minutesLeft, type Watching } from "@tracker/library/surfaces/watching";
 
@@ -43,12 +42,18 @@ function Offer({ watching }: { watching: Watching }) {
 
 function Bar({ watching }: { watching: Watching }) {
   const { t } = useLingui();
-  useToastsOnTop();
+  const liftToasts = useSetAtom(toastLiftAtom);
+  useEffect(() => () => liftToasts(0), [liftToasts]);
   const left = useAtomValue(minutesLeftAtom);
   const title = useTrackedTitle(watching.titleId)?.title;
   const [name, time] = [entryName(watching), timeLeftWords(left)];
   return (
-    <View role="region" aria-label={t`Watching now`} className="bg-raised">
+    <View
+      role="region"
+      aria-label={t`Watching now`}
+      className="bg-raised"
+      onLayout={({ nativeEvent }) => liftToasts(nativeEvent.layout.height)}
+    >
       <ProgressBar
         value={1 - left / minutesLeft(watching, watching.startedAt)}
         className="h-0.5! rounded-none!"
