@@ -20,6 +20,10 @@
       }
       body {
         overflow: hidden;
+        /* The app's faces have Latin letters only. Phones fall back by themselves. */
+        --font-regular: DMSans_400Regular, system-ui, sans-serif;
+        --font-medium: DMSans_500Medium, system-ui, sans-serif;
+        --font-strong: DMSans_700Bold, system-ui, sans-serif;
       }
       #root {
         display: flex;

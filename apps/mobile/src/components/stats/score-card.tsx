@@ -26,7 +26,9 @@ export function ScoreCard({ counts }: { counts: ScoreCounts }) {
           </Text>
         </View>
       </SectionHeader>
-      <RowGroup footer={t`Rewatches add hours, not points.`}>
+      <RowGroup
+        footer={t`Rewatches add hours, not points. A series rewatch counts as you mark its episodes.`}
+      >
         {scoreParts(counts).map(({ part, count, each, points }) => (
           <Row
             key={part}
