@@ -169,7 +169,7 @@ test("an overlay sets providers and trailers by any id, and outlasts a reload", 
     "tt0000001;;;us;Netflix|Prime\u00a0Video;https://example.com/m",
     "tt0000001;;;US;Ciné+;",
     ";;;;;",
-    ";7;Show;US;;",
+    ";7.0;Show;US;;",
     ";7;;GB;Now;",
     "tt9;;;US;Hulu;",
   ].join("\r\n");

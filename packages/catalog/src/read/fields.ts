@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { readNumber } from "@tracker/importers/files/values";
+
 export const MAX_EPISODES = 50_000;
 
 const isBlank = (value: unknown) => value === null || (typeof value === "string" && !value.trim());
@@ -66,8 +68,11 @@ const externalId = optional(id).transform((given) =>
   given && /^[^-]*[1-9]/.test(given) ? given.toLowerCase() : undefined,
 );
 
+/** A column with gaps is often saved as 603.0, or as 1,234. */
+const numberedId = externalId.transform((given) => given && String(readNumber(given) ?? given));
+
 export const externalIds = optional(
-  z.object({ imdb: externalId, tmdb: externalId, tvdb: externalId, tvmaze: externalId }),
+  z.object({ imdb: externalId, tmdb: numberedId, tvdb: numberedId, tvmaze: numberedId }),
 ).transform((ids) => ids ?? {});
 
 /** The first thing wrong with a record, in words for the operator. */
