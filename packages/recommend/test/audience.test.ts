@@ -34,11 +34,10 @@ test("solving over people gives the weights of EASE over titles", () => {
   const property = fc.property(crowds, (people) => {
     const likes = people.map((ids) => ids.map((id) => [id, 1]));
     const weight = publishedWeights(people);
-    const predicted = new Map();
-    runAtOnce(trainAudience(likes, { lambda: LAMBDA, leastPeople: 1 })).predict(
-      [["a", 1]],
-      (id, value) => predicted.set(id, value),
+    const { titleIds, predict } = runAtOnce(
+      trainAudience(likes, { lambda: LAMBDA, leastPeople: 1 }),
     );
+    const predicted = new Map(predict([["a", 1]]).map((value, at) => [titleIds[at], value]));
     for (const j of [1, 2, 3, 4]) expect(predicted.get(IDS[j]) ?? 0).toBeCloseTo(weight(0, j), 9);
   });
   fc.assert(property, { seed: 4 });

@@ -19,8 +19,8 @@ export interface Training {
 /** Who liked a title, in ascending order, and how much. */
 interface Column {
   titleId: string;
-  people: number[];
-  likings: number[];
+  people: Int32Array;
+  likings: Float64Array;
   length: number;
   /** 1 - Mⱼⱼ. */
   residual: number;
@@ -30,22 +30,24 @@ interface Column {
 const CO_LIKING_DOUBT = 3;
 
 function* columnsOf(people: Likes[], leastPeople: number): Steps<Column[]> {
-  const byId = new Map<string, Column>();
+  const byId = new Map<string, { people: number[]; likings: number[] }>();
   for (const [person, likes] of people.entries()) {
     for (const [titleId, liking] of likes) {
-      if (!byId.has(titleId)) {
-        byId.set(titleId, { titleId, people: [], likings: [], length: 0, residual: 1 });
-      }
+      if (!byId.has(titleId)) byId.set(titleId, { people: [], likings: [] });
       byId.get(titleId)!.people.push(person);
       byId.get(titleId)!.likings.push(liking);
     }
     yield;
   }
-  const columns = [...byId.values()].filter((column) => column.people.length >= leastPeople);
-  for (const column of columns) {
-    column.length = Math.hypot(...column.likings);
-  }
-  return columns;
+  return [...byId]
+    .filter(([, fans]) => fans.people.length >= leastPeople)
+    .map(([titleId, fans]) => ({
+      titleId,
+      people: Int32Array.from(fans.people),
+      likings: Float64Array.from(fans.likings),
+      length: Math.hypot(...fans.likings),
+      residual: 1,
+    }));
 }
 
 function* gramOf(columns: Column[], size: number, lambda: number): Steps<Triangle> {
@@ -93,12 +95,12 @@ export function* trainAudience(people: Likes[], { lambda, leastPeople }: Trainin
   return {
     knows: (titleId: string) => byId.has(titleId),
 
-    /** Tells `found` how well each title follows from a history. */
-    predict(history: Likes, found: (titleId: string, value: number) => void) {
+    titleIds: [...byId.keys()],
+
+    /** How well each of `titleIds` follows from a history. */
+    predict(history: Likes): number[] {
       const weights = solve(factor, kindred(history));
-      for (const column of columns) {
-        found(column.titleId, project(column, weights) / column.residual);
-      }
+      return columns.map((column) => project(column, weights) / column.residual);
     },
 
     /** How far any title's fans are this one's too, from 0 to 1. */

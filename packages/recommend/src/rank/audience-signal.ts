@@ -8,6 +8,20 @@ const WEIGHT = 2.5;
 const UNKNOWN_SHARE = 0.7;
 const MOST_CITED = 8;
 
+const placed = new WeakMap<
+  CandidateIndex,
+  { audience: Audience; size: number; positions: number[] }
+>();
+
+/** Where the audience's titles are in the index, or -1. Looking them up costs more than predicting. */
+function positionsIn(index: CandidateIndex, audience: Audience) {
+  const [held, size] = [placed.get(index), index.entries.length];
+  if (held?.audience === audience && held.size === size) return held.positions;
+  const positions = audience.titleIds.map((id) => index.byId.get(id)?.position ?? -1);
+  placed.set(index, { audience, size, positions });
+  return positions;
+}
+
 /** What people with a like history went on to like. */
 export function audienceSignal(
   index: CandidateIndex,
@@ -21,15 +35,14 @@ export function audienceSignal(
 
   const predicted = new Float32Array(index.entries.length);
   const isPredicted = new Uint8Array(index.entries.length);
-  audience.predict(
+  const values = audience.predict(
     covered.map(({ titleId, liking, recency }) => [titleId, liking * recency]),
-    (titleId, value) => {
-      const position = index.byId.get(titleId)?.position;
-      if (position === undefined) return;
-      predicted[position] = Math.max(0, value);
-      isPredicted[position] = 1;
-    },
   );
+  positionsIn(index, audience).forEach((position, at) => {
+    if (position < 0) return;
+    predicted[position] = Math.max(0, values[at]!);
+    isPredicted[position] = 1;
+  });
   const scaled = logShare(predicted, closed);
   const weight = (WEIGHT * covered.length) / liked.length;
 
@@ -45,9 +58,9 @@ export function audienceSignal(
         : Math.log(1 + 10 * UNKNOWN_SHARE * Math.exp(0.6 * fame))),
     favours: (position) => predicted[position]! > 0 && scaled(predicted[position]!) > FAVOURED,
     explain({ title }) {
-      const values = cited.map(({ coLiking }) => coLiking?.(title.id) ?? 0);
-      const most = Math.max(...values);
-      const source = most >= NOTABLE_CO_LIKING ? cited[values.indexOf(most)] : undefined;
+      const coLikings = cited.map(({ coLiking }) => coLiking?.(title.id) ?? 0);
+      const most = Math.max(...coLikings);
+      const source = most >= NOTABLE_CO_LIKING ? cited[coLikings.indexOf(most)] : undefined;
       return grounds(source && { reason: { kind: "audience", of: source.of }, strength: 1.25 });
     },
   };
