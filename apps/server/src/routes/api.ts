@@ -37,10 +37,9 @@ function explainBadInput(error: unknown) {
   }
 }
 
-/** The contract's calls, and their OpenAPI document. */
-export function apiRoutes(context: Context) {
-  const handler = new OpenAPIHandler(router, {
-    plugins: [new SmartCoercionPlugin({ schemaConverters })],
+const handlerOf = (context: Context, coerces: boolean) =>
+  new OpenAPIHandler(router, {
+    plugins: coerces ? [new SmartCoercionPlugin({ schemaConverters })] : [],
     clientInterceptors: [
       onStart(({ input }) => limitShape(input)),
       onError((error, { path }) => {
@@ -50,6 +49,11 @@ export function apiRoutes(context: Context) {
       }),
     ],
   });
+
+/** The contract's calls, and their OpenAPI document. */
+export function apiRoutes(context: Context) {
+  // A query's numbers come as text. JSON has its own, and coercing a large body is slow.
+  const [forText, forJson] = [handlerOf(context, true), handlerOf(context, false)];
   let document: ReturnType<typeof openApiDocument> | undefined;
 
   return new Hono<HttpEnv>()
@@ -58,7 +62,8 @@ export function apiRoutes(context: Context) {
       // Uptime monitors ask with HEAD, which oRPC does not know. Hono drops the body.
       const { raw } = c.req;
       const request = raw.method === "HEAD" ? new Request(raw, { method: "GET" }) : raw;
-      const { response } = await handler.handle(request, {
+      const hasJson = request.method !== "GET" && c.req.header("content-type")?.includes("json");
+      const { response } = await (hasJson ? forJson : forText).handle(request, {
         prefix: "/api",
         context: { ...context, request, clientAddress: c.env.clientAddress },
       });
