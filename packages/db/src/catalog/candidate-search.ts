@@ -75,7 +75,10 @@ export function* keysMeeting(
       and(
         between(titles.key, sql.placeholder("from"), sql.placeholder("to")),
         sql`${titles.popularity} > ${sql.placeholder("floor")}`,
-        ...conditions.map(toSql),
+        // SQLite tests them in order, and phrases cost most.
+        ...conditions
+          .toSorted((a, b) => Number("phrases" in a) - Number("phrases" in b))
+          .map(toSql),
       ),
     )
     .prepare();
