@@ -14,9 +14,14 @@ export function FoldedText({ text, className }: { text: string; className?: stri
   const { t } = useLingui();
   const [open, setOpen] = useState(false);
   const folds = text.length > SHOWN_WHOLE.characters || text.split("\n").length > SHOWN_WHOLE.lines;
+  const isFolded = folds && !open;
   return (
     <View className={clsx("items-start", className)}>
-      <Text selectable numberOfLines={folds && !open ? 3 : undefined} className="leading-relaxed">
+      <Text
+        selectable={!isFolded}
+        numberOfLines={isFolded ? 3 : undefined}
+        className="leading-relaxed"
+      >
         {text}
       </Text>
       {folds && (
