@@ -7,4 +7,5 @@ export const draftsAtom = preferenceAtom(
   "drafts",
   z.record(z.string(), z.record(z.string(), z.string())),
   {},
+  { inAllWindows: true },
 );
