@@ -109,6 +109,10 @@ test("an import made while the server is down matches once it is back, and can s
   await button(page, "Continue without it").click();
   await button(page, "Import").click();
   await expect(button(page, "Review 3 unmatched titles")).toBeVisible();
+  // The app is closed once its undo is stored, and before it can match.
+  await button(page, "Import more").click();
+  await expect(button(page, /Undo last import/)).toBeVisible();
+  await page.goto("about:blank");
 
   await server.setFault("/api", null);
   await page.goto("/ready");
@@ -118,6 +122,9 @@ test("an import made while the server is down matches once it is back, and can s
   await expect
     .poll(async () => JSON.stringify(await readStore(page, "import-undo")))
     .toContain("mergedInto");
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem("preferences\\last-import")))
+    .toContain("parts");
   await page.goto("/import");
   await undoLastImport(page);
   await page.goto("/ready");
