@@ -8,7 +8,7 @@ import { markTitle } from "@tracker/library/actions/marks";
 import { startMediaTracker, TOKEN } from "../packages/importers/test/support/media-tracker";
 import { signIn, switchOn } from "./support/account";
 import { readStore } from "./support/device";
-import { chooseFiles, undoLastImport } from "./support/importing";
+import { chooseFiles, undoIsStored, undoLastImport } from "./support/importing";
 import { seedLibrary } from "./support/library";
 import { button, shown } from "./support/steps";
 import { expect, test } from "./support/test";
@@ -52,6 +52,7 @@ test("an import is previewed, fills the queue, adds nothing twice, and is undone
   await button(page, "Import").click();
   await button(page, "See what's next").click();
   await expect(shown(page, /S1E2/)).toBeVisible();
+  await undoIsStored(page);
 
   await page.goto("/import");
   await chooseFiles(page, { "trakt.zip": TRAKT });
@@ -109,9 +110,8 @@ test("an import made while the server is down matches once it is back, and can s
   await button(page, "Continue without it").click();
   await button(page, "Import").click();
   await expect(button(page, "Review 3 unmatched titles")).toBeVisible();
-  // The app is closed once its undo is stored, and before it can match.
-  await button(page, "Import more").click();
-  await expect(button(page, /Undo last import/)).toBeVisible();
+  await undoIsStored(page);
+  // Closed before the server is back, so that it is the next launch that matches.
   await page.goto("about:blank");
 
   await server.setFault("/api", null);
@@ -122,9 +122,7 @@ test("an import made while the server is down matches once it is back, and can s
   await expect
     .poll(async () => JSON.stringify(await readStore(page, "import-undo")))
     .toContain("mergedInto");
-  await expect
-    .poll(() => page.evaluate(() => localStorage.getItem("preferences\\last-import")))
-    .toContain("parts");
+  await undoIsStored(page);
   await page.goto("/import");
   await undoLastImport(page);
   await page.goto("/ready");

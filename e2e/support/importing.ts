@@ -18,3 +18,7 @@ export async function undoLastImport(page: Page) {
   await page.getByRole("dialog").getByText("Undo import").click();
   await page.getByText("The import was undone").waitFor();
 }
+
+/** An import's undo is stored after the import itself, so a test waits for it before it reloads. */
+export const undoIsStored = (page: Page) =>
+  page.waitForFunction(() => localStorage.getItem("preferences\\last-import")?.includes("parts"));
