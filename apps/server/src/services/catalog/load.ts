@@ -41,6 +41,7 @@ async function storeFeed(
   feed: Feed,
   report: LoadReport,
   { onFault }: LoadListener,
+  spellProviders: ReturnType<typeof providerSpeller>,
 ) {
   const { catalog: db } = context;
   const { source, label } = feed;
@@ -50,7 +51,6 @@ async function storeFeed(
   const seen = new Set<string>();
   const doubtful: TitleRecord[] = [];
   const overlays = new Map<number, OverlayFacts>();
-  const spellProviders = providerSpeller(db);
 
   function store(
     step: Step,
@@ -132,7 +132,8 @@ export async function loadFeeds(
     faults: 0,
     failed: 0,
   };
-  for (const feed of feeds) await storeFeed(context, feed, report, listener);
+  const spellProviders = providerSpeller(context.catalog);
+  for (const feed of feeds) await storeFeed(context, feed, report, listener, spellProviders);
   publish(context, (done, total) => listener.onProgress?.("Indexing", done, total));
   return report;
 }
