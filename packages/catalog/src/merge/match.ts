@@ -5,6 +5,8 @@ import type { TitleFacts } from "../records";
 
 export const EXTERNAL_SITES = ["imdb", "tmdb", "tvdb", "tvmaze"] as const;
 
+export const IMDB_ID = /^tt\d+$/;
+
 export const idsDisagree = (a: ExternalIds, b: ExternalIds) =>
   EXTERNAL_SITES.some((site) => a[site] && b[site] && a[site] !== b[site]);
 
@@ -21,7 +23,7 @@ export function bearsOutId(id: string, a: Identity, b: Identity): boolean {
     EXTERNAL_SITES.some(
       (site) => a.externalIds[site] && a.externalIds[site] === b.externalIds[site],
     ) ||
-    /^tt\d+$/.test(id) ||
+    IMDB_ID.test(id) ||
     (/\D/.test(id) && Math.abs(a.year - b.year) <= 1)
   );
 }

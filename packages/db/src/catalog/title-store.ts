@@ -2,6 +2,7 @@ import { and, asc, eq, sql } from "drizzle-orm";
 
 import type { StoredCredit } from "@tracker/catalog/merge/credits";
 import type { StoredEpisode } from "@tracker/catalog/merge/episodes";
+import { IMDB_ID } from "@tracker/catalog/merge/match";
 import type { StoredTitle } from "@tracker/catalog/merge/title";
 import { foldName } from "@tracker/contract/fold";
 import type { ExternalIds, TitleType } from "@tracker/contract/titles";
@@ -18,8 +19,6 @@ export interface HeldTitle {
   searchRow: number | null;
   title: StoredTitle;
 }
-
-const IMDB_ID = /^tt\d+$/;
 
 const key = sql.placeholder("key");
 
